@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { resource } from '../contract/crud';
+import {
+  amount,
+  clearable,
+  flag,
+  id,
+  name,
+  nothing,
+  percentage,
+  positiveQuantity,
+  searchText,
+  signedAmount,
+  text,
+} from '../contract/fields';
+import { brandList } from '../contract/lists';
+import { problem } from '../contract/problems';
+import { route } from '../contract/route';
+
+const category = z.object({ id: z.string(), brandId: z.string(), name: z.string(), sort: z.number() });
+export type Category = z.output<typeof category>;
+const categoryFields = z.strictObject({ name, sort: z.int().min(-1_000_000).max(1_000_000).optional() });
+
+const addonOption = z.object({
+  id: z.string(),
+  name: z.string(),
+  priceDeltaMinor: z.number(),
+  itemId: z.string().nullable(),
+  qty: z.number().nullable(),
+});
+const addonGroup = z.object({
+  id: z.string(),
+  name: z.string(),
+  minChoices: z.number(),
+  maxChoices: z.number(),
+  options: z.array(addonOption),
+});
+const product = z.object({
+  id: z.string(),
+  brandId: z.string(),
+  categoryId: z.string(),
+  name: z.string(),
+  priceMinor: z.number(),
+  taxRatePct: z.number(),
+  photoUrl: z.string().nullable(),
+  onlineVisible: z.boolean(),
+  active: z.boolean(),
+  itemId: z.string().nullable(),
+  recipe: z.array(z.object({ itemId: z.string(), qty: z.number() })),
+  addonGroups: z.array(addonGroup),
+});
+export type Product = z.output<typeof product>;
+
+const addonOptionFields = z.strictObject({
+  id: id.optional(),
+  name,
+  priceDeltaMinor: signedAmount,
+  itemId: id.nullish(),
+  qty: positiveQuantity.nullish(),
+});
+const addonGroupFields = z
+  .strictObject({
+    id: id.optional(),
+    name,
+    minChoices: z.int().min(0),
+    maxChoices: z.int().min(0),
+    options: z.array(addonOptionFields).max(100),
+  })
+  .refine(
+    (group) => group.minChoices <= group.maxChoices,
+    problem(
+      { en: 'The minimum cannot be more than the maximum', es: 'El mínimo no puede superar el máximo' },
+      'minChoices',
+    ),
+  )
+  .refine(
+    (group) => group.maxChoices <= group.options.length,
+    problem(
+      {
+        en: 'The maximum cannot be more than the number of options',
+        es: 'El máximo no puede superar el número de opciones',
+      },
+      'maxChoices',
+    ),
+  );
+
+const productFields = z.strictObject({
+  categoryId: id,
+  name,
+  priceMinor: amount,
+  taxRatePct: percentage,
+  photoUrl: clearable(text(500)),
+  onlineVisible: z.boolean().optional(),
+  active: z.boolean().optional(),
+  itemId: id.nullish(),
+  recipe: z
+    .array(z.strictObject({ itemId: id, qty: positiveQuantity }))
+    .max(100)
+    .optional(),
+  addonGroups: z.array(addonGroupFields).max(50).optional(),
+});
+
+const access = { read: 'catalog.edit', write: 'catalog.edit' } as const;
+const categories = resource({
+  noun: 'category',
+  path: '/categories',
+  record: 'categories',
+  entity: category,
+  ...access,
+});
+const products = resource({ noun: 'product', path: '/products', record: 'products', entity: product, ...access });
+
+export const catalogRoutes = {
+  listCategories: categories.list(brandList({})),
+  getCategory: categories.get,
+  createCategory: categories.create(categoryFields.extend({ brandId: id })),
+  updateCategory: categories.update(categoryFields.partial()),
+  deleteCategory: categories.remove,
+  listProducts: products.list(brandList({ categoryId: id.optional(), active: flag.optional(), q: searchText })),
+  getProduct: products.get,
+  createProduct: products.create(productFields.extend({ brandId: id })),
+  updateProduct: products.update(productFields.partial()),
+  uploadPhoto: route({
+    summary: 'Upload a product photo',
+    method: 'POST',
+    path: '/uploads',
+    access: 'catalog.edit',
+    upload: true,
+    input: z.strictObject({ brandId: id }),
+    output: z.object({ photoUrl: z.string() }),
+    creates: true,
+  }),
+  getPhoto: route({
+    summary: 'Read a product photo',
+    method: 'GET',
+    path: '/photos/:id',
+    access: 'public',
+    input: nothing,
+    serves: 'image/jpeg',
+  }),
+};

@@ -1,0 +1,53 @@
+import type { Wording } from '../text/language';
+
+export interface ErrorDefinition extends Wording {
+  status: 400 | 401 | 403 | 404 | 409 | 413 | 415 | 429 | 500 | 503;
+}
+export type ErrorTable = Record<string, ErrorDefinition>;
+
+export const generalErrors = {
+  invalid_input: { status: 400, en: 'Some fields need correcting', es: 'Hay datos que corregir' },
+  malformed_request: {
+    status: 400,
+    en: 'The request could not be read. Send JSON to a valid address',
+    es: 'No se pudo leer la solicitud. Envía JSON a una dirección válida',
+  },
+  invalid_cursor: { status: 400, en: 'This cursor is not from this list', es: 'Este cursor no es de esta lista' },
+  wrong_store: { status: 400, en: 'This belongs to another store', es: 'Esto pertenece a otra tienda' },
+  amount_too_large: {
+    status: 400,
+    en: 'An amount can be at most 10^12 minor units',
+    es: 'Un importe puede ser como máximo 10^12 unidades menores',
+  },
+  number_out_of_range: {
+    status: 400,
+    en: 'This would make a number too large to keep',
+    es: 'Esto daría un número demasiado grande para guardarlo',
+  },
+  not_signed_in: { status: 401, en: 'Sign in to continue', es: 'Inicia sesión para continuar' },
+  forbidden: { status: 403, en: 'You don’t have permission to do this', es: 'No tienes permiso para hacer esto' },
+  store_forbidden: { status: 403, en: 'You don’t have access to this store', es: 'No tienes acceso a esta tienda' },
+  not_found: { status: 404, en: 'This could not be found', es: 'No se encontró' },
+  idempotency_mismatch: {
+    status: 409,
+    en: 'An earlier try was saved with different details. Check it before saving again',
+    es: 'Un intento anterior se guardó con otros datos. Revísalo antes de volver a guardar',
+  },
+  body_too_large: {
+    status: 413,
+    en: 'A request can be at most 1 MB',
+    es: 'Una solicitud puede ocupar como máximo 1 MB',
+  },
+  photo_too_large: { status: 413, en: 'A photo can be at most 5 MB', es: 'Una foto puede ocupar como máximo 5 MB' },
+  too_many_requests: {
+    status: 429,
+    en: 'Too many requests: the limit is {{limit}} in {{minutes}} min. Try again later',
+    es: 'Demasiadas solicitudes: el límite es {{limit}} en {{minutes}} min. Inténtalo más tarde',
+  },
+  server_error: { status: 500, en: 'Something went wrong on the server', es: 'Algo falló en el servidor' },
+  database_unavailable: {
+    status: 503,
+    en: 'The server is busy or restarting. Try again in a moment',
+    es: 'El servidor está ocupado o reiniciándose. Inténtalo en un momento',
+  },
+} satisfies ErrorTable;

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { needs } from '../access/protected-fields';
+import { resource } from '../contract/crud';
+import { clearable, email, id, name, note, phone, searchText } from '../contract/fields';
+import { brandList, pageOf } from '../contract/lists';
+import { route } from '../contract/route';
+
+const customer = z.object({
+  id: z.string(),
+  brandId: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  notes: z.string().nullable(),
+  marketingConsent: z.boolean(),
+  points: z.number(),
+});
+export type Customer = z.output<typeof customer>;
+const fullCustomer = customer.extend({
+  totalSpendMinor: needs('customers.history', z.number()),
+  visitCount: needs('customers.history', z.number()),
+});
+export type FullCustomer = z.output<typeof fullCustomer>;
+
+const customerFields = z.strictObject({
+  name,
+  phone: clearable(phone),
+  email: clearable(email),
+  notes: clearable(note),
+  marketingConsent: z.boolean().optional(),
+});
+
+const customers = resource({
+  noun: 'customer',
+  path: '/customers',
+  record: 'customers',
+  entity: fullCustomer,
+  read: 'customers.read',
+  write: 'customers.edit',
+});
+
+export const customersRoutes = {
+  listCustomers: route({ ...customers.list(brandList({ q: searchText })), output: pageOf(customer) }),
+  getCustomer: customers.get,
+  createCustomer: customers.create(customerFields.extend({ brandId: id })),
+  updateCustomer: customers.update(customerFields.partial()),
+  eraseCustomer: route({ ...customers.remove, access: 'customers.erase' }),
+  adjustPoints: customers.action(
+    'points',
+    'Adjust a customer’s points',
+    z.strictObject({ delta: z.int().min(-1_000_000_000).max(1_000_000_000), note: note.optional() }),
+  ),
+};

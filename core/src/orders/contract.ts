@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { resource } from '../contract/crud';
+import { amount, clearable, day, id, instant, nothing, text } from '../contract/fields';
+import { limits } from '../contract/limits';
+import { pageOf, storeList } from '../contract/lists';
+import { route } from '../contract/route';
+import { orderStatus } from './flow';
+
+export const channels = ['in_store', 'online'] as const;
+
+const order = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  number: z.number(),
+  channel: z.enum(channels),
+  status: z.string(),
+  customerId: z.string().nullable(),
+  employeeId: z.string().nullable(),
+  subtotalMinor: z.number(),
+  taxMinor: z.number(),
+  totalMinor: z.number(),
+  paidMinor: z.number(),
+  refundedMinor: z.number(),
+  createdAt: z.string(),
+  externalPaymentRef: z.string().nullable(),
+});
+export type Order = z.output<typeof order>;
+
+const orderLine = z.object({
+  id: z.string(),
+  productId: z.string(),
+  name: z.string(),
+  qty: z.number(),
+  refundedQty: z.number(),
+  unitPriceMinor: z.number(),
+  taxRatePct: z.number(),
+  totalMinor: z.number(),
+  addonOptionIds: z.array(z.string()),
+  addons: z.array(z.object({ id: z.string(), name: z.string(), priceDeltaMinor: z.number() })),
+});
+const payment = z.object({
+  id: z.string(),
+  methodId: z.string(),
+  methodName: z.string(),
+  amountMinor: z.number(),
+  kind: z.enum(['payment', 'refund']),
+  at: z.string(),
+});
+const fullOrder = order.extend({
+  flow: z.array(z.string()),
+  customerName: z.string().nullable(),
+  employeeName: z.string().nullable(),
+  lines: z.array(orderLine),
+  payments: z.array(payment),
+  history: z.array(z.object({ status: z.string(), at: z.string(), userName: z.string().nullable() })),
+});
+export type FullOrder = z.output<typeof fullOrder>;
+
+const lineQuantity = z.int().min(1).max(limits.lineQuantity);
+export const orderedLine = z.strictObject({
+  productId: id,
+  qty: lineQuantity,
+  addonOptionIds: z.array(id).max(200).optional(),
+});
+const paymentFields = z.strictObject({ methodId: id, amountMinor: amount.positive().optional() });
+
+const sale = z.strictObject({
+  storeId: id,
+  lines: z
+    .array(orderedLine.extend({ unitPriceMinor: amount.optional() }))
+    .min(1)
+    .max(limits.orderLines),
+  payments: z.array(paymentFields).max(20).optional(),
+  customerId: id.nullish(),
+  employeeId: id.nullish(),
+  externalPaymentRef: clearable(text(200)),
+  complete: z.boolean().optional(),
+  createdAt: instant.optional(),
+});
+const refund = z.strictObject({
+  lines: z
+    .array(z.strictObject({ lineId: id, qty: lineQuantity }))
+    .min(1)
+    .max(limits.orderLines)
+    .optional(),
+  amountMinor: amount.positive().optional(),
+  methodId: id.optional(),
+});
+
+const orders = resource({
+  noun: 'order',
+  path: '/orders',
+  record: 'orders',
+  entity: fullOrder,
+  read: 'orders.manage',
+  write: 'orders.manage',
+});
+const filters = {
+  channel: z.enum(channels).optional(),
+  status: orderStatus.optional(),
+  from: day.optional(),
+  to: day.optional(),
+  customerId: id.optional(),
+};
+
+export const ordersRoutes = {
+  listOrders: route({ ...orders.list(storeList(filters)), output: pageOf(order) }),
+  getOrder: orders.get,
+  createOrder: orders.create(sale),
+  advanceOrder: orders.action(
+    'advance',
+    'Move an order to its next step',
+    z.strictObject({ from: orderStatus.optional() }),
+  ),
+  payOrder: orders.action('payments', 'Take a payment', paymentFields),
+  refundOrder: orders.action('refund', 'Refund everything, chosen lines or an amount', refund),
+  cancelOrder: orders.action('cancel', 'Cancel an order', nothing),
+};

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { needs } from '../access/protected-fields';
+import { day, nothing } from '../contract/fields';
+import { pageOf, storeList, storeQuery } from '../contract/lists';
+import { route } from '../contract/route';
+import { shiftEntity } from '../shifts/contract';
+
+const summary = z.object({
+  salesTotalMinor: needs('reports.read', z.number()),
+  orderCount: needs('reports.read', z.number()),
+  cashInDrawerMinor: needs('cash.manage', z.number()),
+  lowStockCount: z.number(),
+  openPurchaseOrders: needs('purchasing.manage', z.number()),
+  unfinishedOrderCount: needs('orders.manage', z.number()),
+  nextShift: shiftEntity.nullable(),
+});
+export type Summary = z.output<typeof summary>;
+
+const report = z.object({
+  salesTotalMinor: z.number(),
+  orderCount: z.number(),
+  refundsMinor: z.number(),
+  salesByDay: z.array(z.object({ date: z.string(), totalMinor: z.number() })),
+  byPaymentMethod: z.array(z.object({ name: z.string(), totalMinor: z.number() })),
+  unpaidMinor: z.number(),
+  topProducts: z.array(z.object({ productId: z.string(), name: z.string(), qty: z.number(), totalMinor: z.number() })),
+  cashFlow: z.object({ inMinor: z.number(), outMinor: z.number(), netMinor: z.number() }),
+  floatsMinor: z.number(),
+  inventoryValueMinor: z.number(),
+});
+export type Report = z.output<typeof report>;
+
+const performanceRow = z.object({
+  memberId: z.string().nullable(),
+  name: z.string(),
+  salesTotalMinor: z.number(),
+  orderCount: z.number(),
+  hours: z.number(),
+});
+export type PerformanceRow = z.output<typeof performanceRow>;
+
+const range = { from: day, to: day };
+const home = { method: 'GET', access: 'home.read', input: nothing, output: summary } as const;
+
+export const reportsRoutes = {
+  getStoreSummary: route({
+    summary: 'Read the Home tiles of a store',
+    path: '/stores/:id/summary',
+    record: 'stores',
+    ...home,
+  }),
+  getBrandSummary: route({
+    summary: 'Read the Home tiles of all the caller’s stores',
+    path: '/brands/:id/summary',
+    record: 'brands',
+    ...home,
+  }),
+  getReport: route({
+    summary: 'Read sales, cash flow and inventory value',
+    method: 'GET',
+    path: '/reports',
+    access: 'reports.read',
+    input: storeQuery(range),
+    output: report,
+  }),
+  listPerformance: route({
+    summary: 'List each employee’s sales and hours',
+    method: 'GET',
+    path: '/performance',
+    access: 'reports.read',
+    input: storeList(range),
+    output: pageOf(performanceRow),
+  }),
+};
