@@ -1,0 +1,70 @@
+import { Refusal, routes } from '@backoffice/core';
+import type { Db } from '../../db/query-builder';
+import { asSystem, lockBrands } from '../../db/system';
+import { handleSignedIn } from '../../http/handlers';
+import { hasOwner, settleBrand } from '../members/changes';
+import { lockUser } from './users';
+
+/** The person's active memberships, read once their brands are locked. */
+export async function lockMemberships(db: Db, userId: string) {
+  const query = db
+    .selectFrom('memberships as m')
+    .innerJoin('brands', 'brands.id', 'm.brandId')
+    .selectAll('m')
+    .select('brands.name as brandName')
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('memberships as other')
+          .select('other.id')
+          .whereRef('other.brandId', '=', 'm.brandId')
+          .whereRef('other.id', '!=', 'm.id')
+          .where('other.status', '=', 'active'),
+      ).as('hasColleagues'),
+    )
+    .where('m.userId', '=', userId)
+    .where('m.status', '=', 'active')
+    .orderBy('brands.name');
+  await lockBrands(
+    db,
+    (await query.execute()).map((membership) => membership.brandId),
+  );
+  return query.execute();
+}
+
+async function markAccount(db: Db, userId: string, deletionRequestedAt: string | null) {
+  await lockUser(db, userId);
+  const memberships = await lockMemberships(db, userId);
+  await db.updateTable('users').set({ deletionRequestedAt }).where('id', '=', userId).execute();
+  await db
+    .updateTable('memberships')
+    .set({ awaitsDeletion: deletionRequestedAt !== null })
+    .where('userId', '=', userId)
+    .execute();
+  return memberships;
+}
+
+export const deletionHandlers = [
+  handleSignedIn(routes.requestDeletion, ({ services, caller }) =>
+    asSystem(services.database, async (db) => {
+      const now = services.now();
+      const memberships = await markAccount(db, caller.userId, now);
+      const stranded = [];
+      for (const membership of memberships) {
+        if (membership.hasColleagues && !(await hasOwner(db, membership.brandId))) stranded.push(membership);
+      }
+      if (stranded.length > 0) {
+        const [brands, brandIds] = [
+          stranded.map((m) => m.brandName).join(', '),
+          stranded.map((m) => m.brandId).join(','),
+        ];
+        throw new Refusal('sole_owner', { details: { brands, brandIds } });
+      }
+      for (const { brandId, id } of memberships) await settleBrand({ db, now, brandId, actorId: id });
+      await db.deleteFrom('signIns').where('userId', '=', caller.userId).execute();
+    }),
+  ),
+
+  handleSignedIn(routes.withdrawDeletion, async ({ services, caller }) => {
+    await asSystem(services.database, (db) => markAccount(db, caller.userId, null));
+  }),
+];

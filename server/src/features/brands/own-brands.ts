@@ -1,0 +1,60 @@
+import { routes } from '@backoffice/core';
+import { fetchPage } from '../../db/paging';
+import type { Db } from '../../db/query-builder';
+import { notFound } from '../../db/rows';
+import { asSystem } from '../../db/system';
+import { handleSignedIn } from '../../http/handlers';
+import { once } from '../../http/idempotency';
+import { lockLivingUser } from '../accounts/users';
+import { logAccess } from '../members/access-log';
+import { memberSearchKey } from '../members/rows';
+
+const brandsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('brands')
+    .innerJoin('memberships', 'memberships.brandId', 'brands.id')
+    .selectAll('brands')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.status', '=', 'active');
+
+export const ownBrandHandlers = [
+  handleSignedIn(routes.listBrands, ({ services, caller }, page) =>
+    asSystem(services.database, (db) =>
+      fetchPage(brandsOf(db, caller.userId), page, { by: { 'brands.name': 'text', 'brands.id': 'uuid' } }),
+    ),
+  ),
+
+  handleSignedIn(routes.createBrand, ({ services, caller, claim }, fields) =>
+    asSystem(services.database, async (db) => {
+      const now = services.now();
+      const { id: userId, name, email } = await lockLivingUser(db, caller.userId);
+      return once({ db, now }, userId, claim, {
+        async run() {
+          const brand = await db
+            .insertInto('brands')
+            .values({ ...fields, ownerId: userId, createdAt: now })
+            .returningAll()
+            .executeTakeFirstOrThrow();
+          const owner = await db
+            .insertInto('memberships')
+            .values({
+              brandId: brand.id,
+              userId,
+              name,
+              email,
+              searchKey: memberSearchKey(name, email),
+              role: 'owner',
+              storeIds: [],
+              status: 'active',
+              ownerSince: now,
+            })
+            .returningAll()
+            .executeTakeFirstOrThrow();
+          await logAccess({ db, now, brandId: brand.id, actorId: owner.id }, 'created', owner.id, null, owner);
+          return brand;
+        },
+        replay: (id) => brandsOf(db, userId).where('brands.id', '=', id).executeTakeFirstOrThrow(notFound),
+      });
+    }),
+  ),
+];

@@ -1,0 +1,51 @@
+import {
+  field,
+  limits,
+  messagesByField,
+  problemsIn,
+  Refusal,
+  takesQuery,
+  type Language,
+  type Route,
+} from '@backoffice/core';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+const pathValues = z.object({
+  id: field.id.optional(),
+  slug: z
+    .string()
+    .toLowerCase()
+    .regex(/^[a-z0-9-]+$/)
+    .optional(),
+});
+
+export function validated<Value>(schema: z.ZodType<Value>, value: unknown, language: Language): Value {
+  const parsed = schema.safeParse(value, { error: problemsIn(language) });
+  if (!parsed.success) throw new Refusal('invalid_input', { fields: messagesByField(parsed.error) });
+  return parsed.data;
+}
+
+export function readInput(route: Route, request: FastifyRequest, language: Language): object {
+  const path = pathValues.safeParse(request.params);
+  // An id that cannot exist is an unknown id.
+  if (!path.success) throw new Refusal('not_found');
+  return {
+    ...validated(route.input, takesQuery(route) ? request.query : (request.body ?? {}), language),
+    ...path.data,
+  };
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const part = request.isMultipart()
+    ? await request.file({ limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } }).catch(refuseUpload)
+    : undefined;
+  if (part?.fieldname !== 'file') throw new Refusal('invalid_input', { field: 'file' });
+  return part.toBuffer().catch(refuseUpload);
+}
+
+function refuseUpload(error: NodeJS.ErrnoException): never {
+  throw new Refusal(error.code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'malformed_request', {
+    field: 'file',
+  });
+}

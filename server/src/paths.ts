@@ -1,0 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
+// The build copies these beside the bundle, which runs from dist/ as this file runs from server/src/.
+const bundled = !import.meta.url.endsWith('.ts');
+const folder = (inBundle: string, inSource: string) =>
+  fileURLToPath(new URL(bundled ? inBundle : inSource, import.meta.url));
+
+export const migrationsFolder = folder('./migrations/', '../migrations/');
+export const browserAppFolder = folder('./app/', '../../dist/app/');
