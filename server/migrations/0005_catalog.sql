@@ -15,6 +15,7 @@ create table categories (
   sort integer not null default 0,
   unique (brand_id, id)
 );
+create index on categories (brand_id, sort, name_key, id);
 call app.protect_by_brand('categories');
 
 create table products (
@@ -31,11 +32,12 @@ create table products (
   item_id uuid,
   unique (brand_id, id),
   constraint products_category_fkey foreign key (brand_id, category_id) references categories (brand_id, id),
-  foreign key (brand_id, photo_id) references photos (brand_id, id),
+  constraint products_photo_fkey foreign key (brand_id, photo_id) references photos (brand_id, id),
   foreign key (brand_id, item_id) references items (brand_id, id)
 );
 create index on products (brand_id, name_key, id);
 create index on products (category_id, name_key, id);
+create index on products (photo_id) where photo_id is not null;
 call app.protect_by_brand('products', 'select, insert, update');
 
 create table recipe_lines (
@@ -78,4 +80,5 @@ create table addon_options (
   foreign key (brand_id, item_id) references items (brand_id, id)
 );
 create index on addon_options (group_id);
+create index on addon_options (item_id) where item_id is not null;
 call app.protect_by_brand('addon_options');

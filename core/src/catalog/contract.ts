@@ -16,6 +16,7 @@ import {
 import { brandList } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
+import type { Wording } from '../text/language';
 
 const category = z.object({ id: z.string(), brandId: z.string(), name: z.string(), sort: z.number() });
 export type Category = z.output<typeof category>;
@@ -51,13 +52,19 @@ const product = z.object({
 });
 export type Product = z.output<typeof product>;
 
-const addonOptionFields = z.strictObject({
-  id: id.optional(),
-  name,
-  priceDeltaMinor: signedAmount,
-  itemId: id.nullish(),
-  qty: positiveQuantity.nullish(),
-});
+const addonOptionFields = z
+  .strictObject({
+    id: id.optional(),
+    name,
+    priceDeltaMinor: signedAmount,
+    itemId: id.nullish(),
+    /** One unit of the item, unless given. */
+    qty: positiveQuantity.nullish(),
+  })
+  .refine(
+    (option) => !option.qty || Boolean(option.itemId),
+    problem({ en: 'Choose the item that this uses', es: 'Elige el artículo que consume' }, 'itemId'),
+  );
 const addonGroupFields = z
   .strictObject({
     id: id.optional(),
@@ -84,6 +91,47 @@ const addonGroupFields = z
     ),
   );
 
+export type AddonGroupFields = z.output<typeof addonGroupFields>;
+
+/** Marks each value that an earlier entry already has. */
+function refuseRepeats(
+  context: z.RefinementCtx,
+  wording: Wording,
+  entries: { value: string | undefined; path: PropertyKey[] }[],
+): void {
+  const seen = new Set<string>();
+  for (const { value, path } of entries) {
+    if (value === undefined) continue;
+    if (seen.has(value)) context.addIssue({ code: 'custom', ...problem(wording), path });
+    seen.add(value);
+  }
+}
+
+const recipe = z
+  .array(z.strictObject({ itemId: id, qty: positiveQuantity }))
+  .max(100)
+  .superRefine((lines, context) =>
+    refuseRepeats(
+      context,
+      { en: 'This ingredient is already in the recipe', es: 'Este ingrediente ya está en la receta' },
+      lines.map((line, index) => ({ value: line.itemId, path: [index, 'itemId'] })),
+    ),
+  );
+
+const addonGroups = z
+  .array(addonGroupFields)
+  .max(50)
+  .superRefine((groups, context) =>
+    refuseRepeats(
+      context,
+      { en: 'This id is given twice', es: 'Este id aparece dos veces' },
+      groups.flatMap((group, index) => [
+        { value: group.id, path: [index, 'id'] },
+        ...group.options.map((option, place) => ({ value: option.id, path: [index, 'options', place, 'id'] })),
+      ]),
+    ),
+  );
+
 const productFields = z.strictObject({
   categoryId: id,
   name,
@@ -92,12 +140,10 @@ const productFields = z.strictObject({
   photoUrl: clearable(text(500)),
   onlineVisible: z.boolean().optional(),
   active: z.boolean().optional(),
+  /** The stocked item that a sale takes one of, for as long as the product has no recipe. */
   itemId: id.nullish(),
-  recipe: z
-    .array(z.strictObject({ itemId: id, qty: positiveQuantity }))
-    .max(100)
-    .optional(),
-  addonGroups: z.array(addonGroupFields).max(50).optional(),
+  recipe: recipe.optional(),
+  addonGroups: addonGroups.optional(),
 });
 
 const access = { read: 'catalog.edit', write: 'catalog.edit' } as const;

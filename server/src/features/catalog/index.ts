@@ -1,3 +1,4 @@
-import type { Handler } from '../../http/handlers';
+import { categoryHandlers } from './categories';
+import { productHandlers } from './products';
 
-export const catalogHandlers: Handler[] = [];
+export const catalogHandlers = [...categoryHandlers, ...productHandlers];
