@@ -18,8 +18,8 @@ export const catalogErrors = {
   },
   not_a_photo: {
     status: 400,
-    en: 'This file is damaged, or is not a JPEG, PNG, WebP, AVIF, GIF or TIFF photo',
-    es: 'Este archivo está dañado o no es una foto JPEG, PNG, WebP, AVIF, GIF o TIFF',
+    en: 'This file is damaged, or is not a JPEG, PNG, WebP, AVIF or GIF photo',
+    es: 'Este archivo está dañado o no es una foto JPEG, PNG, WebP, AVIF o GIF',
   },
   photo_too_many_pixels: {
     status: 413,

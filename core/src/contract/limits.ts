@@ -2,6 +2,7 @@ export const limits = {
   jsonBytes: 1024 * 1024,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,
+  photoSide: 640,
   nameLength: 80,
   noteLength: 2000,
   orderLines: 200,
