@@ -25,12 +25,22 @@ create table stock_items (
   reorder_level numeric(15, 4) not null default 0,
   avg_unit_cost_minor bigint not null default 0,
   counted_at timestamptz(3),
+  -- Not indexed, so that a sale changes no index of this table.
+  low boolean not null generated always as (on_hand <= reorder_level) stored,
   unique (brand_id, store_id, id),
   constraint stock_items_item_key unique (item_id, store_id),
   foreign key (brand_id, store_id) references stores (brand_id, id),
   foreign key (brand_id, item_id) references items (brand_id, id)
 ) with (fillfactor = 50);
 call app.protect_by_store('stock_items', 'select, insert, update');
+
+-- Whether a store that the caller lacks has a level of the item.
+create function app.is_held_elsewhere(item uuid) returns boolean
+language sql stable security definer set search_path = public, pg_temp as $$
+  select not app.has_all_stores() and exists (
+    select from stock_items where item_id = item and brand_id = app.brand_id() and store_id <> all (app.store_ids()))
+$$;
+grant execute on function app.is_held_elsewhere to backoffice_request;
 
 create type movement_reason as enum ('sale', 'purchase', 'count', 'waste', 'correction', 'refund');
 

@@ -43,4 +43,5 @@ create table purchase_lines (
   foreign key (brand_id, store_id, stock_item_id) references stock_items (brand_id, store_id, id)
 );
 create index on purchase_lines (purchase_order_id);
+create index on purchase_lines (stock_item_id);
 call app.protect_by_store('purchase_lines');

@@ -1,3 +1,5 @@
-import type { Handler } from '../../http/handlers';
+import { itemHandlers } from './items';
+import { movementHandlers } from './movements';
+import { stockItemHandlers } from './stock-items';
 
-export const stockHandlers: Handler[] = [];
+export const stockHandlers = [...itemHandlers, ...stockItemHandlers, ...movementHandlers];

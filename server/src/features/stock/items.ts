@@ -1,0 +1,84 @@
+import { fold, itemKey, Refusal, routes, type Item } from '@backoffice/core';
+import { sql } from 'kysely';
+import { refuseOn } from '../../db/errors';
+import { matches } from '../../db/filters';
+import { fetchPage } from '../../db/paging';
+import type { MemberContext } from '../../http/context';
+import { handle } from '../../http/handlers';
+
+// An item is the part of a stock item that all the brand's stores share.
+
+type ItemFields = Omit<Item, 'id'>;
+
+const items = ({ db, brand }: MemberContext) =>
+  db.selectFrom('items').select(['id', 'name', 'unit', 'costPer']).where('brandId', '=', brand.id);
+
+const keysOf = (name: string) => ({ matchKey: itemKey(name), nameKey: fold(name) });
+
+/** The id of the brand's item of this name, which is added if there is none. */
+export async function joinItem(
+  context: MemberContext,
+  { name, unit, costPer }: Omit<ItemFields, 'costPer'> & { costPer?: number },
+): Promise<string> {
+  await context.db
+    .insertInto('items')
+    .values({ brandId: context.brand.id, name, unit, costPer: costPer ?? 1, ...keysOf(name) })
+    .onConflict((conflict) => conflict.constraint('items_name_key').doNothing())
+    .execute();
+  const item = await items(context)
+    .where('matchKey', '=', itemKey(name))
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new Refusal('item_name_taken', { field: 'name' }));
+  const details = { unit: item.unit, costPer: item.costPer };
+  if (unit !== item.unit) throw new Refusal('item_unit_differs', { field: 'unit', details: { unit: item.unit } });
+  if ((costPer ?? item.costPer) !== item.costPer)
+    throw new Refusal('item_cost_basis_differs', { field: 'costPer', details });
+  return item.id;
+}
+
+/** Whether any quantity of the item is on record. The caller must have every store that holds it. */
+async function isInUse({ db, brand }: MemberContext, itemId: string): Promise<boolean> {
+  // Waits for a first movement or purchase line that is being written.
+  await db.selectFrom('stockItems').select('id').where('itemId', '=', itemId).orderBy('id').forUpdate().execute();
+  const { rows } = await sql`
+    select from stock_items as level
+    where level.item_id = ${itemId} and (
+      exists (select from stock_movements where stock_item_id = level.id)
+      or exists (select from purchase_lines where stock_item_id = level.id)
+      or exists (select from recipe_lines where item_id = ${itemId})
+      or exists (select from addon_options where item_id = ${itemId})
+      or exists (select from products where brand_id = ${brand.id} and item_id = ${itemId}))`.execute(db);
+  return rows.length > 0;
+}
+
+async function isHeldElsewhere({ db }: MemberContext, itemId: string): Promise<boolean> {
+  const { rows } = await sql`select where app.is_held_elsewhere(${itemId})`.execute(db);
+  return rows.length > 0;
+}
+
+const differences = (item: ItemFields, changes: Partial<ItemFields>) =>
+  (['name', 'unit', 'costPer'] as const).filter((field) => (changes[field] ?? item[field]) !== item[field]);
+
+/** Changes what differs. A form that sends the present name and unit back needs no right to change them. */
+export async function changeItem(context: MemberContext, itemId: string, changes: Partial<ItemFields>): Promise<void> {
+  const item = items(context).where('id', '=', itemId);
+  if (differences(await item.executeTakeFirstOrThrow(), changes).length === 0) return;
+
+  // The lock keeps another store from joining the item, and a recipe from naming it, between the checks and the change.
+  const changed = differences(await item.forUpdate().executeTakeFirstOrThrow(), changes);
+  if (await isHeldElsewhere(context, itemId)) throw new Refusal('item_shared', { field: changed[0] });
+  const measure = changed.find((field) => field !== 'name');
+  if (measure && (await isInUse(context, itemId))) throw new Refusal('item_in_use', { field: measure });
+  await context.db
+    .updateTable('items')
+    .set({ ...changes, ...(changes.name !== undefined && keysOf(changes.name)) })
+    .where('id', '=', itemId)
+    .execute()
+    .catch(refuseOn('items_name_key', () => new Refusal('item_name_taken', { field: 'name' })));
+}
+
+export const itemHandlers = [
+  handle(routes.listItems, (context, input) =>
+    fetchPage(items(context).where(matches('nameKey', input.q)), input, { by: { nameKey: 'text', id: 'uuid' } }),
+  ),
+];

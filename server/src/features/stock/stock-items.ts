@@ -1,0 +1,56 @@
+import { Refusal, routes, type StockItem } from '@backoffice/core';
+import { refuseOn } from '../../db/errors';
+import { inStores, matches } from '../../db/filters';
+import { fetchPage } from '../../db/paging';
+import { hasChanges, notFound } from '../../db/rows';
+import type { MemberContext } from '../../http/context';
+import { handle } from '../../http/handlers';
+import { changeItem, joinItem } from './items';
+import { adjustStock } from './ledger';
+
+const stockItems = ({ db }: MemberContext) =>
+  db
+    .selectFrom('stockItems')
+    .innerJoin('items', 'items.id', 'stockItems.itemId')
+    .select(['stockItems.id', 'storeId', 'itemId', 'onHand', 'reorderLevel', 'low', 'avgUnitCostMinor'])
+    .select(['name', 'unit', 'costPer']);
+
+const readStockItem = (context: MemberContext, id: string): Promise<StockItem> =>
+  stockItems(context).where('stockItems.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+export const stockItemHandlers = [
+  handle(routes.listStockItems, (context, { q, low, ...page }) => {
+    const found = stockItems(context)
+      .where(inStores(context, 'stockItems'))
+      .where('items.brandId', '=', context.brand.id)
+      .where(matches('nameKey', q));
+    return fetchPage(low === undefined ? found : found.where('low', '=', low), page, {
+      by: { nameKey: 'text', 'stockItems.id': 'uuid' },
+    });
+  }),
+
+  handle(routes.getStockItem, (context, { id }) => readStockItem(context, id)),
+
+  handle(routes.createStockItem, {
+    async run(context, { name, unit, costPer, onHand, ...level }) {
+      const itemId = await joinItem(context, { name, unit, costPer });
+      const { id } = await context.db
+        .insertInto('stockItems')
+        .values({ ...level, itemId, brandId: context.brand.id, countedAt: onHand === undefined ? null : context.now })
+        .returning('id')
+        .executeTakeFirstOrThrow()
+        .catch(refuseOn('stock_items_item_key', () => new Refusal('item_already_stocked', { field: 'name' })));
+      // An opening zero writes no movement, which leaves the unit open to correction.
+      if (onHand) await adjustStock(context, id, { reason: 'count', counted: onHand });
+      return readStockItem(context, id);
+    },
+    replay: readStockItem,
+  }),
+
+  handle(routes.updateStockItem, async (context, { id, name, unit, costPer, ...level }) => {
+    const item = { name, unit, costPer };
+    if (hasChanges(item)) await changeItem(context, (await readStockItem(context, id)).itemId, item);
+    if (hasChanges(level)) await context.db.updateTable('stockItems').set(level).where('id', '=', id).execute();
+    return readStockItem(context, id);
+  }),
+];
