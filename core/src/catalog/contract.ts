@@ -162,7 +162,14 @@ export const catalogRoutes = {
   createCategory: categories.create(categoryFields.extend({ brandId: id })),
   updateCategory: categories.update(categoryFields.partial()),
   deleteCategory: categories.remove,
-  listProducts: products.list(brandList({ categoryId: id.optional(), active: flag.optional(), q: searchText })),
+  listProducts: products.list(
+    brandList({
+      categoryId: id.optional(),
+      active: flag.optional(),
+      q: searchText,
+      orderBy: z.enum(['name', 'category']).optional(),
+    }),
+  ),
   getProduct: products.get,
   createProduct: products.create(productFields.extend({ brandId: id })),
   updateProduct: products.update(productFields.partial()),

@@ -9,12 +9,7 @@ async function openCafe() {
   const business = await createBusiness(server);
   const { owner, brandId } = business;
   const addItem = async (name) =>
-    (
-      await server.query(
-        "insert into items (brand_id,name,match_key,name_key,unit,cost_per) values ($1,$2,$2,$2,'g',1) returning id",
-        [brandId, name],
-      )
-    )[0].id;
+    (await owner.call('createStockItem', { storeId: business.storeA.id, name, unit: 'g', reorderLevel: 0 })).itemId;
   const category = await owner.call('createCategory', { brandId, name: 'Coffee' });
   const plain = { brandId, categoryId: category.id, name: 'Latte', priceMinor: 400, taxRatePct: 8.875 };
   const [beans, oats] = [await addItem('Beans'), await addItem('Oats')];
@@ -183,6 +178,9 @@ test('the list is searched, filtered and paged', async () => {
   expect(await names({ active: false })).toEqual(['americano']);
   expect(await names({ categoryId: cakes.id })).toEqual(['Brownie 70%']);
   expect(await names({ cursor: (await list({ limit: 2 })).nextCursor })).toEqual(['Café con leche']);
+  expect(await names({ orderBy: 'category' })).toEqual(['americano', 'Café con leche', 'Brownie 70%']);
+  const { nextCursor } = await list({ orderBy: 'category', limit: 1 });
+  expect(await names({ orderBy: 'category', cursor: nextCursor })).toEqual(['Café con leche', 'Brownie 70%']);
   expect(await owner.attempt('listProducts', { brandId, categoryId: cakes.id })).toMatchObject(
     refused(404, 'not_found', 'categoryId'),
   );

@@ -12,6 +12,9 @@ import { productRows } from './product-rows';
 
 type Parts = Pick<RouteInput<typeof routes.updateProduct>, 'recipe' | 'addonGroups'>;
 
+const byName = { 'products.nameKey': 'text', 'products.id': 'uuid' } as const;
+const byCategory = { 'categories.sort': 'bigint', 'categories.nameKey': 'text', 'categories.id': 'uuid' } as const;
+
 const readProduct = ({ db }: MemberContext, id: string): Promise<Product> =>
   productRows(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
@@ -39,12 +42,18 @@ async function saveParts(context: MemberContext, id: string, { recipe, addonGrou
 }
 
 export const productHandlers = [
-  handle(routes.listProducts, async (context, { brandId, categoryId, active, q, ...page }) => {
+  handle(routes.listProducts, async (context, { brandId, categoryId, active, q, orderBy, ...page }) => {
     await checkIds(context, 'categories', { categoryId });
-    let products = productRows(context.db).where('brandId', '=', brandId).where(matches('nameKey', q));
+    let products = productRows(context.db)
+      .where('products.brandId', '=', brandId)
+      .where(matches('products.nameKey', q));
     if (categoryId) products = products.where('categoryId', '=', categoryId);
     if (active !== undefined) products = products.where('active', '=', active);
-    return fetchPage(products, page, { by: { nameKey: 'text', id: 'uuid' } });
+    if (orderBy !== 'category') return fetchPage(products, page, { by: byName });
+    const inCategories = products
+      .innerJoin('categories', 'categories.id', 'products.categoryId')
+      .where('categories.brandId', '=', brandId);
+    return fetchPage(inCategories, page, { by: { ...byCategory, ...byName } });
   }),
 
   handle(routes.getProduct, (context, { id }) => readProduct(context, id)),
