@@ -17,3 +17,10 @@ export function languageOf(tags: string | undefined): Language {
   }
   return 'en';
 }
+
+/** That language with the region it was asked for in, such as es-MX, which decides how money is written. */
+export function localeOf(tags: string | undefined): string {
+  const language = languageOf(tags);
+  const region = tags?.match(new RegExp(`\\b${language}[-_]([a-z]{2}|419)\\b`, 'i'))?.[1];
+  return region ? `${language}-${region.toUpperCase()}` : language;
+}

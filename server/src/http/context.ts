@@ -8,10 +8,14 @@ import type { Claim } from './idempotency';
 export interface Visit {
   services: Services;
   language: Language;
+  /** The language with the client's region, for writing money. */
+  locale: string;
   /** The client's network address, for limits. */
   address: string;
   claim: Claim | undefined;
   setHeader: (name: string, value: string) => void;
+  /** For a page, which says what went wrong itself. */
+  setStatus: (status: number) => void;
 }
 
 export interface SignedInVisit extends Visit {

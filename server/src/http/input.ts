@@ -16,7 +16,8 @@ const pathValues = z.object({
   slug: z
     .string()
     .toLowerCase()
-    .regex(/^[a-z0-9-]+$/)
+    // One that cannot exist becomes one that does not, so that the menu can answer with a page.
+    .transform((slug) => (/^[a-z0-9-]+$/.test(slug) ? slug : ''))
     .optional(),
 });
 

@@ -1,4 +1,13 @@
-import { languageOf, permissions, Refusal, roles, successStatus, visibleTo, type Route } from '@backoffice/core';
+import {
+  languageOf,
+  localeOf,
+  permissions,
+  Refusal,
+  roles,
+  successStatus,
+  visibleTo,
+  type Route,
+} from '@backoffice/core';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readAccessToken, type Caller } from '../security/tokens';
@@ -54,17 +63,29 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
       onRequest: route.access === 'public' ? [] : [authenticate],
       async handler(request, reply) {
         const language = languageOf(request.headers['accept-language']);
+        const locale = localeOf(request.headers['accept-language']);
         const input = readInput(route, request, language);
         const file = route.upload && (await readUpload(request));
         const claim = claimOf(services.keys, route, request.headers['idempotency-key'], input, file);
         const setHeader = (name: string, value: string) => void reply.header(name, value);
+        const setStatus = (status: number) => void reply.status(status);
         setHeader('cache-control', 'no-store');
+        setStatus(successStatus(route));
 
         const { body, role } = await answer(
-          { services, language, address: normalizeIP(request.ip), caller: request.caller, claim, file, setHeader },
+          {
+            services,
+            language,
+            locale,
+            address: normalizeIP(request.ip),
+            caller: request.caller,
+            claim,
+            file,
+            setHeader,
+            setStatus,
+          },
           input,
         );
-        reply.status(successStatus(route));
         if (route.serves) return reply.type(route.serves).send(body);
         // Without a membership the reply gets the fewest fields.
         return reply.send(outputs.get(role ?? 'staff')?.parse(body));
