@@ -11,6 +11,7 @@ begin
     when 'customers' then select brand_id into brand from customers where id = target;
     when 'stock_items' then select brand_id, store_id into brand, store from stock_items where id = target;
     when 'purchase_orders' then select brand_id, store_id into brand, store from purchase_orders where id = target;
+    when 'purchase_lines' then select brand_id, store_id into brand, store from purchase_lines where id = target;
     when 'payment_methods' then select brand_id, store_id into brand, store from payment_methods where id = target;
     when 'orders' then select brand_id, store_id into brand, store from orders where id = target;
     when 'shifts' then select brand_id, store_id into brand, store from shifts where id = target;

@@ -12,6 +12,7 @@ export type RecordKind =
   | 'stock_items'
   | 'suppliers'
   | 'purchase_orders'
+  | 'purchase_lines'
   | 'payment_methods'
   | 'orders'
   | 'shifts'
