@@ -45,6 +45,7 @@ const purchaseLine = z.object({
   qtyReceived: z.number(),
   unitCostMinor: z.number(),
 });
+export type PurchaseLine = z.output<typeof purchaseLine>;
 const purchaseOrder = z.object({
   id: z.string(),
   storeId: z.string(),
@@ -63,12 +64,9 @@ const purchaseOrderFields = z.strictObject({
     .min(1)
     .max(limits.orderLines),
 });
-const receipt = z.strictObject({
-  lines: z
-    .array(z.strictObject({ lineId: id, qty: positiveQuantity, unitCostMinor: amount.optional() }))
-    .min(1)
-    .max(limits.orderLines),
-});
+const receiptLine = z.strictObject({ lineId: id, qty: positiveQuantity, unitCostMinor: amount.optional() });
+export type ReceiptLine = z.output<typeof receiptLine>;
+const receipt = z.strictObject({ lines: z.array(receiptLine).min(1).max(limits.orderLines) });
 
 const suppliers = resource({
   noun: 'supplier',

@@ -1,1 +1,4 @@
 export * from './contract';
+export * from './costs';
+export * from './flow';
+export * from './receipts';

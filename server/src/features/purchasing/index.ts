@@ -1,3 +1,5 @@
-import type { Handler } from '../../http/handlers';
+import { purchaseOrderHandlers } from './purchase-orders';
+import { receivingHandlers } from './receiving';
+import { supplierHandlers } from './suppliers';
 
-export const purchasingHandlers: Handler[] = [];
+export const purchasingHandlers = [...supplierHandlers, ...purchaseOrderHandlers, ...receivingHandlers];

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { createBusiness, refused } from '../../../test/support/people';
+import { startTestServer } from '../../../test/support/server';
+
+const server = await startTestServer();
+const { brandId, storeB, owner, manager } = await createBusiness(server);
+
+test('a supplier is added, found, edited and deleted', async () => {
+  const supplier = await manager.call('createSupplier', {
+    brandId,
+    name: 'Molino Pérez',
+    email: ' Sales@Mill.Example ',
+  });
+  const { id } = supplier;
+  expect(supplier).toEqual({
+    id,
+    brandId,
+    name: 'Molino Pérez',
+    email: 'sales@mill.example',
+    phone: null,
+    notes: null,
+  });
+  expect((await owner.call('listSuppliers', { brandId, q: 'PEREZ' })).items).toEqual([supplier]);
+  expect(await manager.call('updateSupplier', { id })).toEqual(supplier);
+
+  await manager.call('updateSupplier', { id, name: 'Harinas', email: '', phone: '555 0100' });
+  expect((await owner.call('listSuppliers', { brandId, q: 'harina' })).items).toEqual([
+    { ...supplier, name: 'Harinas', email: null, phone: '555 0100' },
+  ]);
+
+  await manager.call('deleteSupplier', { id });
+  expect(await owner.attempt('getSupplier', { id })).toMatchObject(refused(404, 'not_found'));
+});
+
+test.each([
+  ['name', ' '],
+  ['email', 'mill'],
+  ['notes', 'x'.repeat(2001)],
+])('a bad %s is named', async (field, value) => {
+  expect(await owner.attempt('createSupplier', { brandId, name: 'Mill', [field]: value })).toMatchObject(
+    refused(400, 'invalid_input', field),
+  );
+});
+
+test('a supplier with a purchase order stays, even if the order is in a store that the caller lacks', async () => {
+  const { id } = await owner.call('createSupplier', { brandId, name: 'Dairy' });
+  const milk = await owner.call('createStockItem', { storeId: storeB.id, name: 'Milk', unit: 'l', reorderLevel: 0 });
+  const lines = [{ stockItemId: milk.id, qtyOrdered: 1, unitCostMinor: 90 }];
+  await owner.call('createPurchaseOrder', { storeId: storeB.id, supplierId: id, lines });
+  expect((await manager.call('listPurchaseOrders', { brandId })).items).toEqual([]);
+  expect(await manager.attempt('deleteSupplier', { id })).toMatchObject(refused(409, 'supplier_in_use'));
+  expect(await manager.call('getSupplier', { id })).toMatchObject({ name: 'Dairy' });
+});
