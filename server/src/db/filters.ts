@@ -13,11 +13,14 @@ export function inStores({ brand, storeIds }: BrandContext, table: string): Expr
 export const isAnyOf = (column: string, values: readonly string[]): Expression<boolean> =>
   sql`${sql.ref(column)} = any(${values})`;
 
+/** The LIKE pattern that finds a word as it is written, wildcards included. */
+export const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
 /** Every word of the search occurs in a folded column. No search matches everything. */
 export function matches(column: string, search: string | undefined): Expression<boolean> {
   const patterns = fold(search ?? '')
     .split(' ')
     .filter(Boolean)
-    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    .map(containing);
   return patterns.length === 0 ? sql`true` : sql`${sql.ref(column)} like all(${patterns})`;
 }

@@ -15,7 +15,7 @@ export interface Ordering {
   descending?: boolean;
 }
 
-function decode(cursor: string, types: (keyof typeof keyTypes)[]): unknown[] {
+export function decodeCursor(cursor: string, types: (keyof typeof keyTypes)[]): unknown[] {
   try {
     const values = z
       .array(z.unknown())
@@ -38,7 +38,7 @@ export async function fetchPage<Tables, From extends keyof Tables, Row extends o
   let page = query.limit(limit + 1);
   for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
   if (cursor !== undefined) {
-    const values = decode(cursor, types);
+    const values = decodeCursor(cursor, types);
     const after = types.map((type, index) => sql`${values[index]}::${sql.raw(type)}`);
     page = page.where(sql<boolean>`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(after)})`);
   }
