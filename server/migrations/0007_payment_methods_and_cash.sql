@@ -11,6 +11,7 @@ create table payment_methods (
   unique (brand_id, store_id, id),
   foreign key (brand_id, store_id) references stores (brand_id, id)
 );
+create index on payment_methods (store_id, seq);
 call app.protect_by_store('payment_methods');
 
 create table cash_entries (

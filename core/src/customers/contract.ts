@@ -3,6 +3,7 @@ import { needs } from '../access/protected-fields';
 import { resource } from '../contract/crud';
 import { clearable, email, id, name, note, phone, searchText } from '../contract/fields';
 import { brandList, pageOf } from '../contract/lists';
+import { problem } from '../contract/problems';
 import { route } from '../contract/route';
 
 const customer = z.object({
@@ -16,9 +17,17 @@ const customer = z.object({
   points: z.number(),
 });
 export type Customer = z.output<typeof customer>;
+const pointAdjustment = z.object({
+  id: z.string(),
+  delta: z.number(),
+  note: z.string(),
+  userName: z.string().nullable(),
+  at: z.string(),
+});
 const fullCustomer = customer.extend({
   totalSpendMinor: needs('customers.history', z.number()),
   visitCount: needs('customers.history', z.number()),
+  latestAdjustments: needs('customers.edit', z.array(pointAdjustment)),
 });
 export type FullCustomer = z.output<typeof fullCustomer>;
 
@@ -48,6 +57,13 @@ export const customersRoutes = {
   adjustPoints: customers.action(
     'points',
     'Adjust a customer’s points',
-    z.strictObject({ delta: z.int().min(-1_000_000_000).max(1_000_000_000), note: note.optional() }),
+    z.strictObject({
+      delta: z
+        .int()
+        .min(-1_000_000_000)
+        .max(1_000_000_000)
+        .refine((delta) => delta !== 0, problem({ en: 'Enter at least 1 point', es: 'Escribe al menos 1 punto' })),
+      note: note.optional(),
+    }),
   ),
 };

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { resource } from '../contract/crud';
 import { amount, id, name, note } from '../contract/fields';
 import { pageOf, storeList } from '../contract/lists';
+import { problem } from '../contract/problems';
 import { route } from '../contract/route';
+import { cashKinds, manualCashKinds } from './cash';
 
 export const paymentMethodTypes = ['cash', 'card_terminal', 'online_card', 'other'] as const;
-export const manualCashKinds = ['float', 'pay_in', 'pay_out'] as const;
-export const cashKinds = [...manualCashKinds, 'sale_cash', 'refund_cash'] as const;
 
 const paymentMethod = z.object({
   id: z.string(),
@@ -58,7 +58,12 @@ export const paymentsRoutes = {
     summary: 'Record an opening float, a pay-in or a pay-out',
     method: 'POST',
     ...cashEntries,
-    input: z.strictObject({ storeId: id, kind: z.enum(manualCashKinds), amountMinor: amount, note: note.optional() }),
+    input: z
+      .strictObject({ storeId: id, kind: z.enum(manualCashKinds), amountMinor: amount, note: note.optional() })
+      .refine(
+        (entry) => entry.kind === 'float' || entry.amountMinor > 0,
+        problem({ en: 'Must be more than 0', es: 'Debe ser mayor que 0' }, 'amountMinor'),
+      ),
     output: cashEntry,
     creates: true,
   }),

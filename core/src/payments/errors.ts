@@ -1,3 +1,19 @@
 import type { ErrorTable } from '../contract/errors';
 
-export const paymentsErrors = {} satisfies ErrorTable;
+export const paymentsErrors = {
+  method_in_use: {
+    status: 409,
+    en: 'This payment method has been used, so it can only be disabled',
+    es: 'Este método de pago ya se usó, así que solo se puede desactivar',
+  },
+  method_type_fixed: {
+    status: 409,
+    en: 'This payment method has been used, so its type cannot change',
+    es: 'Este método de pago ya se usó, así que su tipo no puede cambiar',
+  },
+  last_enabled_method: {
+    status: 409,
+    en: 'At least one payment method must stay enabled',
+    es: 'Al menos un método de pago debe seguir activo',
+  },
+} satisfies ErrorTable;

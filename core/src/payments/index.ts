@@ -1,1 +1,2 @@
+export * from './cash';
 export * from './contract';

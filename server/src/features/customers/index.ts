@@ -1,3 +1,6 @@
-import type { Handler } from '../../http/handlers';
+import { customerHandlers } from './customers';
+import { searchHandler } from './search';
 
-export const customersHandlers: Handler[] = [];
+export { findOrAddCustomer } from './find-or-add';
+
+export const customersHandlers = [searchHandler, ...customerHandlers];

@@ -1,3 +1,4 @@
-import type { Handler } from '../../http/handlers';
+import { cashEntryHandlers } from './cash-entries';
+import { methodHandlers } from './methods';
 
-export const paymentsHandlers: Handler[] = [];
+export const paymentsHandlers = [...methodHandlers, ...cashEntryHandlers];

@@ -1,0 +1,39 @@
+import { customerSearchWords, fold, phoneDigits } from '@backoffice/core';
+import type { BrandContext } from '../../http/context';
+
+export interface Contact {
+  name: string;
+  phone?: string | null;
+  email?: string | null;
+}
+
+export const customerColumns = [
+  'id',
+  'brandId',
+  'name',
+  'phone',
+  'email',
+  'notes',
+  'marketingConsent',
+  'points',
+] as const;
+
+/** The columns by which a customer is sorted, matched and searched. */
+export function keysOf({ name, phone, email }: Contact) {
+  const digits = phone ? phoneDigits(phone) : null;
+  return {
+    nameKey: fold(name),
+    phoneDigits: digits,
+    searchKey: customerSearchWords([name, email, digits].join(' ')).join(' '),
+  };
+}
+
+export const insertCustomer = (
+  { db, brand }: BrandContext,
+  fields: Contact & { notes?: string | null; marketingConsent?: boolean },
+) =>
+  db
+    .insertInto('customers')
+    .values({ ...fields, ...keysOf(fields), brandId: brand.id })
+    .returning(customerColumns)
+    .executeTakeFirstOrThrow();
