@@ -14,6 +14,7 @@ begin
     when 'purchase_lines' then select brand_id, store_id into brand, store from purchase_lines where id = target;
     when 'payment_methods' then select brand_id, store_id into brand, store from payment_methods where id = target;
     when 'orders' then select brand_id, store_id into brand, store from orders where id = target;
+    when 'order_lines' then select brand_id, store_id into brand, store from order_lines where id = target;
     when 'shifts' then select brand_id, store_id into brand, store from shifts where id = target;
   end case;
 end $$;

@@ -15,6 +15,7 @@ export type RecordKind =
   | 'purchase_lines'
   | 'payment_methods'
   | 'orders'
+  | 'order_lines'
   | 'shifts'
   | 'customers';
 
