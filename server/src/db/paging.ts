@@ -27,12 +27,12 @@ export function decodeCursor(cursor: string, types: (keyof typeof keyTypes)[]): 
   }
 }
 
-/** One page by keyset, so that a late page costs the same as the first. */
-export async function fetchPage<Tables, From extends keyof Tables, Row extends object>(
+/** Narrows a query to one page and a row more. A list that merges several subqueries applies it to each. */
+export function limitToPage<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
   { limit, cursor }: { limit: number; cursor?: string },
   { by, descending }: Ordering,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Tables, From, Row> {
   const columns = Object.keys(by).map((column) => sql.ref(column));
   const types = Object.values(by);
   let page = query.limit(limit + 1);
@@ -42,6 +42,17 @@ export async function fetchPage<Tables, From extends keyof Tables, Row extends o
     const after = types.map((type, index) => sql`${values[index]}::${sql.raw(type)}`);
     page = page.where(sql<boolean>`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(after)})`);
   }
+  return page;
+}
+
+/** One page by keyset, so that a late page costs the same as the first. */
+export async function fetchPage<Tables, From extends keyof Tables, Row extends object>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  { limit, cursor }: { limit: number; cursor?: string },
+  ordering: Ordering,
+): Promise<Page<Row>> {
+  const columns = Object.keys(ordering.by).map((column) => sql.ref(column));
+  const page = limitToPage(query, { limit, cursor }, ordering);
   const rows = (await page.select(columns.map((column, index) => column.as(`key${index}`))).execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const keys = last && columns.map((_, index): unknown => Reflect.get(last, `key${index}`));
