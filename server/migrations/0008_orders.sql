@@ -32,11 +32,14 @@ create table orders (
   unique (id, brand_id, store_id),
   unique (store_id, number),
   foreign key (brand_id, store_id) references stores (brand_id, id),
-  foreign key (brand_id, customer_id) references customers (brand_id, id) on delete set null (customer_id),
+  constraint orders_customer_fkey foreign key (brand_id, customer_id) references customers (brand_id, id) on delete set null (customer_id),
   foreign key (brand_id, employee_id) references memberships (brand_id, id)
 );
-create index on orders (store_id, created_at, number);
-create index on orders (brand_id, created_at, number, id);
+-- A list merges the newest orders of each channel, so these four serve every mix of its filters.
+create index on orders (store_id, channel, created_at, number, id);
+create index on orders (brand_id, channel, created_at, number, id);
+create index on orders (store_id, status, channel, created_at, number, id);
+create index on orders (brand_id, status, channel, created_at, number, id);
 create index on orders (customer_id, created_at) where customer_id is not null;
 create index on orders (store_id, created_at) where status not in ('completed', 'cancelled');
 call app.protect_by_store('orders', 'select, insert, update');

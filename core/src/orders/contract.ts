@@ -3,6 +3,7 @@ import { resource } from '../contract/crud';
 import { amount, clearable, day, id, instant, nothing, text } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { pageOf, storeList } from '../contract/lists';
+import { problem } from '../contract/problems';
 import { route } from '../contract/route';
 import { orderStatus } from './flow';
 
@@ -38,6 +39,7 @@ const orderLine = z.object({
   addonOptionIds: z.array(z.string()),
   addons: z.array(z.object({ id: z.string(), name: z.string(), priceDeltaMinor: z.number() })),
 });
+export type OrderLine = z.output<typeof orderLine>;
 const payment = z.object({
   id: z.string(),
   methodId: z.string(),
@@ -46,6 +48,7 @@ const payment = z.object({
   kind: z.enum(['payment', 'refund']),
   at: z.string(),
 });
+export type OrderPayment = z.output<typeof payment>;
 const fullOrder = order.extend({
   flow: z.array(z.string()),
   customerName: z.string().nullable(),
@@ -63,29 +66,60 @@ export const orderedLine = z.strictObject({
   addonOptionIds: z.array(id).max(200).optional(),
 });
 const paymentFields = z.strictObject({ methodId: id, amountMinor: amount.positive().optional() });
+export type WantedPayment = z.output<typeof paymentFields>;
 
-const sale = z.strictObject({
-  storeId: id,
-  lines: z
-    .array(orderedLine.extend({ unitPriceMinor: amount.optional() }))
-    .min(1)
-    .max(limits.orderLines),
-  payments: z.array(paymentFields).max(20).optional(),
-  customerId: id.nullish(),
-  employeeId: id.nullish(),
-  externalPaymentRef: clearable(text(200)),
-  complete: z.boolean().optional(),
-  createdAt: instant.optional(),
-});
-const refund = z.strictObject({
-  lines: z
-    .array(z.strictObject({ lineId: id, qty: lineQuantity }))
-    .min(1)
-    .max(limits.orderLines)
-    .optional(),
-  amountMinor: amount.positive().optional(),
-  methodId: id.optional(),
-});
+const sale = z
+  .strictObject({
+    storeId: id,
+    lines: z
+      .array(orderedLine.extend({ unitPriceMinor: amount.optional() }))
+      .min(1)
+      .max(limits.orderLines),
+    payments: z
+      .array(paymentFields)
+      .max(20)
+      .refine(
+        (payments) => payments.filter(({ amountMinor }) => amountMinor === undefined).length <= 1,
+        problem({ en: 'Only one payment can be for the rest', es: 'Solo un pago puede ser por el resto' }),
+      )
+      .optional(),
+    customerId: id.nullish(),
+    employeeId: id.nullish(),
+    externalPaymentRef: clearable(text(200)),
+    complete: z.boolean().optional(),
+    createdAt: instant.optional(),
+  })
+  .superRefine(({ lines, createdAt }, context) => {
+    const index = lines.findIndex((line) => line.unitPriceMinor !== undefined);
+    if (index >= 0 && createdAt === undefined)
+      context.addIssue({
+        code: 'custom',
+        ...problem(
+          {
+            en: 'Only a sale with createdAt can state its price',
+            es: 'Solo una venta con createdAt puede indicar su precio',
+          },
+          `lines.${index}.unitPriceMinor`,
+        ),
+      });
+  });
+export type NewSale = z.output<typeof sale>;
+
+const refund = z
+  .strictObject({
+    lines: z
+      .array(z.strictObject({ lineId: id, qty: lineQuantity }))
+      .min(1)
+      .max(limits.orderLines)
+      .optional(),
+    amountMinor: amount.positive().optional(),
+    methodId: id.optional(),
+  })
+  .refine(
+    ({ lines, amountMinor }) => lines === undefined || amountMinor === undefined,
+    problem({ en: 'Refund either lines or an amount', es: 'Reembolsa líneas o un importe, no ambos' }, 'amountMinor'),
+  );
+export type WantedRefund = z.output<typeof refund>;
 
 const orders = resource({
   noun: 'order',

@@ -24,3 +24,11 @@ export const orderFlow = z
     (steps) => new Set(steps).size === steps.length,
     problem({ en: 'Each step can appear only once', es: 'Cada paso solo puede aparecer una vez' }),
   );
+
+/** The steps that an order has yet to take. A cancelled one has none. */
+export const stepsAhead = ({ flow, status }: { flow: string[]; status: string }): string[] =>
+  status === CANCELLED ? [] : flow.slice(flow.indexOf(status) + 1);
+
+/** The statuses that a new order passes through at once: the first step, and the last for a finished sale. */
+export const openingSteps = (flow: string[], complete: boolean): string[] =>
+  flow.filter((step, index) => index === 0 || (complete && step === COMPLETED));

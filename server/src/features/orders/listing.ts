@@ -1,0 +1,54 @@
+import {
+  channels,
+  endOfDay,
+  reachOf,
+  startOfDay,
+  type Order,
+  type Page,
+  type RouteInput,
+  type routes,
+} from '@backoffice/core';
+import { sql } from 'kysely';
+import { inStores } from '../../db/filters';
+import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
+import type { MemberContext } from '../../http/context';
+import { checkIds } from '../../http/guard';
+
+type Filters = RouteInput<typeof routes.listOrders>;
+
+const newestFirst: Ordering = { by: { createdAt: 'timestamptz', number: 'bigint', id: 'uuid' }, descending: true };
+
+function matching({ db, brand }: MemberContext, { status, from, to }: Filters) {
+  let query = db
+    .selectFrom('orders')
+    .select(['id', 'storeId', 'number', 'channel', 'status', 'customerId', 'employeeId', 'createdAt'])
+    .select(['subtotalMinor', 'taxMinor', 'totalMinor', 'paidMinor', 'refundedMinor', 'externalPaymentRef']);
+  if (status) query = query.where('status', '=', status);
+  if (from) query = query.where('createdAt', '>=', startOfDay(from, brand.timezone));
+  if (to) query = query.where('createdAt', '<', endOfDay(to, brand.timezone));
+  return query;
+}
+
+export async function listOrders(context: MemberContext, filters: Filters): Promise<Page<Order>> {
+  const { db, brand, member, storeIds } = context;
+  const { customerId, storeId, channel } = filters;
+  const orders = matching(context, filters);
+
+  if (customerId) {
+    await checkIds(context, 'customers', { customerId });
+    const ofCustomer = orders.where('customerId', '=', customerId).where(inStores(context, 'orders'));
+    return fetchPage(channel ? ofCustomer.where('channel', '=', channel) : ofCustomer, filters, newestFirst);
+  }
+
+  // Each place and channel is one range of an index, so a page never reads past orders that it does not want.
+  const isWholeBrand = !storeId && reachOf(member.role, 'orders.manage') === 'brand';
+  const [placeColumn, places] = isWholeBrand ? ['brandId', [brand.id]] : ['storeId', storeIds];
+  const range = orders.where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place and channel = wanted.way`);
+  const ranges = sql`(select place, way from unnest(${places}::uuid[]) as place,
+    unnest(${channel ? [channel] : channels}::text[]) as way)`;
+  const merged = db
+    .selectFrom(ranges.as('wanted'))
+    .crossJoinLateral(limitToPage(range, filters, newestFirst).as('newest'))
+    .selectAll('newest');
+  return fetchPage(merged, { limit: filters.limit }, newestFirst);
+}
