@@ -17,6 +17,12 @@ for (const fields of [
 ])
   await owner.call('createCustomer', { brandId, ...fields });
 
+// Enough others that rare words go through the trigram index.
+await server.query(
+  `insert into customers (brand_id, name, name_key, search_key) select $1, 'X', 'x', 'x' from generate_series(1, 300)`,
+  [brandId],
+);
+
 const namesFound = async (q) => (await staff.call('listCustomers', { brandId, q })).items.map(({ name }) => name);
 
 test.each([
