@@ -28,6 +28,21 @@ test('an unused method can be renamed, given another type and deleted', async ()
   expect(await methodsOf(storeId)).toMatchObject([{ name: 'Cash' }]);
 });
 
+test('a used method can be renamed and disabled, but not deleted or given another type', async () => {
+  const { storeId, card } = await storeWithCashAndCard();
+  const { id } = card;
+  const { id: categoryId } = await owner.call('createCategory', { brandId, name: 'Drinks' });
+  const tea = await owner.call('createProduct', { brandId, categoryId, name: 'Tea', priceMinor: 300, taxRatePct: 0 });
+  await owner.call('createOrder', { storeId, lines: [{ productId: tea.id, qty: 1 }], payments: [{ methodId: id }] });
+  expect(await methodsOf(storeId)).toMatchObject([{ used: false }, { used: true }]);
+  expect(await owner.attempt('deletePaymentMethod', { id })).toMatchObject(refused(409, 'method_in_use'));
+  expect(await owner.attempt('updatePaymentMethod', { id, type: 'cash' })).toMatchObject(
+    refused(409, 'method_type_fixed', 'type'),
+  );
+  const changes = { name: 'Old terminal', type: 'card_terminal', enabled: false };
+  expect(await owner.call('updatePaymentMethod', { id, ...changes })).toMatchObject(changes);
+});
+
 test('the last enabled method can be neither disabled nor deleted', async () => {
   const { cash, card } = await storeWithCashAndCard();
   await owner.call('updatePaymentMethod', { id: card.id, enabled: false });
