@@ -1,3 +1,3 @@
-import type { Handler } from '../../http/handlers';
+import { summaryHandlers } from './summary';
 
-export const reportsHandlers: Handler[] = [];
+export const reportsHandlers = [...summaryHandlers];

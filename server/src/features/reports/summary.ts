@@ -1,0 +1,55 @@
+import { openPurchaseStatuses, routes, type Shift, type Summary } from '@backoffice/core';
+import { sql } from 'kysely';
+import type { MemberContext } from '../../http/context';
+import { handle } from '../../http/handlers';
+import { shiftRows } from '../shifts/rows';
+
+/** Every phone polls this, so it is one query, and each store costs a few index lookups. */
+async function readSummary(context: MemberContext): Promise<Summary> {
+  const { db, brand, storeIds, memberId, now } = context;
+  // In any of the caller's stores: nobody should miss a shift because Home shows another store.
+  const nextShift = shiftRows(context)
+    .where('memberId', '=', memberId)
+    .where('endsAt', '>', now)
+    .orderBy('endsAt')
+    .limit(1);
+
+  const summary = await db
+    .selectFrom(
+      sql<Omit<Summary, 'nextShift'>>`(
+        select
+          coalesce(sum(sales.amount_minor), 0) as sales_total_minor,
+          coalesce(sum(sales.count), 0) as order_count,
+          coalesce(sum((select balance_minor from cash_drawers where store_id = store)), 0) as cash_in_drawer_minor,
+          coalesce(sum((
+            select count(*) from stock_items where brand_id = ${brand.id} and store_id = store and low
+          )), 0) as low_stock_count,
+          coalesce(sum((
+            select count(*) from purchase_orders
+            where store_id = store and status in (${sql.join(openPurchaseStatuses.map(sql.lit))})
+          )), 0) as open_purchase_orders,
+          coalesce(sum((
+            select count(*) from orders where store_id = store and status not in ('completed', 'cancelled')
+          )), 0) as unfinished_order_count
+        from unnest((select ${storeIds}::uuid[])) as store
+        left join lateral (
+          select amount_minor, count from period_totals
+          where store_id = store and measure = 'sales' and span = 'day'
+            and day = (${now}::timestamptz at time zone ${brand.timezone})::date
+          limit 1
+        ) as sales on true
+      )`.as('tiles'),
+    )
+    .selectAll()
+    .select(sql<Shift | null>`(select to_json(shift) from ${nextShift} as shift)`.as('nextShift'))
+    .executeTakeFirstOrThrow();
+
+  const shift = summary.nextShift;
+  const inUtc = (instant: string) => new Date(instant).toISOString();
+  return { ...summary, nextShift: shift && { ...shift, start: inUtc(shift.start), end: inUtc(shift.end) } };
+}
+
+export const summaryHandlers = [
+  handle(routes.getStoreSummary, readSummary),
+  handle(routes.getBrandSummary, readSummary),
+];
