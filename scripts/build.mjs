@@ -1,4 +1,4 @@
-// Builds dist/: the server with core in one file, its migrations, and the app for browsers.
+// Builds dist/: the server with core in one file, its migrations, the public menu's script, and the app for browsers.
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -16,6 +16,13 @@ await build({
   format: 'esm',
   target: 'node20',
   external: Object.keys(dependencies),
+});
+await build({
+  entryPoints: ['menu.ts', 'menu.css'].map((file) => inRoot(`server/menu-page/${file}`)),
+  outdir: inRoot('dist/menu-page'),
+  bundle: true,
+  minify: true,
+  target: 'es2020',
 });
 rmSync(inRoot('dist/migrations'), { recursive: true, force: true });
 cpSync(inRoot('server/migrations'), inRoot('dist/migrations'), { recursive: true });

@@ -7,3 +7,4 @@ const folder = (inBundle: string, inSource: string) =>
 
 export const migrationsFolder = folder('./migrations/', '../migrations/');
 export const browserAppFolder = folder('./app/', '../../dist/app/');
+export const menuPageFolder = folder('./menu-page/', '../../dist/menu-page/');

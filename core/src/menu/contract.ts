@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clearable, email, name, phone } from '../contract/fields';
+import { amount, clearable, email, name, phone } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
@@ -14,6 +14,8 @@ const onlineOrder = z
       .array(orderedLine.extend({ qty: z.int().min(1).max(limits.publicLineQuantity) }))
       .min(1)
       .max(limits.publicOrderLines),
+    /** The total that the customer saw. The order is refused if it would cost anything else. */
+    expectedTotalMinor: amount.optional(),
   })
   .refine(
     (order) => Boolean(order.phone ?? order.email),

@@ -1,12 +1,14 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { browserAppFolder } from '../paths';
+import { browserAppFolder, menuPageFolder } from '../paths';
 
 const open = { config: { access: 'public' } } as const;
 
 export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, { root: browserAppFolder, serve: false, suppressWarning: true });
   for (const path of ['/', '/app']) app.get(path, open, (_, reply) => reply.redirect('/app/'));
+  for (const file of ['menu.js', 'menu.css'])
+    app.get(`/menu-page/${file}`, open, (_, reply) => reply.sendFile(file, menuPageFolder, { maxAge: 0 }));
   app.get<{ Params: { '*': string } }>('/app/*', open, (request, reply) => {
     const file = request.params['*'];
     // These folders' files are named by their content.

@@ -1,3 +1,4 @@
-import type { Handler } from '../../http/handlers';
+import { menuHandler } from './menu';
+import { onlineOrderHandler } from './online-orders';
 
-export const menuHandlers: Handler[] = [];
+export const menuHandlers = [menuHandler, onlineOrderHandler];

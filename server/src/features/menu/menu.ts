@@ -1,0 +1,29 @@
+import { Refusal, routes } from '@backoffice/core';
+import { asMenuVisitor } from '../../http/guard';
+import { handlePublic } from '../../http/handlers';
+import { menuPage, unknownMenuPage } from './page';
+import { readMenu } from './read-menu';
+
+const CONTENT_POLICY = [
+  "default-src 'none'",
+  "script-src 'self'",
+  "style-src 'self'",
+  "img-src 'self' data:",
+  "connect-src 'self'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  // The browser build of the app previews the menu in a frame.
+  "frame-ancestors 'self'",
+].join('; ');
+
+export const menuHandler = handlePublic(routes.getMenu, async (visit, { slug }) => {
+  const { language, locale } = visit;
+  visit.setHeader('content-security-policy', CONTENT_POLICY);
+  try {
+    return menuPage(await asMenuVisitor(visit, { slug, lock: 'none' }, readMenu), { slug, language, locale });
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
+    visit.setStatus(404);
+    return unknownMenuPage(language);
+  }
+});
