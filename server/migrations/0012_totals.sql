@@ -34,7 +34,6 @@ call app.protect_by_store('cash_drawers', 'select');
 
 create function app.no_key() returns uuid language sql immutable
   return '00000000-0000-0000-0000-000000000000'::uuid;
-grant execute on function app.no_key to backoffice_request;
 
 create type app.tally as
   (brand_id uuid, store_id uuid, at timestamptz, measure text, key uuid, amount_minor bigint, count bigint);

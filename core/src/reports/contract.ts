@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { needs } from '../access/protected-fields';
 import { day, nothing } from '../contract/fields';
+import { limits } from '../contract/limits';
 import { pageOf, storeList, storeQuery } from '../contract/lists';
+import { problem } from '../contract/problems';
 import { route } from '../contract/route';
 import { shiftEntity } from '../shifts/contract';
+import type { Wording } from '../text/language';
+import { isWithinReportLimit, type DayRange } from './ranges';
 
 const summary = z.object({
   salesTotalMinor: needs('reports.read', z.number()),
@@ -31,6 +35,7 @@ const report = z.object({
 export type Report = z.output<typeof report>;
 
 const performanceRow = z.object({
+  /** Null on the row of sales that name no employee. */
   memberId: z.string().nullable(),
   name: z.string(),
   salesTotalMinor: z.number(),
@@ -38,8 +43,29 @@ const performanceRow = z.object({
   hours: z.number(),
 });
 export type PerformanceRow = z.output<typeof performanceRow>;
+export const UNASSIGNED: Wording = { en: 'Unassigned', es: 'Sin asignar' };
 
 const range = { from: day, to: day };
+const backwards = problem(
+  { en: 'The range cannot end before it starts', es: 'El periodo no puede terminar antes de empezar' },
+  'to',
+);
+const tooLong = problem(
+  {
+    en: `A range can be at most ${limits.reportYears} years`,
+    es: `Un periodo puede ser como máximo de ${limits.reportYears} años`,
+  },
+  'to',
+);
+const afterValidDates = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
+
+const overRange = <Input extends z.ZodType<DayRange>>(input: Input): Input =>
+  input
+    .refine(({ from, to }) => from <= to, { ...backwards, ...afterValidDates })
+    .refine(isWithinReportLimit, { ...tooLong, ...afterValidDates });
+
+export const reportRange = overRange(z.strictObject(range));
+
 const home = { method: 'GET', access: 'home.read', input: nothing, output: summary } as const;
 
 export const reportsRoutes = {
@@ -60,7 +86,7 @@ export const reportsRoutes = {
     method: 'GET',
     path: '/reports',
     access: 'reports.read',
-    input: storeQuery(range),
+    input: overRange(storeQuery(range)),
     output: report,
   }),
   listPerformance: route({
@@ -68,7 +94,7 @@ export const reportsRoutes = {
     method: 'GET',
     path: '/performance',
     access: 'reports.read',
-    input: storeList(range),
+    input: overRange(storeList(range)),
     output: pageOf(performanceRow),
   }),
 };

@@ -1,3 +1,5 @@
+import { performanceHandler } from './performance';
+import { reportHandler } from './report';
 import { summaryHandlers } from './summary';
 
-export const reportsHandlers = [...summaryHandlers];
+export const reportsHandlers = [...summaryHandlers, reportHandler, performanceHandler];

@@ -1,3 +1,1 @@
-import type { Handler } from '../../http/handlers';
-
-export const shiftsHandlers: Handler[] = [];
+export { shiftsHandlers } from './shifts';

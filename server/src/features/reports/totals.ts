@@ -1,0 +1,39 @@
+import { splitIntoPeriods, type CashKind, type DayRange } from '@backoffice/core';
+import { sql } from 'kysely';
+import type { MemberContext } from '../../http/context';
+
+type Measure = 'refunds' | 'sales' | 'employee' | 'method' | 'product' | CashKind;
+
+export interface Total {
+  measure: Measure;
+  day: string;
+  key: string;
+  amountMinor: number;
+  count: number;
+}
+
+/**
+ * The rows of `period_totals` that together cover a range in the request's stores, as a subquery.
+ * `offset 0` keeps the plan at one index range for each store, measure and period, whatever the statistics say.
+ */
+export function totalsOver(
+  { storeIds }: MemberContext,
+  measures: readonly Measure[],
+  range: DayRange,
+  { byDay = false } = {},
+) {
+  const periods = byDay ? [{ ...range, span: 'day' }] : splitIntoPeriods(range);
+  const column = (name: 'span' | 'from' | 'to') => periods.map((period) => period[name]);
+  return sql<Total>`(
+    select found.*
+    from unnest(${storeIds}::uuid[]) as store,
+      unnest(${measures}::text[]) as wanted,
+      unnest(${column('span')}::text[], ${column('from')}::date[], ${column('to')}::date[])
+        as period (span, first_day, last_day),
+      lateral (
+        select measure, day, key, amount_minor, count from period_totals
+        where store_id = store and measure = wanted and span = period.span and day between first_day and last_day
+        offset 0
+      ) as found
+  )`;
+}
