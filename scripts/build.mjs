@@ -1,31 +1,12 @@
-// Builds dist/: the server with core in one file, its migrations, the public menu's script, and the app for browsers.
+// Builds dist/: the server with core, its migrations, and the app for browsers.
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { bundleServer } from './bundle-server.mjs';
 import { expoEnvironment, root, run } from './run.mjs';
 
 const inRoot = (path) => join(root, path);
-const { dependencies } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
-
-await build({
-  entryPoints: [inRoot('server/src/main.ts')],
-  outfile: inRoot('dist/backoffice.js'),
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies),
-});
-await build({
-  entryPoints: ['menu.ts', 'menu.css'].map((file) => inRoot(`server/menu-page/${file}`)),
-  outdir: inRoot('dist/menu-page'),
-  bundle: true,
-  minify: true,
-  target: 'es2020',
-});
-rmSync(inRoot('dist/migrations'), { recursive: true, force: true });
-cpSync(inRoot('server/migrations'), inRoot('dist/migrations'), { recursive: true });
+const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
 
 function digestOfAppSources() {
   const folders = [
@@ -37,17 +18,28 @@ function digestOfAppSources() {
   const files = folders.flatMap(([folder, recursive]) =>
     readdirSync(inRoot(folder), { recursive }).map((file) => join(folder, file)),
   );
-  const digest = createHash('sha256').update(process.env.EXPO_PUBLIC_SENTRY_DSN ?? '');
+  const digest = createHash('sha256').update(sentryDsn);
   for (const file of ['package-lock.json', ...files.sort()]) {
     if (statSync(inRoot(file)).isFile()) digest.update(file).update(readFileSync(inRoot(file)));
   }
   return digest.digest('hex');
 }
 
+await bundleServer(inRoot('dist'));
+
+// The server's content policy takes Sentry's origin from this record.
+const recordFile = inRoot('dist/app/build.json');
+const previous = existsSync(recordFile) ? JSON.parse(readFileSync(recordFile, 'utf8')) : {};
+const record = { sources: digestOfAppSources(), sentryOrigin: sentryDsn ? new URL(sentryDsn).origin : undefined };
+
 // The app takes a minute to build, so it is built only when its sources have changed.
-const stamp = inRoot('dist/app/.sources');
-const digest = digestOfAppSources();
-if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
-  run('npx expo export --platform web --output-dir ../dist/app', { cwd: inRoot('mobile'), env: expoEnvironment });
-  writeFileSync(stamp, digest);
+if (previous.sources !== record.sources) {
+  // Metro's cache keeps the DSN of an earlier build.
+  const clear = record.sentryOrigin || previous.sentryOrigin ? '--clear' : '';
+  run(`npx expo export --platform web --output-dir ../dist/app ${clear}`, {
+    cwd: inRoot('mobile'),
+    // The browser build calls the server that serves it, whatever address is set for phones.
+    env: { ...expoEnvironment, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+  });
+  writeFileSync(recordFile, JSON.stringify(record));
 }

@@ -15,8 +15,13 @@ export async function freePort() {
 
 const output = (command, ...parameters) => execFileSync(command, parameters, { encoding: 'utf8' }).trim();
 
+const READY_ROLES = [
+  'create role backoffice_request',
+  'create role backoffice login createdb in role backoffice_request',
+];
+
 /** Starts a throwaway PostgreSQL on loopback. Its `url` is that of a user who is no superuser. */
-export async function startPostgres() {
+export async function startPostgres(roles = READY_ROLES) {
   const programs = output('pg_config', '--bindir');
   const folder = mkdtempSync(join(tmpdir(), 'backoffice-postgres-'));
   // PostgreSQL refuses to run as root.
@@ -34,23 +39,11 @@ export async function startPostgres() {
   const stop = () => control('-m', 'fast', 'stop');
   tool('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
-  const setUp = [
-    'create role backoffice_request',
-    'create role backoffice login createdb in role backoffice_request',
-    'create database backoffice owner backoffice',
-  ];
-  tool(
-    'psql',
-    '-h',
-    '127.0.0.1',
-    '-p',
-    String(port),
-    '-U',
-    'postgres',
-    ...setUp.flatMap((statement) => ['-c', statement]),
-  );
+  const administer = (statement) => tool('psql', '-h', folder, '-p', String(port), '-U', 'postgres', '-c', statement);
+  for (const statement of [...roles, 'create database backoffice owner backoffice']) administer(statement);
   return {
     url: `postgres://backoffice@127.0.0.1:${port}/backoffice`,
+    administer,
     start,
     stop,
     remove() {

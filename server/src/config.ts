@@ -1,25 +1,42 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { isLoopback, proxyTrust } from './http/network';
 
-const optional = <Value extends z.ZodType>(value: Value) =>
-  z.preprocess((text) => (text === '' ? undefined : text), value);
-
-const environment = z.object({
-  PORT: optional(z.coerce.number().int().min(0).max(65535).default(3000)),
-  HOST: optional(z.string().default('127.0.0.1')),
-  DATA_DIR: optional(z.string().default('data')),
-  DATABASE_URL: optional(z.string().optional()),
-  PUBLIC_URL: optional(z.url({ protocol: /^https?$/ }).optional()),
-  SMTP_URL: optional(z.url({ protocol: /^smtps?$/ }).optional()),
-  MAIL_FROM: optional(z.string().optional()),
-  TRUST_PROXY: optional(z.string().optional()),
-  JWT_SECRET: optional(z.string().min(32).optional()),
-  RATE_LIMIT_PER_MINUTE: optional(z.coerce.number().int().min(0).default(6000)),
-});
+const environment = z
+  .object({
+    PORT: z.coerce.number('Give a port number').int().min(0).max(65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'Give an address like postgres://user:password@host/database')
+      .optional(),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Give an address like https://shop.example.com' }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Give an address like smtps://user:password@host' }).optional(),
+    MAIL_FROM: z.string().optional(),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    TRUST_PROXY: proxyTrust.optional(),
+    JWT_SECRET: z.string().min(32, 'Give at least 32 characters').optional(),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number('Give a number, or 0 for no limit').int().min(0).default(6000),
+  })
+  .refine((settings) => Boolean(settings.TLS_CERT) === Boolean(settings.TLS_KEY), {
+    path: ['TLS_CERT'],
+    error: 'Set both TLS_CERT and TLS_KEY, or neither',
+  })
+  .refine((settings) => isLoopback(settings.HOST) || Boolean(settings.TLS_CERT ?? settings.TRUST_PROXY), {
+    path: ['HOST'],
+    error:
+      'Passwords would cross the network unencrypted. Set TLS_CERT and TLS_KEY, or TRUST_PROXY behind an HTTPS proxy',
+  });
 
 export function readConfig(variables: Record<string, string | undefined>) {
-  const parsed = environment.safeParse(variables);
-  if (!parsed.success) throw new Error(`A setting is invalid:\n${z.prettifyError(parsed.error)}`);
+  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = environment.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+    throw new Error(['A setting is invalid.', ...problems].join('\n'));
+  }
   const settings = parsed.data;
   return {
     port: settings.PORT,
@@ -29,7 +46,10 @@ export function readConfig(variables: Record<string, string | undefined>) {
     publicUrl: settings.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    tls: settings.TLS_CERT && settings.TLS_KEY ? { cert: settings.TLS_CERT, key: settings.TLS_KEY } : undefined,
     trustProxy: settings.TRUST_PROXY,
+    /** No setting changes this. Only `npm run phone` does. */
+    servesPlainHttp: false,
     jwtSecret: settings.JWT_SECRET,
     requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
   };

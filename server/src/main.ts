@@ -1,10 +1,8 @@
 #!/usr/bin/env node
-import { readConfig } from './config';
-import { serve } from './serve';
+import { runCommand } from './commands';
 
 try {
-  const { services } = await serve(readConfig(process.env));
-  console.log(`Back office is running at ${services.publicUrl()}`);
+  await runCommand(process.argv.slice(2));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

@@ -1,19 +1,54 @@
+import type { FastifyInstance } from 'fastify';
+import { listenForCommands } from './commands/socket';
 import type { Config } from './config';
 import { openDatabase } from './db/database';
 import { buildServer, type Server } from './http/app';
 import { startJobs } from './jobs';
 
+const GRACE_MS = 10_000;
+
+async function listen(app: FastifyInstance, { port, host }: Config): Promise<void> {
+  const notThisMachine = `HOST ${host} is not an address of this machine.`;
+  const explanations: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is already in use. Stop the program that uses it, or set PORT to another.`,
+    EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+    EADDRNOTAVAIL: notThisMachine,
+    ENOTFOUND: notThisMachine,
+  };
+  await app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(explanations[error.code ?? ''] ?? error.message);
+  });
+}
+
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection whose request ends after this moment would otherwise hold the server open.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** Opens the database and listens until SIGINT or SIGTERM, which finish the requests in flight. */
 export async function serve(config: Config): Promise<Server> {
   const database = await openDatabase(config);
-  const server = await buildServer(config, database);
-  await server.app.listen({ port: config.port, host: config.host });
+  let server: Server;
+  try {
+    server = await buildServer(config, database);
+    await listen(server.app, config);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  const stopCommands = config.databaseUrl ? undefined : await listenForCommands(server);
   const stopJobs = startJobs(server);
+
   const stop = async () => {
-    stopJobs();
-    await server.app.close();
+    await Promise.all([finishRequests(server.app), stopCommands?.(), stopJobs()]);
     await database.close();
   };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+  // Under npm, one Ctrl-C arrives twice.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
   return server;
 }

@@ -27,6 +27,11 @@ export const generalErrors = {
   not_signed_in: { status: 401, en: 'Sign in to continue', es: 'Inicia sesión para continuar' },
   forbidden: { status: 403, en: 'You don’t have permission to do this', es: 'No tienes permiso para hacer esto' },
   store_forbidden: { status: 403, en: 'You don’t have access to this store', es: 'No tienes acceso a esta tienda' },
+  https_required: {
+    status: 403,
+    en: 'This server answers only over HTTPS, through its proxy',
+    es: 'Este servidor solo responde por HTTPS, a través de su proxy',
+  },
   not_found: { status: 404, en: 'This could not be found', es: 'No se encontró' },
   idempotency_mismatch: {
     status: 409,

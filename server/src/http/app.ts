@@ -1,5 +1,4 @@
 import { limits, Refusal } from '@backoffice/core';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -13,21 +12,15 @@ import type { Services } from '../services';
 import { serveBrowserApp } from './browser-app';
 import { replyWithError } from './errors';
 import { mountHandlers, requireDeclaredAccess } from './mount';
+import { addSecurityHeaders, readCertificate, refusePlainHttp } from './transport';
 
 export interface Server {
   app: FastifyInstance;
   services: Services;
 }
 
-const contentPolicy = {
-  defaultSrc: ["'self'"],
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'self'"],
-  objectSrc: ["'none'"],
-};
+// Long enough for the largest photo over a slow phone connection.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 function acceptJsonOnly(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -43,28 +36,38 @@ export async function buildServer(
   database: Database,
   now = () => new Date().toISOString(),
 ): Promise<Server> {
+  const https = readCertificate(config);
   await migrate(database);
-  const app = fastify({
+  const app: FastifyInstance = fastify({
+    https,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: REQUEST_TIMEOUT_MS,
+    // A request that reaches a stopping server is answered, and its connection closed.
+    return503OnClosing: false,
     // Warnings and errors only: request lines would hold search terms and invitation codes.
     logger: { level: 'warn' },
     bodyLimit: limits.jsonBytes,
     trustProxy: config.trustProxy,
     frameworkErrors: replyWithError,
   });
+  // Kept, since a stopping server has no address but still has requests to finish.
+  let origin = '';
+  app.server.once('listening', () => (origin = app.listeningOrigin));
   const services: Services = {
     config,
     database,
     now,
     keys: await loadKeys(database, config.jwtSecret),
     mailer: createMailer(config, app.log),
-    publicUrl: () => config.publicUrl ?? app.listeningOrigin,
+    publicUrl: () => config.publicUrl ?? origin,
   };
 
   requireDeclaredAccess(app);
   acceptJsonOnly(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
+  await addSecurityHeaders(app);
+  refusePlainHttp(app, config);
   await app.register(rateLimit, { global: false, cache: 100_000 });
   await app.register(multipart);
   mountHandlers(app, services, handlers);
