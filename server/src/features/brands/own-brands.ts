@@ -8,6 +8,7 @@ import { once } from '../../http/idempotency';
 import { lockLivingUser } from '../accounts/users';
 import { logAccess } from '../members/access-log';
 import { memberSearchKey } from '../members/rows';
+import { refuseUnknownTimezone } from './brands';
 
 const brandsOf = (db: Db, userId: string) =>
   db
@@ -34,7 +35,8 @@ export const ownBrandHandlers = [
             .insertInto('brands')
             .values({ ...fields, ownerId: userId, createdAt: now })
             .returningAll()
-            .executeTakeFirstOrThrow();
+            .executeTakeFirstOrThrow()
+            .catch(refuseUnknownTimezone);
           const owner = await db
             .insertInto('memberships')
             .values({
