@@ -14,6 +14,7 @@ const source = await generate({
   dialect: new CodegenDialect(),
   camelCase: true,
   outFile: null,
+  includePattern: 'public.*',
   typeMapping: { timestamptz: 'string', date: 'string', int8: 'number', numeric: 'number' },
   // Text in the database, where only text comparisons can use an index under row-level security.
   overrides: {
