@@ -24,3 +24,7 @@ export function matches(column: string, search: string | undefined): Expression<
     .map(containing);
   return patterns.length === 0 ? sql`true` : sql`${sql.ref(column)} like all(${patterns})`;
 }
+
+/** A value that the planner cannot see. It plans a statement anew on every run while a list's length or a null helps. */
+export const opaque = <Value>(value: Value, type: 'integer' | 'uuid' | 'uuid[]' | 'text[]'): Expression<Value> =>
+  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
