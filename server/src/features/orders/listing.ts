@@ -9,7 +9,7 @@ import {
   type routes,
 } from '@backoffice/core';
 import { sql } from 'kysely';
-import { inStores } from '../../db/filters';
+import { inStores, opaque } from '../../db/filters';
 import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
@@ -44,11 +44,10 @@ export async function listOrders(context: MemberContext, filters: Filters): Prom
   const isWholeBrand = !storeId && reachOf(member.role, 'orders.manage') === 'brand';
   const [placeColumn, places] = isWholeBrand ? ['brandId', [brand.id]] : ['storeId', storeIds];
   const range = orders.where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place and channel = wanted.way`);
-  const ranges = sql`(select place, way from unnest(${places}::uuid[]) as place,
-    unnest(${channel ? [channel] : channels}::text[]) as way)`;
-  const merged = db
-    .selectFrom(ranges.as('wanted'))
-    .crossJoinLateral(limitToPage(range, filters, newestFirst).as('newest'))
-    .selectAll('newest');
+  const ranges = sql`(select place, way from unnest(${opaque(places, 'uuid[]')}) as place,
+    unnest(${opaque(channel ? [channel] : channels, 'text[]')}) as way)`;
+  // With a limit that it can see, the planner takes any two dates for a narrow range, and sorts a store's whole history.
+  const newest = limitToPage(range, filters, newestFirst).limit(opaque(filters.limit + 1, 'integer'));
+  const merged = db.selectFrom(ranges.as('wanted')).crossJoinLateral(newest.as('newest')).selectAll('newest');
   return fetchPage(merged, { limit: filters.limit }, newestFirst);
 }
