@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Config } from '../config';
+import './value-types';
 
 export interface Database {
   pool: pg.Pool;
@@ -7,14 +8,6 @@ export interface Database {
   maintain?: () => Promise<void>;
   close: () => Promise<void>;
 }
-
-const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
-
-// Amounts and quantities are bounded to 15 digits, which a number holds exactly. Sums and products use big.js or SQL.
-pg.types.setTypeParser(INT8, Number);
-pg.types.setTypeParser(NUMERIC, Number);
-pg.types.setTypeParser(DATE, (day) => day);
-pg.types.setTypeParser(TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
 
 /** How a server's connections appear in `pg_stat_activity`. */
 export const SERVER_APPLICATION_NAME = 'backoffice';

@@ -15,6 +15,7 @@ import type { Database } from './database';
 import { syncToDisk } from './disk';
 import { lockFolder } from './folder-lock';
 import { SyncedFS } from './synced-fs';
+import './value-types';
 
 // The operating system caches the files too, so a small buffer pool saves memory and costs little.
 const settings = ['wal_sync_method=fsync', 'timezone=UTC', 'shared_buffers=32MB', 'max_wal_size=256MB'];
