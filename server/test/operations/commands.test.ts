@@ -4,13 +4,13 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { PASSWORD, signUp, visitor } from '../support/people';
-import { buildRelease, contentOf, embedded, failedWith, newDatabase, scratchFolder } from './processes';
+import { buildRelease, contentOf, embedded, failedWith, newDatabase, scratchFolder, unusedFolder } from './processes';
 import { through } from './shop';
 
 const release = await buildRelease();
 
 test('help lists the commands, and a mistake says what is wrong', async () => {
-  const settings = await embedded();
+  const settings = unusedFolder();
   expect(await release.run(settings, '--help')).toEqual({ status: 0, output: expect.stringContaining('backup FILE') });
   expect(await release.run(settings, 'bakup')).toEqual(failedWith('There is no command "bakup"'));
   expect(await release.run(settings, 'backup')).toEqual(failedWith('Usage: backoffice backup FILE'));
@@ -32,7 +32,7 @@ test('a folder or a port that is in use is refused', async () => {
 });
 
 test('reset-password works with the server running, in a deep folder, and with it stopped', async () => {
-  const settings = { ...(await newDatabase()), DATA_DIR: join(scratchFolder(), 'deep '.repeat(30), 'data') };
+  const settings = await newDatabase({ DATA_DIR: join(scratchFolder(), 'deep '.repeat(30), 'data') });
   let server = await release.start(settings);
   const { email } = await signUp(server);
   const issueCode = async () =>

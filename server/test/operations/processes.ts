@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -22,8 +23,23 @@ export function scratchFolder(parent = tmpdir()) {
   return folders.at(-1);
 }
 
-/** The settings of a database that does not exist yet. */
-export const embedded = async () => ({ DATA_DIR: join(scratchFolder(), 'data') });
+export const unusedFolder = () => ({ DATA_DIR: join(scratchFolder(), 'data') });
+
+// Making an embedded database takes seconds, so tests copy one that has no schema. `npm ci` clears this cache.
+const cache = join(root, 'node_modules/.cache');
+const blank = join(cache, 'blank-database');
+
+/** The settings of an empty database. */
+export async function embedded(settings = unusedFolder()) {
+  if (!existsSync(blank)) {
+    const made = join(scratchFolder(cache), 'data');
+    await withSql({ DATA_DIR: made }, () => undefined);
+    // Another test file may have got there first.
+    await rename(made, blank).catch(() => undefined);
+  }
+  cpSync(blank, settings.DATA_DIR, { recursive: true });
+  return settings;
+}
 export const postgres = async () => ({ DATABASE_URL: await createPostgresDatabase() });
 
 /** The kind that this run of the suite is about. */
@@ -53,7 +69,7 @@ export const contentOf = (settings) =>
 
 /** The `backoffice` command as it ships, bundled where it finds the dependencies. Call it at the top of a test file. */
 export async function buildRelease() {
-  const folder = scratchFolder(join(root, 'node_modules/.cache'));
+  const folder = scratchFolder(cache);
   const command = await bundleServer(folder);
 
   function launch(settings, ...parameters) {
