@@ -31,16 +31,16 @@ async function insertBatch(client: pg.ClientBase, tables: Table[], { table, colu
 }
 
 /**
- * Foreign keys are checked once all rows are in, so their order does not matter. Triggers are off, since the totals
- * that they keep are in the backup too. A table's owner may do both; no superuser is needed.
+ * Runs `load` with triggers off, and checks foreign keys once all rows are in, so that their order does not matter.
+ * A table's owner may do both; no superuser is needed.
  */
-async function loadRows(client: pg.ClientBase, batches: AsyncIterable<Batch>): Promise<void> {
+export async function loadInBulk(client: pg.ClientBase, load: (tables: Table[]) => Promise<void>): Promise<void> {
   const tables = await readTables(client);
   const foreignKeys = await readForeignKeys(client, tables);
   for (const { drop } of foreignKeys) await client.query(drop);
-  for (const { name } of tables) await client.query(`alter table ${name} disable trigger user; delete from ${name}`);
+  for (const { name } of tables) await client.query(`alter table ${name} disable trigger user`);
 
-  for await (const batch of batches) await insertBatch(client, tables, batch);
+  await load(tables);
 
   for (const { name, columns } of tables) {
     await client.query(`alter table ${name} enable trigger user; analyze ${name}`);
@@ -57,7 +57,11 @@ export async function restore(database: Database, backup: Backup, { replace }: {
   await transact(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
     await clearDatabase(client, replace);
     await applyMigrations(client, ofBackup);
-    await loadRows(client, backup.batches);
+    // The backup has the rows that migrations make, and the totals that triggers keep.
+    await loadInBulk(client, async (tables) => {
+      for (const { name } of tables) await client.query(`delete from ${name}`);
+      for await (const batch of backup.batches) await insertBatch(client, tables, batch);
+    });
     await applyMigrations(client, known);
   });
 }
