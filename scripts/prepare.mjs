@@ -10,4 +10,4 @@ const isCalledInClone = (realpathSync(calledFrom) + sep).startsWith(root);
 const installsClone = ['ci', 'install'].includes(command) && isCalledInClone && isGlobal !== 'true';
 
 if (!installsClone) run('node scripts/install.mjs && node scripts/build.mjs');
-else if (command === 'ci' && existsSync(join(root, 'node_modules/vitest'))) markToolsCurrent();
+else if (existsSync(join(root, 'node_modules/vitest'))) markToolsCurrent();

@@ -29,6 +29,13 @@ async function finishRequests(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
+/** npm passes SIGTERM only to the shell that it runs the server in, and Debian's shell ends without passing it on. */
+function stopWithNpm(): void {
+  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 200).unref();
+}
+
 /** Opens the database and listens until SIGINT or SIGTERM, which finish the requests in flight. */
 export async function serve(config: Config): Promise<Server> {
   const database = await openDatabase(config);
@@ -50,5 +57,6 @@ export async function serve(config: Config): Promise<Server> {
   // Under npm, one Ctrl-C arrives twice.
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  stopWithNpm();
   return server;
 }
