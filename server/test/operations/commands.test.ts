@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
@@ -89,4 +89,12 @@ test('a database or a backup of a newer release is refused untouched', async () 
   expect(await contentOf(settings)).toEqual(before);
   const signIn = await visitor(await newer.start(settings)).attempt('signIn', { email, password: PASSWORD });
   expect(signIn.status).toBe(200);
+});
+
+test('the content policy lets the browser build reach the Sentry that it was built for', async () => {
+  const withSentry = await buildRelease();
+  mkdirSync(join(withSentry.folder, 'app'));
+  writeFileSync(join(withSentry.folder, 'app/build.json'), JSON.stringify({ sentryOrigin: 'https://sentry.example' }));
+  const { headers } = await fetch(`${(await withSentry.start(await newDatabase())).origin}/app/`);
+  expect(headers.get('content-security-policy')).toMatch(/connect-src 'self'[^;]* https:\/\/sentry\.example;/);
 });
