@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import './src/theme/global.css';
+import { App } from './src/App';
+
+registerRootComponent(App);

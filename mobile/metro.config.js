@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// Without inlineRem, phones and browsers space things differently.
+module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './src/theme/global.css', inlineRem: 16 });

@@ -1,0 +1,38 @@
+import '@/i18n';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as Splash from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Overlays } from '@/components/ui';
+import { RootStack } from '@/navigation/RootStack';
+import { queryClient } from '@/services/api/cache';
+import { useSession } from '@/services/auth/session';
+import { startUp } from '@/services/start-up';
+
+void Splash.preventAutoHideAsync();
+
+export function App() {
+  const [isReady, setIsReady] = useState(false);
+  const isSignedIn = useSession((session) => session.me !== undefined);
+  useEffect(() => {
+    const started = startUp().finally(() => {
+      setIsReady(true);
+      Splash.hide();
+    });
+    return () => void started.then((stop) => stop());
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style={isSignedIn ? 'light' : 'dark'} />
+          {isReady && <RootStack />}
+          <Overlays />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+
+export interface FieldText {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ error }: { error: string | undefined }) {
+  if (!error) return null;
+  return (
+    <View aria-live="polite" className="flex-row gap-1">
+      <Icon name="alert-circle" size={18} color="red" />
+      <Text kind="small" tone="red" className="flex-1">
+        {error}
+      </Text>
+    </View>
+  );
+}
+
+/** A label over a control, with its error or hint beneath. */
+export function Field({ label, hint, error, children }: FieldText & { children: ReactNode }) {
+  return (
+    <View className="gap-1.5">
+      <Text kind="label" tone="muted">
+        {label}
+      </Text>
+      {children}
+      {hint && !error ? <Text kind="caption">{hint}</Text> : <FieldError error={error} />}
+    </View>
+  );
+}
+
+export const fieldBox = (error: string | undefined, isFocused = false): string =>
+  `min-h-12 flex-row items-center gap-2 rounded-2xl border bg-page px-4 ${error ? 'border-red' : isFocused ? 'border-ink' : 'border-line'}`;

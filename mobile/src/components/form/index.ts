@@ -1,0 +1,9 @@
+export * from './ChoiceBox';
+export { Field, FieldError } from './Field';
+export * from './FormFields';
+export * from './FormNumber';
+export * from './FormScreen';
+export { MomentBox } from './MomentBox';
+export * from './StoreField';
+export * from './SwitchRow';
+export * from './TextBox';

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '@/theme';
+import { IconCircle, type IconName } from './Icon';
+import { Text } from './Text';
+
+const LONG_FIGURE = 11;
+
+/** Figure cards side by side. One whose number needs the room moves to a row of its own. */
+export const Figures = ({ children }: { children: ReactNode }) => (
+  <View className="flex-row flex-wrap gap-3">{children}</View>
+);
+
+export function Figure({
+  icon,
+  tone,
+  value,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  tone: Tone;
+  value: string;
+  label: string;
+  onPress?: () => unknown;
+}) {
+  const width = value.length > LONG_FIGURE ? 'basis-full' : value.length > 5 ? 'basis-[44%]' : 'basis-[28%]';
+  return (
+    <Pressable
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${label}: ${value}`}
+      onPress={onPress && (() => onPress())}
+      tabIndex={onPress ? 0 : -1}
+      className={`grow items-center gap-1 rounded-2xl border border-line bg-card px-1 py-3 ${width} ${onPress ? 'active:bg-grey-tint' : ''}`}
+    >
+      <IconCircle name={icon} tone={tone} size="small" />
+      <Text kind="title" className="text-center">
+        {value}
+      </Text>
+      <Text kind="caption" className="text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { useOpenQuestion } from './confirm';
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+import { useShownToast } from './toast';
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+const hideToast = () => useShownToast.setState({ toast: undefined });
+
+function ToastView() {
+  const { toast } = useShownToast();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const timer = setTimeout(hideToast, toast.tone === 'green' ? 2500 : 7000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+  const notice = (
+    <View className="rounded-2xl bg-card shadow-lg shadow-ink/20">
+      <Notice {...toast} />
+    </View>
+  );
+  const { onPress } = toast;
+  return (
+    // Unless it leads somewhere, taps go through to the header beneath.
+    <View className="absolute inset-x-4" style={{ top: top + 8, pointerEvents: onPress ? 'auto' : 'none' }}>
+      {onPress ? (
+        <Pressable role="button" onPress={() => [hideToast(), onPress()]}>
+          {notice}
+        </Pressable>
+      ) : (
+        notice
+      )}
+    </View>
+  );
+}
+
+function QuestionView() {
+  const { t } = useTranslation();
+  const { question } = useOpenQuestion();
+  if (!question) return null;
+  const { answer, confirmLabel, cancelLabel = t('cancel') } = question;
+  return (
+    <Dialog
+      {...question}
+      onClose={() => answer(false)}
+      buttons={
+        <>
+          <Button kind="outline" label={cancelLabel} onPress={() => answer(false)} className="flex-1" />
+          <Button label={confirmLabel} onPress={() => answer(true)} className="flex-1" />
+        </>
+      }
+    />
+  );
+}
+
+/** Draws `toast` and `confirm`. A sheet covers the app's own copy, so each sheet has one and the topmost draws. */
+export function Overlays() {
+  const id = useId();
+  const isTopmost = useHosts(({ ids }) => ids[ids.length - 1] === id);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return isTopmost ? (
+    <>
+      <ToastView />
+      <QuestionView />
+    </>
+  ) : null;
+}

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screen-table';
+
+export interface AccountParams {
+  DeletionPending: undefined;
+}
+
+export const accountScreens: ScreenTable<AccountParams> = {};

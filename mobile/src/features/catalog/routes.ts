@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screen-table';
+
+export interface CatalogParams {
+  Catalog: undefined;
+}
+
+export const catalogScreens: ScreenTable<CatalogParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screen-table';
+
+export interface SettingsParams {
+  Settings: undefined;
+}
+
+export const settingsScreens: ScreenTable<SettingsParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screen-table';
+
+export interface ShiftsParams {
+  Shifts: undefined;
+}
+
+export const shiftsScreens: ScreenTable<ShiftsParams> = {};

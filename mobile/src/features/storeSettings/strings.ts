@@ -1,0 +1,3 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const storeSettingsStrings = defineStrings({}, {});

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screen-table';
+
+export interface TeamParams {
+  Team: undefined;
+}
+
+export const teamScreens: ScreenTable<TeamParams> = {};

@@ -1,0 +1,22 @@
+import { errorTable } from '@backoffice/core';
+import { t } from 'i18next';
+import { BlockedOffline, isRefused, Refused, Unreachable } from '@/services/api/failures';
+
+export interface FailureText {
+  title: string;
+  detail?: string;
+}
+
+function reasonOf({ reason: { code, message, fields, details } }: Refused): string {
+  // A newer server may send a code that this build does not know.
+  const reason = code in errorTable ? t(`errors:${code}`, { replace: details }) : message;
+  return code === 'invalid_input' ? [reason, ...new Set(Object.values(fields ?? {}))].join('. ') : reason;
+}
+
+export function describeFailure(error: unknown, title: string): FailureText {
+  if (error instanceof BlockedOffline) return { title: t('offlineBlocked'), detail: t('offlineBlockedDetail') };
+  if (error instanceof Unreachable) return { title, detail: t('unreachable') };
+  if (isRefused(error, 403) && error.reason.code.endsWith('forbidden'))
+    return { title: reasonOf(error), detail: t('askOwner') };
+  return { title, detail: error instanceof Refused ? reasonOf(error) : undefined };
+}

@@ -1,0 +1,70 @@
+import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import { errorTable, languageOf, languages, type ErrorCode, type Language } from '@backoffice/core';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { accountStrings } from '@/features/account/strings';
+import { authStrings } from '@/features/auth/strings';
+import { brandsStrings } from '@/features/brands/strings';
+import { cashStrings } from '@/features/cash/strings';
+import { catalogStrings } from '@/features/catalog/strings';
+import { customersStrings } from '@/features/customers/strings';
+import { homeStrings } from '@/features/home/strings';
+import { inventoryStrings } from '@/features/inventory/strings';
+import { ordersStrings } from '@/features/orders/strings';
+import { purchasingStrings } from '@/features/purchasing/strings';
+import { reportsStrings } from '@/features/reports/strings';
+import { settingsStrings } from '@/features/settings/strings';
+import { shiftsStrings } from '@/features/shifts/strings';
+import { storeSettingsStrings } from '@/features/storeSettings/strings';
+import { teamStrings } from '@/features/team/strings';
+import { commonStrings } from './common';
+
+const errorsIn = (language: Language) =>
+  Object.fromEntries(Object.entries(errorTable).map(([code, wording]) => [code, wording[language]])) as Record<
+    ErrorCode,
+    string
+  >;
+
+export const stringsIn = (language: Language) => ({
+  common: commonStrings[language],
+  errors: errorsIn(language),
+  auth: authStrings[language],
+  brands: brandsStrings[language],
+  home: homeStrings[language],
+  team: teamStrings[language],
+  account: accountStrings[language],
+  settings: settingsStrings[language],
+  catalog: catalogStrings[language],
+  orders: ordersStrings[language],
+  inventory: inventoryStrings[language],
+  purchasing: purchasingStrings[language],
+  shifts: shiftsStrings[language],
+  reports: reportsStrings[language],
+  customers: customersStrings[language],
+  cash: cashStrings[language],
+  storeSettings: storeSettingsStrings[language],
+});
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: ReturnType<typeof stringsIn>;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  resources: Object.fromEntries(languages.map((language) => [language, stringsIn(language)])),
+  lng: languageOf(
+    getLocales()
+      .map((locale) => locale.languageTag)
+      .join(','),
+  ),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React shows strings as text already.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,94 @@
+import type { Route } from '@backoffice/core';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { useSession } from '@/services/auth/session';
+import { deviceStorage } from '@/storage/device';
+import { Unreachable } from './failures';
+
+export const POLL_MS = 15_000;
+export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
+/** A list longer than this many pages is not polled, and only these are kept on disk. */
+export const LIVE_PAGES = 4;
+// Android cannot read back a stored value over 2 MB.
+const MOST_CHARACTERS_ON_DISK = 1_000_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A retry while the server is out of reach waits for it to return.
+    queries: {
+      gcTime: CACHE_LIFE_MS,
+      staleTime: 2000,
+      retry: (failures, error) => error instanceof Unreachable && failures < 3,
+    },
+    hydrate: { queries: { gcTime: CACHE_LIFE_MS } },
+  },
+});
+
+/** Keys start with the brand, so that a change of rights can drop that brand's data alone. */
+export const cacheKey = (brandId: string, route: Route, values: object, shape: 'one' | 'pages' | 'all' = 'one') => [
+  brandId,
+  route.path,
+  shape,
+  values,
+];
+
+function serialize(stored: PersistedClient): string {
+  let room = MOST_CHARACTERS_ON_DISK;
+  const queries = stored.clientState.queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => {
+      const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
+      const data = pages
+        ? { pages: pages.slice(0, LIVE_PAGES), pageParams: pageParams?.slice(0, LIVE_PAGES) }
+        : query.state.data;
+      return {
+        ...query,
+        promise: undefined,
+        state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+      };
+    })
+    .filter((query) => (room -= JSON.stringify(query).length) > 0);
+  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'cache', serialize });
+
+/** What is on disk opens only for the person and the rights that it was fetched under. */
+const holder = () =>
+  JSON.stringify(useSession.getState().me?.memberships.map(({ id, role, storeIds }) => [id, role, storeIds]) ?? []);
+
+const isCurrent = ({ state }: { state: { dataUpdatedAt: number } }) => Date.now() - state.dataUpdatedAt < CACHE_LIFE_MS;
+
+const save = () =>
+  persistQueryClientSave({
+    queryClient,
+    persister,
+    buster: holder(),
+    dehydrateOptions: { shouldDehydrateQuery: isCurrent },
+  });
+
+export const dropExpired = (): void =>
+  queryClient.removeQueries({ predicate: (query) => query.state.data !== undefined && !isCurrent(query) });
+
+/** Reads the cache from disk and keeps it written there. Returns the function that stops the writing. */
+export async function openCache(): Promise<() => void> {
+  // The library discards a cache that it cannot read, and then the app starts without one.
+  await persistQueryClientRestore({ queryClient, persister, buster: holder(), maxAge: CACHE_LIFE_MS }).catch(
+    () => undefined,
+  );
+  dropExpired();
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) void save();
+  });
+}
+
+/** Drops one brand's data, or everything, from memory and from disk. */
+export async function eraseCache(brandId?: string): Promise<void> {
+  queryClient.removeQueries(brandId ? { queryKey: [brandId] } : {});
+  await persister.removeClient();
+}

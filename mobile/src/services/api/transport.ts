@@ -1,0 +1,51 @@
+import { requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
+import i18next from 'i18next';
+import { serverAddress } from '@/config/server-address';
+import { useConnection } from './connection';
+import { Refused, Unreachable } from './failures';
+
+export type CallArguments<R extends Route> = RouteArguments<R> &
+  (R extends { upload: true } ? { file: Blob } : unknown);
+
+const TIMEOUT_MS = 12_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
+// Long enough for the server to give up on a mail server first.
+const WRITE_TIMEOUT_MS = 30_000;
+
+async function exchange(route: Route, { file, ...values }: { file?: Blob }, headers: Record<string, string>) {
+  const address = serverAddress();
+  if (!address) throw new Error('No server address');
+  const { url, body } = requestOf(route, values);
+  const form = file && new FormData();
+  if (file) form?.append('file', file, 'photo.jpg');
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), file ? UPLOAD_TIMEOUT_MS : body ? WRITE_TIMEOUT_MS : TIMEOUT_MS);
+  try {
+    const response = await fetch(address + url, {
+      method: route.method,
+      headers: { 'accept-language': i18next.language, ...(body && { 'content-type': 'application/json' }), ...headers },
+      body: form ?? (body && JSON.stringify(body)),
+      signal: timeout.signal,
+    });
+    const reply: unknown = response.status === 204 ? undefined : await response.json();
+    const reason = response.ok ? undefined : (reply as Partial<ErrorBody>).error;
+    // A proxy or a Wi-Fi sign-in page answered in the server's place.
+    if (!response.ok && (!reason?.code || response.status > 500)) throw new Error('Not the server');
+    return { status: response.status, reply, reason };
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** One HTTP request. Throws `Refused` or `Unreachable`. */
+export async function request<R extends Route>(
+  route: R,
+  values: CallArguments<R>,
+  headers: Record<string, string> = {},
+): Promise<RouteOutput<R>> {
+  const answer = await exchange(route, values as object, headers).catch(() => undefined);
+  useConnection.setState({ reachesServer: answer !== undefined });
+  if (!answer) throw new Unreachable();
+  if (answer.reason) throw new Refused(answer.status, answer.reason);
+  return answer.reply as RouteOutput<R>;
+}

@@ -1,0 +1,20 @@
+import { isSameGrant, type Me, type MyMembership } from '@backoffice/core';
+import { create } from 'zustand';
+
+export interface ChangedAccess {
+  before: MyMembership;
+  /** Absent if the membership has ended. */
+  after?: MyMembership;
+}
+
+export function changesBetween(before: Me | undefined, after: Me): ChangedAccess[] {
+  return (before?.memberships ?? [])
+    .map((membership) => ({ before: membership, after: after.memberships.find(({ id }) => id === membership.id) }))
+    .filter((change) => !change.after || !isSameGrant(change.before, change.after));
+}
+
+/** What the person has yet to be told. */
+export const useAccessNews = create<{ changes: ChangedAccess[]; signInEnded: boolean }>(() => ({
+  changes: [],
+  signInEnded: false,
+}));

@@ -1,0 +1,20 @@
+import i18next from 'i18next';
+import { useServerAddress } from '@/config/server-address';
+import { openCache } from './api/cache';
+import { watchConnection } from './api/connection';
+import { watchInviteLinks } from './auth/invite-links';
+import { useSession } from './auth/session';
+import { forgetSession } from './auth/sign-in';
+import { hasRefreshToken } from './auth/tokens';
+import { watchAccess } from './auth/watch-access';
+
+/** Restores what the device holds, without waiting for the network. Returns the function that stops the watchers. */
+export async function startUp(): Promise<() => void> {
+  await Promise.all([useServerAddress.persist.rehydrate(), useSession.persist.rehydrate()]);
+  const { me, invite } = useSession.getState();
+  // A keychain outlives an uninstall, and a restored backup has no keychain, so either half may be missing.
+  if (me && (await hasRefreshToken())) await i18next.changeLanguage(me.user.locale);
+  else await forgetSession({ invite });
+  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), watchAccess()];
+  return () => stops.forEach((stop) => stop());
+}
