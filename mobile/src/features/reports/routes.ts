@@ -1,8 +1,13 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { PerformanceScreen } from './screens/PerformanceScreen';
+import { ReportsScreen } from './screens/ReportsScreen';
 
 export interface ReportsParams {
   Reports: undefined;
   Performance: undefined;
 }
 
-export const reportsScreens: ScreenTable<ReportsParams> = {};
+export const reportsScreens: ScreenTable<ReportsParams> = {
+  Reports: { component: ReportsScreen, access: 'reports.read' },
+  Performance: { component: PerformanceScreen, access: 'reports.read' },
+};

@@ -1,7 +1,15 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { EditShiftScreen, NewShiftScreen } from './screens/ShiftFormScreens';
+import { ShiftsScreen } from './screens/ShiftsScreen';
 
 export interface ShiftsParams {
   Shifts: undefined;
+  NewShift: { day: string };
+  EditShift: { id: string };
 }
 
-export const shiftsScreens: ScreenTable<ShiftsParams> = {};
+export const shiftsScreens: ScreenTable<ShiftsParams> = {
+  Shifts: { component: ShiftsScreen, access: 'shifts.read' },
+  NewShift: { component: NewShiftScreen, access: 'shifts.edit' },
+  EditShift: { component: EditShiftScreen, access: 'shifts.edit' },
+};

@@ -1,0 +1,48 @@
+import type { Report } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useScope } from '@/hooks/useScope';
+import { reportHtml } from '../pdf/reportHtml';
+import { sharePdf } from '../pdf/sharePdf';
+import type { ReportFilter } from '../useReportFilter';
+import { useReportTables } from '../useReportTables';
+
+export function ExportButton({ report, filter }: { report: Report; filter: ReportFilter }) {
+  const { t } = useTranslation('reports');
+  const { membership } = useScope();
+  const format = useFormat();
+  const tablesOf = useReportTables();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportPdf() {
+    const title = `${t('title')} – ${membership.brandName}`;
+    const totals = [
+      { label: t('sales'), value: format.money(report.salesTotalMinor), strong: true },
+      { label: t('orders'), value: format.number(report.orderCount) },
+      { label: t('refunds'), value: format.money(report.refundsMinor) },
+    ];
+    const days = report.salesByDay.map(({ date, totalMinor }) => ({
+      label: format.date(date),
+      value: format.money(totalMinor),
+    }));
+    const html = reportHtml({
+      language: format.locale,
+      title,
+      lines: [filter.storeText, filter.rangeText, t('exportedAt', { time: format.dateTime(new Date().toISOString()) })],
+      tables: [{ title: t('sales'), rows: totals }, ...tablesOf(report), { title: t('salesByDay'), rows: days }],
+      emptyText: t('noSales'),
+    });
+    setIsExporting(true);
+    try {
+      await sharePdf(html, title);
+    } catch {
+      toast({ tone: 'red', title: t('exportFailed') });
+    } finally {
+      setIsExporting(false);
+    }
+  }
+
+  return <Button icon="share-outline" label={t('exportPdf')} busy={isExporting} onPress={exportPdf} />;
+}

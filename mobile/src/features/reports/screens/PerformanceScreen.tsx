@@ -1,0 +1,40 @@
+import { languageOf, routes, say, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { IconCircle, Initial, ListScreen, RowCard } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useAll } from '@/hooks/useRead';
+import { ReportFilters } from '../components/ReportFilters';
+import { useReportFilter } from '../useReportFilter';
+
+export function PerformanceScreen() {
+  const { t, i18n } = useTranslation('reports');
+  const format = useFormat();
+  const filter = useReportFilter();
+  // Not useList, which would show the last range's figures under the new dates while it loads.
+  const list = useAll(routes.listPerformance, filter.query);
+
+  function row({ memberId, name, salesTotalMinor, orderCount, hours }: PerformanceRow) {
+    const title = memberId ? format.person(name) : say(UNASSIGNED, languageOf(i18n.language));
+    const orders = t('orderCount', { count: orderCount, number: format.number(orderCount) });
+    return (
+      <RowCard
+        lead={memberId ? <Initial of={title} /> : <IconCircle name="help" tone="grey" />}
+        title={title}
+        figure={format.money(salesTotalMinor)}
+        detail={memberId ? `${orders} · ${t('hoursScheduled', { hours: format.number(hours) })}` : orders}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      title={t('performance')}
+      subtitle={filter.rangeText}
+      filters={<ReportFilters filter={filter} />}
+      list={list}
+      keyOf={({ memberId }) => memberId ?? 'unassigned'}
+      row={row}
+      empty={{ icon: 'people-outline', title: t('nobody'), detail: t('nobodyDetail') }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { routes } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { ChipRow, Fact, Figure, Figures, Loaded, Screen, Section, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useRead } from '@/hooks/useRead';
+import { useOpen } from '@/navigation/useOpen';
+import { isRefused } from '@/services/api/failures';
+import { ExportButton } from '../components/ExportButton';
+import { ReportFilters } from '../components/ReportFilters';
+import { SalesChart } from '../components/SalesChart';
+import { useReportFilter } from '../useReportFilter';
+import { useReportTables } from '../useReportTables';
+
+export function ReportsScreen() {
+  const { t } = useTranslation('reports');
+  const { open } = useOpen();
+  const format = useFormat();
+  const filter = useReportFilter();
+  const tablesOf = useReportTables();
+  const reading = useRead(routes.getReport, filter.query);
+  const shown = !isRefused(reading.error, 403, 404) && reading.data;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={filter.rangeText}
+      actions={[{ icon: 'people-outline', label: t('performance'), onPress: () => open('Performance') }]}
+      onRefresh={reading.refetch}
+      footer={shown ? <ExportButton report={shown} filter={filter} /> : undefined}
+    >
+      <ChipRow>
+        <ReportFilters filter={filter} />
+      </ChipRow>
+      <Loaded reading={reading}>
+        {(report) => (
+          <>
+            <Figures>
+              <Figure icon="trending-up" tone="green" label={t('sales')} value={format.money(report.salesTotalMinor)} />
+              <Figure icon="receipt-outline" tone="blue" label={t('orders')} value={format.number(report.orderCount)} />
+              <Figure
+                icon="arrow-undo-outline"
+                tone="amber"
+                label={t('refunds')}
+                value={format.money(report.refundsMinor)}
+              />
+            </Figures>
+            <SalesChart days={report.salesByDay} />
+            {tablesOf(report).map(({ title, detail, rows }) => (
+              <Section key={title} title={title} detail={detail}>
+                {rows.length === 0 && <Text kind="small">{t('noSales')}</Text>}
+                {rows.map((row, index) => (
+                  <Fact key={index} {...row} />
+                ))}
+              </Section>
+            ))}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { quickRange, type DayRange, type QuickRange } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useScope } from '@/hooks/useScope';
+import { useStoreName } from '@/hooks/useStores';
+
+/** The range and store of a report. Choosing a store here leaves the rest of the app in its own. */
+export function useReportFilter() {
+  const { t } = useTranslation();
+  const scope = useScope();
+  const format = useFormat();
+  const storeName = useStoreName();
+  const [period, setPeriod] = useState<QuickRange | DayRange>('last7Days');
+  const [storeId, setStoreId] = useState(scope.storeId);
+  const range = typeof period === 'string' ? quickRange(period, format.today()) : period;
+  return {
+    period,
+    setPeriod,
+    range,
+    storeId,
+    setStoreId,
+    query: { ...range, ...(storeId ? { storeId } : { brandId: scope.brandId }) },
+    rangeText: [...new Set([range.from, range.to])].map(format.date).join(' – '),
+    storeText: storeId ? (storeName(storeId) ?? t('store')) : t('allStores'),
+  };
+}
+
+export type ReportFilter = ReturnType<typeof useReportFilter>;
