@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/components/ui';
+import { AccessNews } from '@/features/team/components/AccessNews';
 import { RootStack } from '@/navigation/RootStack';
 import { queryClient } from '@/services/api/cache';
 import { useSession } from '@/services/auth/session';
@@ -30,6 +31,7 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <StatusBar style={isSignedIn ? 'light' : 'dark'} />
           {isReady && <RootStack />}
+          <AccessNews />
           <Overlays />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -1,7 +1,10 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { HomeScreen } from './screens/HomeScreen';
 
 export interface HomeParams {
   Home: undefined;
 }
 
-export const homeScreens: ScreenTable<HomeParams> = {};
+export const homeScreens: ScreenTable<HomeParams> = {
+  Home: { component: HomeScreen, access: 'home.read' },
+};

@@ -1,7 +1,10 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { SettingsScreen } from './screens/SettingsScreen';
 
 export interface SettingsParams {
   Settings: undefined;
 }
 
-export const settingsScreens: ScreenTable<SettingsParams> = {};
+export const settingsScreens: ScreenTable<SettingsParams> = {
+  Settings: { component: SettingsScreen, access: 'brand.read' },
+};

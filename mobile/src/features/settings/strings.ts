@@ -1,3 +1,6 @@
 import { defineStrings } from '@/i18n/strings';
 
-export const settingsStrings = defineStrings({}, {});
+export const settingsStrings = defineStrings(
+  { you: 'You', storeDetails: 'Store details' },
+  { you: 'Tú', storeDetails: 'Datos de la tienda' },
+);
