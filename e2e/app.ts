@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../server/test/support/people';
+
+export const tap = (page, name, role = 'button') =>
+  page
+    .getByRole(role, { name, exact: typeof name === 'string' })
+    .last()
+    .click();
+export const fill = (page, label, text) => page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+export const see = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+export const tabsOf = (page) =>
+  page.getByRole('tab').evaluateAll((tabs) => tabs.map((tab) => tab.ariaLabel.split(',')[0]));
+
+export async function signUp(page, name, email) {
+  await tap(page, 'Sign up');
+  await fill(page, 'Name', name);
+  await fill(page, 'Email', email);
+  await fill(page, 'Password', PASSWORD);
+  await tap(page, 'Sign up');
+}
+
+export async function signIn(page, email, password = PASSWORD) {
+  await page.goto('/app/');
+  await fill(page, 'Email', email);
+  await fill(page, 'Password', password);
+  await tap(page, 'Sign in');
+}

@@ -1,0 +1,69 @@
+import { expect, test } from '@playwright/test';
+import { createBusiness, newEmail } from '../server/test/support/people';
+import { fill, see, signIn, signUp, tabsOf, tap } from './app';
+
+async function inviteAndAccept(owner, browser, role, store) {
+  const email = newEmail(role);
+  await tap(owner, 'Invite');
+  await fill(owner, 'Email', email);
+  await tap(owner, role, 'radio');
+  await tap(owner, /^Stores:/);
+  await tap(owner, store, 'checkbox');
+  await tap(owner, 'Done');
+  await tap(owner, 'Invite');
+  const link = await owner.getByText(/#invite=/).innerText();
+  await tap(owner, 'Close');
+
+  const page = await browser.newPage();
+  await page.goto(link);
+  await signUp(page, role, email);
+  await tap(page, 'Accept');
+  await see(page, `${store} · Corner Café`);
+  return page;
+}
+
+test('Acceptance 1 and 5: a new owner starts empty, and each invited role lands in its own tabs', async ({
+  page,
+  browser,
+}) => {
+  await page.goto('/');
+  await signUp(page, 'Olivia', newEmail());
+  await see(page, 'Create your first brand');
+  await tap(page, 'New brand');
+  await fill(page, 'Name', 'Corner Café');
+  await tap(page, 'Save');
+  for (const store of ['Airport', 'Beach']) {
+    await tap(page, 'Add store');
+    await fill(page, 'Name', store);
+    await tap(page, 'Save');
+    await see(page, store);
+  }
+  await tap(page, /All stores/);
+  await expect(page.getByLabel('Sales today: $0.00')).toBeVisible();
+  await tap(page, 'Catalog');
+  await see(page, 'No products yet');
+  await tap(page, 'Back');
+
+  await tap(page, 'Team', 'tab');
+  const manager = await inviteAndAccept(page, browser, 'Manager', 'Airport');
+  expect(await tabsOf(manager)).toEqual(['Home', 'Orders', 'Inventory', 'Team', 'Settings']);
+  const staff = await inviteAndAccept(page, browser, 'Staff', 'Beach');
+  expect(await tabsOf(staff)).toEqual(['Home', 'Shifts', 'Inventory', 'Customers', 'Settings']);
+  await see(staff, 'Low stock');
+  expect(await staff.locator('body').textContent()).not.toMatch(/Reports|Purchasing|Orders|\$|cost/i);
+});
+
+test('a demoted manager loses Orders and what was cached, and is told why', async ({ page, baseURL }) => {
+  const { owner, manager } = await createBusiness({ origin: baseURL });
+  const storage = () => page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
+  await signIn(page, manager.email);
+  await tap(page, /Corner Café/);
+  await tap(page, 'Orders', 'tab');
+  await expect.poll(storage).toMatch(/salesTotalMinor/);
+
+  await owner.call('updateMembership', { id: manager.memberId, role: 'staff' });
+  await see(page, 'Your access has changed');
+  await tap(page, 'OK');
+  expect(await tabsOf(page)).not.toContain('Orders');
+  expect(await storage()).not.toMatch(/Minor|\/orders/);
+});
