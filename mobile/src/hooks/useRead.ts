@@ -1,6 +1,6 @@
 import { limits, type Page, type Route, type RouteOutput } from '@backoffice/core';
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type FetchStatus, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { cacheKey, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
 import { call } from '@/services/api/client';
@@ -52,7 +52,7 @@ export function useRead<R extends Route>(route: R, values: CallArguments<R>, { l
 }
 
 const readPage = <R extends Route>(route: R, values: CallArguments<R>, paging: { cursor?: string; limit?: number }) =>
-  call(route, { ...values, ...paging }) as Promise<Page<ItemOf<R>>>;
+  call(route, Object.assign({}, values, paging)) as Promise<Page<ItemOf<R>>>;
 
 /** A list that loads page by page as it is scrolled. `data` is the rows so far. */
 export function useList<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {
@@ -81,10 +81,14 @@ export function useList<R extends Route>(route: R, values: CallArguments<R>, { l
   };
 }
 
-export type ListReading<Item> = Omit<ReturnType<typeof useList>, 'data' | 'refetch'> & {
+export interface ListReading<Item> {
   data: Item[] | undefined;
+  error: unknown;
+  fetchStatus: FetchStatus;
   refetch: () => Promise<unknown>;
-};
+  isFetchingNextPage: boolean;
+  loadMore: () => void;
+}
 
 /** Every row of a list that is short by nature, such as stores or categories. */
 export function useAll<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {

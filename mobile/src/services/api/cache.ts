@@ -1,11 +1,7 @@
 import type { Route } from '@backoffice/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { useSession } from '@/services/auth/session';
 import { deviceStorage } from '@/storage/device';
 import { Unreachable } from './failures';
@@ -30,7 +26,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Keys start with the brand, so that a change of rights can drop that brand's data alone. */
-export const cacheKey = (brandId: string, route: Route, values: object, shape: 'one' | 'pages' | 'all' = 'one') => [
+export const cacheKey = (brandId: string, route: Route, values: unknown, shape: 'one' | 'pages' | 'all' = 'one') => [
   brandId,
   route.path,
   shape,
@@ -65,11 +61,10 @@ const holder = () =>
 const isCurrent = ({ state }: { state: { dataUpdatedAt: number } }) => Date.now() - state.dataUpdatedAt < CACHE_LIFE_MS;
 
 const save = () =>
-  persistQueryClientSave({
-    queryClient,
-    persister,
+  persister.persistClient({
     buster: holder(),
-    dehydrateOptions: { shouldDehydrateQuery: isCurrent },
+    timestamp: Date.now(),
+    clientState: dehydrate(queryClient, { shouldDehydrateQuery: isCurrent }),
   });
 
 export const dropExpired = (): void =>
@@ -77,10 +72,10 @@ export const dropExpired = (): void =>
 
 /** Reads the cache from disk and keeps it written there. Returns the function that stops the writing. */
 export async function openCache(): Promise<() => void> {
-  // The library discards a cache that it cannot read, and then the app starts without one.
-  await persistQueryClientRestore({ queryClient, persister, buster: holder(), maxAge: CACHE_LIFE_MS }).catch(
-    () => undefined,
-  );
+  // An unreadable cache is no cache.
+  const stored = await Promise.resolve(persister.restoreClient()).catch(() => undefined);
+  if (stored?.buster === holder()) hydrate(queryClient, stored.clientState);
+  else await persister.removeClient();
   dropExpired();
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) void save();
