@@ -1,8 +1,13 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
+import { CustomersScreen } from './screens/CustomersScreen';
 
 export interface CustomersParams {
   Customers: undefined;
   CustomerDetail: { id: string };
 }
 
-export const customersScreens: ScreenTable<CustomersParams> = {};
+export const customersScreens: ScreenTable<CustomersParams> = {
+  Customers: { component: CustomersScreen, access: 'customers.read' },
+  CustomerDetail: { component: CustomerDetailScreen, access: 'customers.read' },
+};

@@ -1,0 +1,88 @@
+import { routes } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import type { DefaultValues } from 'react-hook-form';
+import { FormNumber, FormScreen, FormSwitch, FormText } from '@/components/form';
+import { Loaded, Notice, Screen, Section, toast } from '@/components/ui';
+import { useRead } from '@/hooks/useRead';
+import { useAction } from '@/hooks/useSave';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useScope } from '@/hooks/useScope';
+import { useStores } from '@/hooks/useStores';
+import { useOpen, useParams } from '@/navigation/useOpen';
+import { AddonGroups } from '../components/AddonGroups';
+import { CategoryField } from '../components/CategoryField';
+import { PhotoField } from '../components/PhotoField';
+import { RecipeSection } from '../components/RecipeSection';
+import type { ProductValues } from '../productForm';
+
+function ProductForm({ id, values }: { id?: string; values: DefaultValues<ProductValues> }) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { back } = useOpen();
+  const upload = useAction();
+  const form = useSaveForm({
+    schema: routes.createProduct.input,
+    values,
+    save: ({ brandId, ...fields }, send) =>
+      id ? send(routes.updateProduct, { id, ...fields }) : send(routes.createProduct, { brandId, ...fields }),
+    onSaved() {
+      toast({ title: t('common:saved') });
+      back();
+    },
+  });
+  return (
+    // Saving waits for the photo, which would otherwise be left out.
+    <FormScreen
+      form={{ ...form, isSaving: form.isSaving || upload.isSaving }}
+      title={t(id ? 'editProduct' : 'addProduct')}
+    >
+      <Notice title={t('everyStore')} />
+      <Section>
+        <FormText form={form} name="name" label={t('common:name')} />
+        <CategoryField form={form} />
+        <FormNumber form={form} name="priceMinor" kind="money" label={t('price')} />
+        <FormNumber form={form} name="taxRatePct" kind="percentage" label={t('taxRate')} />
+        <PhotoField form={form} upload={upload} />
+        <FormSwitch form={form} name="onlineVisible" label={t('onlineVisible')} hint={t('onlineVisibleHint')} />
+        {id ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
+      </Section>
+      <AddonGroups form={form} />
+      <RecipeSection form={form} />
+    </FormScreen>
+  );
+}
+
+function NewProduct({ categoryId }: { categoryId?: string }) {
+  const { brandId, storeId } = useScope();
+  const { data: stores } = useStores();
+  const store = stores?.find(({ id }) => id === storeId) ?? stores?.[0];
+  const values = {
+    brandId,
+    categoryId,
+    name: '',
+    taxRatePct: store?.defaultTaxRatePct,
+    photoUrl: null,
+    onlineVisible: true,
+    itemId: null,
+    recipe: [],
+    addonGroups: [],
+  };
+  return <ProductForm values={values} />;
+}
+
+function SavedProduct({ id }: { id: string }) {
+  const { t } = useTranslation('catalog');
+  const product = useRead(routes.getProduct, { id });
+  if (!product.data)
+    return (
+      <Screen title={t('editProduct')}>
+        <Loaded reading={product}>{() => null}</Loaded>
+      </Screen>
+    );
+  const { id: savedId, ...values } = product.data;
+  return <ProductForm id={savedId} values={values} />;
+}
+
+export function ProductEditScreen() {
+  const { id, categoryId } = useParams<'ProductEdit'>();
+  return id ? <SavedProduct id={id} /> : <NewProduct categoryId={categoryId} />;
+}

@@ -1,0 +1,41 @@
+import { routes } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Initial, ListScreen, RowCard } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useSearch } from '@/hooks/useSearch';
+import { useOpen } from '@/navigation/useOpen';
+import { CustomerSheet } from '../components/CustomerSheet';
+
+export function CustomersScreen() {
+  const { t } = useTranslation(['customers', 'common']);
+  const { brandId, can } = useScope();
+  const { open } = useOpen();
+  const { number } = useFormat();
+  const search = useSearch();
+  const customers = useList(routes.listCustomers, { brandId, q: search.q });
+  const [isAdding, setIsAdding] = useState(false);
+  const add = can('customers.edit') ? { label: t('addCustomer'), onPress: () => setIsAdding(true) } : undefined;
+  return (
+    <ListScreen
+      title={t('common:screens.Customers')}
+      list={customers}
+      search={search}
+      add={add}
+      empty={{ icon: 'people-outline', title: t('noCustomers'), detail: t('noCustomersDetail'), action: add }}
+      row={({ id, name, phone, email, points }) => (
+        <RowCard
+          lead={<Initial of={name} />}
+          title={name}
+          detail={[phone, email].filter(Boolean).join(' · ')}
+          figure={t('pointsShort', { points: number(points) })}
+          onPress={() => open('CustomerDetail', { id })}
+        />
+      )}
+    >
+      {isAdding && <CustomerSheet onClose={() => setIsAdding(false)} />}
+    </ListScreen>
+  );
+}
