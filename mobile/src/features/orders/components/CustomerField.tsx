@@ -1,0 +1,45 @@
+import { routes, type Customer } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PickerBox, useField } from '@/components/form';
+import { Button, LookupSheet } from '@/components/ui';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useSearch } from '@/hooks/useSearch';
+import type { SaleForm } from '../sale-form';
+
+export function CustomerField({ form }: { form: SaleForm }) {
+  const { t } = useTranslation('orders');
+  const { onChange, error } = useField({ form, name: 'customerId' });
+  const [customer, setCustomer] = useState<Customer>();
+  const [isPicking, setIsPicking] = useState(false);
+  const search = useSearch();
+  const customers = useList(routes.listCustomers, { brandId: useScope().brandId, q: search.q }, { enabled: isPicking });
+  function pick(picked?: Customer) {
+    setCustomer(picked);
+    onChange(picked?.id ?? null);
+    setIsPicking(false);
+  }
+  return (
+    <>
+      <PickerBox
+        label={t('customer')}
+        shown={customer?.name ?? t('noCustomer')}
+        error={error}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <LookupSheet
+          title={t('customer')}
+          search={search}
+          list={customers}
+          selectedId={customer?.id}
+          describe={({ name, phone, email }) => ({ label: name, detail: phone ?? email ?? undefined })}
+          onPick={pick}
+          onClose={() => setIsPicking(false)}
+          footer={customer && <Button kind="outline" label={t('noCustomer')} onPress={pick} />}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { routes, stillToPay, type Order } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { FormNumber, FormSheet, useField } from '@/components/form';
+import { Fact, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { MethodChips } from './MethodChips';
+
+export function PaymentSheet({ order, onClose }: { order: Order; onClose: () => void }) {
+  const { t } = useTranslation('orders');
+  const { money } = useFormat();
+  const form = useSaveForm({
+    schema: routes.payOrder.input,
+    values: { methodId: '', amountMinor: stillToPay(order) },
+    save: (payment, send) => send(routes.payOrder, { id: order.id, ...payment }),
+    onSaved: () => {
+      onClose();
+      toast({ title: t('paymentTaken') });
+    },
+  });
+  const method = useField({ form, name: 'methodId' });
+  return (
+    <FormSheet form={form} title={t('takePayment')} submitLabel={t('takePayment')} onClose={onClose}>
+      <Fact strong label={t('stillToPay')} value={money(stillToPay(order))} />
+      <MethodChips
+        storeId={order.storeId}
+        value={String(method.value)}
+        onChange={method.onChange}
+        error={method.error}
+      />
+      <FormNumber form={form} name="amountMinor" kind="money" label={t('amount')} whenEmpty={null} />
+    </FormSheet>
+  );
+}

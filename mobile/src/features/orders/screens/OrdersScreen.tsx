@@ -1,0 +1,69 @@
+import { CANCELLED, channels, COMPLETED, routes, type Order } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen, RowCard } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useStoreName, useStores } from '@/hooks/useStores';
+import { useOpen } from '@/navigation/useOpen';
+import { ChoiceFilter } from '../components/ChoiceFilter';
+import { DateFilter, type OrderDays } from '../components/DateFilter';
+import { OrderPills } from '../components/OrderPills';
+import { useStatusName } from '../useStatusName';
+
+export function OrdersScreen() {
+  const { t } = useTranslation(['orders', 'common']);
+  const { storeId, storeFilter } = useScope();
+  const { money, dateTime } = useFormat();
+  const { open } = useOpen();
+  const { data: stores = [] } = useStores();
+  const storeName = useStoreName();
+  const statusName = useStatusName();
+  const [channel, setChannel] = useState<Order['channel']>();
+  const [status, setStatus] = useState<string>();
+  const [days, setDays] = useState<OrderDays>();
+  const orders = useList(routes.listOrders, { ...storeFilter, channel, status, ...days }, { live: true });
+
+  const openSteps = stores
+    .filter(({ id }) => !storeId || id === storeId)
+    .flatMap(({ orderFlow }) => orderFlow.slice(0, -1));
+  const statuses = new Set([...openSteps, COMPLETED, CANCELLED, ...(status ? [status] : [])]);
+  const recordSale = { label: t('recordSale'), onPress: () => open('RecordSale') };
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={storeId ? storeName(storeId) : t('common:allStores')}
+      list={orders}
+      add={recordSale}
+      empty={{ icon: 'receipt-outline', title: t('emptyTitle'), detail: t('emptyDetail') }}
+      isFiltered={Boolean(channel ?? status ?? days)}
+      filters={
+        <>
+          <ChoiceFilter
+            label={t('channel')}
+            options={channels.map((value) => ({ value, label: t(value) }))}
+            value={channel}
+            onChange={setChannel}
+          />
+          <ChoiceFilter
+            label={t('status')}
+            options={[...statuses].map((value) => ({ value, label: statusName(value) }))}
+            value={status}
+            onChange={setStatus}
+          />
+          <DateFilter value={days} onChange={setDays} />
+        </>
+      }
+      row={(order) => (
+        <RowCard
+          title={t('numbered', { number: order.number })}
+          figure={money(order.totalMinor)}
+          detail={[dateTime(order.createdAt), !storeId && storeName(order.storeId)].filter(Boolean).join(' · ')}
+          pills={<OrderPills order={order} />}
+          onPress={() => open('OrderDetail', { id: order.id })}
+        />
+      )}
+    />
+  );
+}
