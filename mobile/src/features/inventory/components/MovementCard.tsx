@@ -1,0 +1,36 @@
+import type { MovementReason, StockMovement, Unit } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { IconCircle, RowCard, Text, type IconName } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useUnits } from '../useUnits';
+
+export const reasonIcons: Record<MovementReason, IconName> = {
+  sale: 'receipt-outline',
+  purchase: 'cart-outline',
+  count: 'clipboard-outline',
+  waste: 'trash-outline',
+  correction: 'swap-vertical',
+  refund: 'return-down-back',
+};
+
+export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }) {
+  const { t } = useTranslation('inventory');
+  const { dateTime, person } = useFormat();
+  const { quantity } = useUnits();
+  const { reason, delta, userName, at, note } = movement;
+  return (
+    <RowCard
+      lead={<IconCircle name={reasonIcons[reason]} tone={delta > 0 ? 'green' : 'grey'} size="small" />}
+      title={t(`reasons.${reason}`)}
+      figure={`${delta > 0 ? '+' : ''}${quantity(delta, unit)}`}
+      detail={`${userName ? person(userName) : t('system')} · ${dateTime(at)}`}
+      pills={
+        note && (
+          <Text kind="small" tone="ink" className="shrink">
+            {note}
+          </Text>
+        )
+      }
+    />
+  );
+}

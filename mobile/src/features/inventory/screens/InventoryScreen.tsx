@@ -1,0 +1,76 @@
+import { routes } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, ListScreen, RowCard } from '@/components/ui';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useSearch } from '@/hooks/useSearch';
+import { useStoreName } from '@/hooks/useStores';
+import { useOpen } from '@/navigation/useOpen';
+import { LevelPill, needsAttention } from '../components/LevelPill';
+import { useUnits } from '../useUnits';
+
+export function InventoryScreen() {
+  const { t } = useTranslation('inventory');
+  const { t: common } = useTranslation();
+  const { storeId, storeFilter, can } = useScope();
+  const { open, canOpen } = useOpen();
+  const { quantity } = useUnits();
+  const storeName = useStoreName();
+  const search = useSearch();
+  const [onlyLow, setOnlyLow] = useState(false);
+  const list = useList(
+    routes.listStockItems,
+    { ...storeFilter, q: search.q, low: onlyLow || undefined },
+    { live: true },
+  );
+  const add = can('stock.edit') && { label: t('addItem'), onPress: () => open('StockItemForm') };
+  return (
+    <ListScreen
+      title={common('screens.Inventory')}
+      subtitle={storeId ? storeName(storeId) : common('allStores')}
+      actions={[
+        canOpen('Purchasing') && {
+          icon: 'cart-outline',
+          label: common('screens.Purchasing'),
+          onPress: () => open('Purchasing'),
+        },
+      ]}
+      list={list}
+      search={search}
+      add={add}
+      filters={
+        <Chips
+          label={t('filter')}
+          options={[
+            { value: false, label: common('all') },
+            { value: true, label: t('lowStock') },
+          ]}
+          value={onlyLow}
+          onChange={setOnlyLow}
+        />
+      }
+      isFiltered={onlyLow}
+      empty={{
+        icon: 'cube-outline',
+        title: t('empty'),
+        detail: t(add ? 'emptyDetail' : 'emptyForCounter'),
+        action: add || undefined,
+      }}
+      row={(item) => (
+        <RowCard
+          title={item.name}
+          figure={quantity(item.onHand, item.unit)}
+          detail={[
+            !storeId && storeName(item.storeId),
+            t('reorderAt', { quantity: quantity(item.reorderLevel, item.unit) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          pills={needsAttention(item) && <LevelPill item={item} />}
+          onPress={() => open('StockMovements', { id: item.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { itemKey, routes, units, type StockItem, type Unit } from '@backoffice/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormNumber, FormScreen, FormText, StoreField } from '@/components/form';
+import { Loaded, Screen, Section, toast } from '@/components/ui';
+import { useAll, useRead } from '@/hooks/useRead';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useScope } from '@/hooks/useScope';
+import { useOpen, useParams } from '@/navigation/useOpen';
+import { usualCostPer, useUnits } from '../useUnits';
+
+const schema = routes.createStockItem.input;
+
+function StockItemForm({ item }: { item?: StockItem }) {
+  const { t } = useTranslation('inventory');
+  const { t: common } = useTranslation();
+  const { brandId, storeId } = useScope();
+  const { back } = useOpen();
+  const { unitName, costUnit } = useUnits();
+  const { data: brandItems } = useAll(routes.listItems, { brandId }, { enabled: !item });
+
+  const namesake = (typed: string) => {
+    const key = itemKey(schema.shape.name.safeParse(typed).data ?? '');
+    return item ? undefined : brandItems?.find(({ name }) => itemKey(name) === key);
+  };
+  // All the brand's stores cost an item on one basis.
+  const costPerOf = (name: string, unit: Unit) => {
+    const known = item ?? namesake(name);
+    return schema.shape.costPer.parse(known?.unit === unit ? known.costPer : usualCostPer(unit));
+  };
+
+  const form = useSaveForm({
+    schema,
+    values: {
+      storeId: item?.storeId ?? storeId ?? undefined,
+      name: item?.name ?? '',
+      unit: item?.unit ?? 'pcs',
+      reorderLevel: item?.reorderLevel ?? 0,
+      avgUnitCostMinor: item?.avgUnitCostMinor,
+    },
+    save: (valid, send) => {
+      const { name, unit, reorderLevel } = valid;
+      const costPer = costPerOf(name, unit);
+      if (!item) return send(routes.createStockItem, { ...valid, costPer });
+      // An untouched cost is left out, since a delivery may have moved it meanwhile.
+      const avgUnitCostMinor = valid.avgUnitCostMinor === item.avgUnitCostMinor ? undefined : valid.avgUnitCostMinor;
+      return send(routes.updateStockItem, { id: item.id, name, unit, reorderLevel, costPer, avgUnitCostMinor });
+    },
+    onSaved: () => {
+      toast({ title: common('saved') });
+      back();
+    },
+  });
+  const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
+  const shared = namesake(name);
+  return (
+    <FormScreen form={form} title={t(item ? 'editItem' : 'addItem')}>
+      <Section>
+        {!item && <StoreField form={form} name="storeId" />}
+        <FormText form={form} name="name" label={common('name')} />
+        <FormChips
+          form={form}
+          name="unit"
+          label={t('unit')}
+          hint={shared && t('sharedItem', { unit: unitName(shared.unit) })}
+          options={units.map((value) => ({ value, label: unitName(value) }))}
+        />
+      </Section>
+      <Section>
+        {!item && (
+          <FormNumber
+            form={form}
+            name="onHand"
+            kind="quantity"
+            label={t('onHand')}
+            hint={t('onHandHint')}
+            suffix={unitName(unit)}
+          />
+        )}
+        <FormNumber
+          form={form}
+          name="reorderLevel"
+          kind="quantity"
+          whenEmpty={0}
+          label={t('reorderLevel')}
+          hint={t('reorderHint')}
+          suffix={unitName(unit)}
+        />
+        <FormNumber
+          form={form}
+          name="avgUnitCostMinor"
+          kind="money"
+          label={t('averageCost', { unit: costUnit({ unit, costPer: costPerOf(name, unit) }) })}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function StockItemFormScreen() {
+  const { t } = useTranslation('inventory');
+  const id = useParams<'StockItemForm'>()?.id;
+  const reading = useRead(routes.getStockItem, { id: id ?? '' }, { enabled: id !== undefined });
+  if (!id || reading.data) return <StockItemForm item={reading.data} />;
+  return (
+    <Screen title={t('editItem')}>
+      <Loaded reading={reading}>{() => null}</Loaded>
+    </Screen>
+  );
+}
