@@ -1,7 +1,24 @@
+import type { PurchaseOrder } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
+import { PurchaseOrderFormScreen } from './screens/PurchaseOrderFormScreen';
+import { PurchaseOrderScreen } from './screens/PurchaseOrderScreen';
+import { PurchaseReceiptScreen } from './screens/PurchaseReceiptScreen';
+import { PurchasingScreen } from './screens/PurchasingScreen';
+import { SuppliersScreen } from './screens/SuppliersScreen';
 
+// The forms take the order as it was on screen, so that a reread cannot shift the lines being typed in.
 export interface PurchasingParams {
   Purchasing: undefined;
+  PurchaseOrder: { id: string };
+  PurchaseOrderForm: { order: PurchaseOrder } | undefined;
+  PurchaseReceipt: { order: PurchaseOrder };
+  Suppliers: undefined;
 }
 
-export const purchasingScreens: ScreenTable<PurchasingParams> = {};
+export const purchasingScreens: ScreenTable<PurchasingParams> = {
+  Purchasing: { component: PurchasingScreen, access: 'purchasing.manage' },
+  PurchaseOrder: { component: PurchaseOrderScreen, access: 'purchasing.manage' },
+  PurchaseOrderForm: { component: PurchaseOrderFormScreen, access: 'purchasing.manage' },
+  PurchaseReceipt: { component: PurchaseReceiptScreen, access: 'purchasing.manage' },
+  Suppliers: { component: SuppliersScreen, access: 'suppliers.edit' },
+};

@@ -1,0 +1,57 @@
+import { purchaseOrderStatuses, routes, type PurchaseOrderStatus } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, LinkRow, ListScreen, RowCard, Section } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useStoreName } from '@/hooks/useStores';
+import { useOpen } from '@/navigation/useOpen';
+import { PurchaseStatusPill } from '../components/PurchaseStatusPill';
+
+export function PurchasingScreen() {
+  const { t } = useTranslation('purchasing');
+  const { t: common } = useTranslation();
+  const { storeId, storeFilter } = useScope();
+  const { open, canOpen } = useOpen();
+  const { money, date } = useFormat();
+  const storeName = useStoreName();
+  const [status, setStatus] = useState<PurchaseOrderStatus>();
+  const list = useList(routes.listPurchaseOrders, { ...storeFilter, status });
+  const add = { label: t('newOrder'), onPress: () => open('PurchaseOrderForm') };
+  const statuses = purchaseOrderStatuses.map((value) => ({ value, label: t(`statuses.${value}`) }));
+  return (
+    <ListScreen
+      title={common('screens.Purchasing')}
+      subtitle={storeId ? storeName(storeId) : common('allStores')}
+      list={list}
+      add={add}
+      filters={
+        <Chips<PurchaseOrderStatus | undefined>
+          label={t('status')}
+          options={[{ value: undefined, label: common('all') }, ...statuses]}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      isFiltered={status !== undefined}
+      lead={
+        canOpen('Suppliers') ? (
+          <Section>
+            <LinkRow icon="business-outline" label={t('suppliers')} onPress={() => open('Suppliers')} />
+          </Section>
+        ) : undefined
+      }
+      empty={{ icon: 'cart-outline', title: t('noOrders'), detail: t('noOrdersDetail'), action: add }}
+      row={(order) => (
+        <RowCard
+          title={order.supplierName}
+          figure={money(order.totalMinor)}
+          detail={[date(order.createdAt), !storeId && storeName(order.storeId)].filter(Boolean).join(' · ')}
+          pills={<PurchaseStatusPill status={order.status} />}
+          onPress={() => open('PurchaseOrder', { id: order.id })}
+        />
+      )}
+    />
+  );
+}
