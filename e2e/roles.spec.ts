@@ -67,3 +67,36 @@ test('a demoted manager loses Orders and what was cached, and is told why', asyn
   expect(await tabsOf(page)).not.toContain('Orders');
   expect(await storage()).not.toMatch(/Minor|\/orders/);
 });
+
+test('an owner promotes and removes a member, and a refused form keeps its input', async ({ page, baseURL }) => {
+  const { owner, staff, storeB } = await createBusiness({ origin: baseURL });
+  await signIn(page, owner.email);
+  await tap(page, /Corner Café/);
+  await tap(page, /Airport/);
+  await tap(page, 'Team', 'tab');
+  await tap(page, 'Staff', 'radio');
+  await expect(page.getByRole('button', { name: /Marco Manager/ })).toHaveCount(0);
+  await tap(page, /Sofia Staff/);
+  await tap(page, 'Edit');
+  await tap(page, 'Manager', 'radio');
+  await tap(page, /^Stores:/);
+  await tap(page, 'Beach', 'checkbox');
+  await tap(page, 'Done');
+  await see(page, 'Gains stores: Beach');
+  await tap(page, 'Save');
+  await expect
+    .poll(async () => (await staff.call('getMe', {})).memberships)
+    .toMatchObject([{ role: 'manager', storeIds: expect.arrayContaining([storeB.id]) }]);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tap(page, 'Remove');
+  await see(page, 'loses access at once');
+  await tap(page, 'Remove');
+  await expect.poll(async () => (await staff.call('getMe', {})).memberships).toEqual([]);
+
+  await tap(page, 'Invite');
+  await fill(page, 'Email', owner.email);
+  await tap(page, 'Invite');
+  await see(page, "Couldn't save – try again");
+  await see(page, 'This person is already a member');
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(owner.email);
+});

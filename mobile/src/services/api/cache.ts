@@ -67,6 +67,18 @@ const save = () =>
     clientState: dehydrate(queryClient, { shouldDehydrateQuery: isCurrent }),
   });
 
+let isSaveDue = false;
+
+// Erasing removes queries one by one. A snapshot taken between two would put the rest on disk under the new rights.
+function saveSoon(): void {
+  if (isSaveDue) return;
+  isSaveDue = true;
+  void Promise.resolve().then(() => {
+    isSaveDue = false;
+    return save();
+  });
+}
+
 export const dropExpired = (): void =>
   queryClient.removeQueries({ predicate: (query) => query.state.data !== undefined && !isCurrent(query) });
 
@@ -78,7 +90,7 @@ export async function openCache(): Promise<() => void> {
   else await persister.removeClient();
   dropExpired();
   return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) void save();
+    if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) saveSoon();
   });
 }
 

@@ -1,0 +1,60 @@
+import { expect, test } from '@playwright/test';
+import { createBusiness } from '../server/test/support/people';
+import { fill, see, signIn, tap } from './app';
+
+test('a manager adds stock and a product, and its sale reaches Orders, Home and the staff count', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const { owner, manager, staff, brandId } = await createBusiness({ origin: baseURL });
+  await signIn(page, manager.email);
+  await tap(page, /Corner Café/);
+
+  await tap(page, 'Inventory', 'tab');
+  await tap(page, 'Add item');
+  await fill(page, 'Name', 'Beans');
+  await tap(page, 'g', 'radio');
+  await fill(page, 'On hand', '100');
+  await fill(page, 'Reorder level', '50');
+  await fill(page, 'Average cost per kg', '12,50');
+  await tap(page, 'Save');
+  await see(page, '100 g');
+
+  await page.reload();
+  await owner.call('createCategory', { brandId, name: 'Coffee' });
+  await tap(page, 'Catalog');
+  await tap(page, 'Add product');
+  await fill(page, 'Name', 'Latte');
+  await tap(page, /^Category:/);
+  await tap(page, 'Coffee', 'radio');
+  await fill(page, 'Price', '4,20');
+  await tap(page, 'Add ingredient');
+  await tap(page, /^Ingredient:/);
+  await tap(page, /Beans/, 'radio');
+  await fill(page, 'Quantity', '18');
+  await tap(page, 'Save');
+  await see(page, '$4.20');
+  await tap(page, 'Back');
+
+  await tap(page, 'Orders', 'tab');
+  await tap(page, 'Record sale');
+  await tap(page, 'Add product');
+  await tap(page, 'Latte', 'radio');
+  await tap(page, 'Cash', 'radio');
+  await tap(page, /^Record sale/);
+  await see(page, 'Order #1');
+  await page.reload();
+  await expect(page.getByLabel('Sales today: $4.20')).toBeVisible();
+
+  const counter = await browser.newPage();
+  await signIn(counter, staff.email);
+  await tap(counter, /Corner Café/);
+  await tap(counter, 'Inventory', 'tab');
+  await tap(counter, /Beans.*82 g/);
+  await tap(counter, /^Count/);
+  await fill(counter, 'Counted quantity', '46');
+  await tap(counter, 'Save');
+  await see(counter, '46 g');
+  expect(await counter.locator('body').textContent()).not.toMatch(/\$|cost/i);
+});
