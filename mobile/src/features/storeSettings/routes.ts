@@ -1,10 +1,22 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import { BrandDetailsScreen } from './screens/BrandDetailsScreen';
+import { OnlineOrderingScreen } from './screens/OnlineOrderingScreen';
+import { OrderFlowScreen } from './screens/OrderFlowScreen';
+import { PaymentMethodsScreen } from './screens/PaymentMethodsScreen';
+import { ReceiptDefaultsScreen } from './screens/ReceiptDefaultsScreen';
 
 export interface StoreSettingsParams {
-  PaymentMethods: undefined;
-  OrderFlow: undefined;
-  ReceiptDefaults: undefined;
+  BrandDetails: undefined;
   OnlineOrdering: undefined;
+  OrderFlow: undefined;
+  PaymentMethods: undefined;
+  ReceiptDefaults: undefined;
 }
 
-export const storeSettingsScreens: ScreenTable<StoreSettingsParams> = {};
+export const storeSettingsScreens: ScreenTable<StoreSettingsParams> = {
+  BrandDetails: { component: BrandDetailsScreen, access: 'brand.edit' },
+  OnlineOrdering: { component: OnlineOrderingScreen, access: 'brand.edit' },
+  OrderFlow: { component: OrderFlowScreen, access: 'brand.edit' },
+  PaymentMethods: { component: PaymentMethodsScreen, access: 'paymentMethods.edit' },
+  ReceiptDefaults: { component: ReceiptDefaultsScreen, access: 'brand.edit' },
+};

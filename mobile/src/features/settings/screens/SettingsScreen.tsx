@@ -5,11 +5,20 @@ import { useStores } from '@/hooks/useStores';
 import { useOpen } from '@/navigation/useOpen';
 import { signOut } from '@/services/auth/sign-in';
 
+const businessLinks = [
+  { name: 'PaymentMethods', icon: 'card-outline' },
+  { name: 'OrderFlow', icon: 'list-outline' },
+  { name: 'ReceiptDefaults', icon: 'receipt-outline' },
+  { name: 'OnlineOrdering', icon: 'globe-outline' },
+  { name: 'BrandDetails', icon: 'business-outline' },
+] as const;
+
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'common', 'account', 'team']);
+  const { t } = useTranslation(['settings', 'common', 'account', 'team', 'cash', 'storeSettings']);
   const { open, canOpen } = useOpen();
   const { storeId } = useScope();
   const stores = useStores().data?.filter(({ id }) => id === (storeId ?? id));
+  const links = businessLinks.filter(({ name }) => canOpen(name));
   return (
     <Screen title={t('common:screens.Settings')}>
       <Section title={t('you')}>
@@ -17,6 +26,16 @@ export function SettingsScreen() {
         <LinkRow icon="key-outline" tone="amber" label={t('team:myAccess')} onPress={() => open('MyAccess')} />
         <LinkRow icon="log-out-outline" tone="grey" label={t('account:signOut')} onPress={signOut} />
       </Section>
+      {(canOpen('CashDrawer') || links.length > 0) && (
+        <Section title={t('storeSettings:business')}>
+          {canOpen('CashDrawer') && (
+            <LinkRow icon="cash-outline" tone="green" label={t('cash:title')} onPress={() => open('CashDrawer')} />
+          )}
+          {links.map(({ name, icon }) => (
+            <LinkRow key={name} icon={icon} label={t(`storeSettings:screens.${name}`)} onPress={() => open(name)} />
+          ))}
+        </Section>
+      )}
       {canOpen('StoreForm') && (
         <Section title={t('storeDetails')}>
           {stores?.map((store) => (

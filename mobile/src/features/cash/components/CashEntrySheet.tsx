@@ -1,0 +1,30 @@
+import { routes, type manualCashKinds } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { FormNumber, FormSheet, FormText, StoreField } from '@/components/form';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useScope } from '@/hooks/useScope';
+
+export type ManualKind = (typeof manualCashKinds)[number];
+
+export function CashEntrySheet({ kind, onClose }: { kind: ManualKind; onClose: () => void }) {
+  const { t } = useTranslation(['cash', 'common']);
+  const form = useSaveForm({
+    schema: routes.createCashEntry.input,
+    values: { storeId: useScope().storeId ?? undefined, kind, amountMinor: undefined, note: '' },
+    save: (entry, send) => send(routes.createCashEntry, entry),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet form={form} title={t(`kinds.${kind}`)} onClose={onClose}>
+      <StoreField form={form} name="storeId" />
+      <FormNumber
+        form={form}
+        name="amountMinor"
+        kind="money"
+        label={t('amount')}
+        hint={kind === 'float' ? t('floatHint') : undefined}
+      />
+      <FormText form={form} name="note" label={t('common:note')} />
+    </FormSheet>
+  );
+}

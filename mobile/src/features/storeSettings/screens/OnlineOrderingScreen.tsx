@@ -1,0 +1,41 @@
+import { routes } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { SwitchRow } from '@/components/form';
+import { Button, Screen, Section, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useSave';
+import { ForOneStore, type StorePageProps } from '../components/ForOneStore';
+
+function OnlineOrdering({ title, store }: StorePageProps) {
+  const { t } = useTranslation(['storeSettings', 'common']);
+  const { run } = useAction();
+  return (
+    <Screen title={title} subtitle={store.name}>
+      <Section>
+        <SwitchRow
+          label={title}
+          value={store.onlineOrdering}
+          onChange={(onlineOrdering) =>
+            run((send) => send(routes.updateStore, { id: store.id, onlineOrdering }), t('common:saved'))
+          }
+        />
+      </Section>
+      {store.onlineOrdering && (
+        <Section title={t('menuLink')}>
+          <Text selectable>{store.menuUrl}</Text>
+          <Button
+            kind="outline"
+            icon="open-outline"
+            label={t('openMenu')}
+            onPress={() => Linking.openURL(store.menuUrl)}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function OnlineOrderingScreen() {
+  const { t } = useTranslation('storeSettings');
+  return <ForOneStore title={t('screens.OnlineOrdering')} page={OnlineOrdering} />;
+}

@@ -1,0 +1,117 @@
+import { COMPLETED, orderFlow, orderStatus, routes } from '@backoffice/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { z } from 'zod';
+import { FormSheet, FormText } from '@/components/form';
+import { Button, Frame, Icon, IconButton, RowCard, Text } from '@/components/ui';
+import { useStatusName } from '@/features/orders/useStatusName';
+import { useAction } from '@/hooks/useSave';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { ForOneStore, type StorePageProps } from '../components/ForOneStore';
+
+function StepSheet({ storeId, steps, onClose }: { storeId: string; steps: string[]; onClose: () => void }) {
+  const { t } = useTranslation(['storeSettings', 'common']);
+  const form = useSaveForm({
+    // The typed step becomes the whole new flow, so the flow's own rules check it.
+    schema: z.object({ orderFlow: orderStatus.transform((step) => [...steps, step, COMPLETED]).pipe(orderFlow) }),
+    values: { orderFlow: '' },
+    save: (fields, send) => send(routes.updateStore, { id: storeId, ...fields }),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet form={form} title={t('addStep')} onClose={onClose}>
+      <FormText form={form} name="orderFlow" label={t('common:name')} />
+    </FormSheet>
+  );
+}
+
+function OrderFlow({ title, store }: StorePageProps) {
+  const { t } = useTranslation(['storeSettings', 'common']);
+  const statusName = useStatusName();
+  const { run } = useAction();
+  const [isAdding, setIsAdding] = useState(false);
+  const [pending, setPending] = useState<string[]>();
+  const steps = pending ?? store.orderFlow.filter((step) => step !== COMPLETED);
+  async function change(next: string[]) {
+    if (pending) return;
+    setPending(next);
+    await run((send) => send(routes.updateStore, { id: store.id, orderFlow: [...next, COMPLETED] }), t('common:saved'));
+    setPending(undefined);
+  }
+  const without = (step: string) => steps.filter((other) => other !== step);
+  const move = (step: string, to: number) => change([...without(step).slice(0, to), step, ...without(step).slice(to)]);
+  return (
+    <Frame
+      title={title}
+      subtitle={store.name}
+      footer={<Button icon="add" label={t('addStep')} onPress={() => setIsAdding(true)} />}
+    >
+      <DraggableFlatList
+        data={steps}
+        keyExtractor={(step) => step}
+        onDragEnd={({ data, from, to }) => void (from !== to && change(data))}
+        activationDistance={8}
+        containerStyle={{ flex: 1 }}
+        contentContainerStyle={{ padding: 16 }}
+        ListHeaderComponent={
+          <Text kind="small" className="pb-3">
+            {t('flowHint')}
+          </Text>
+        }
+        ListFooterComponent={
+          <RowCard lead={<Icon name="lock-closed-outline" />} title={statusName(COMPLETED)} detail={t('alwaysLast')} />
+        }
+        renderItem={({ item, drag, isActive }) => {
+          const name = statusName(item);
+          const index = steps.indexOf(item);
+          return (
+            <View className="pb-3">
+              <View
+                className={`flex-row items-center rounded-2xl border bg-card py-2 ${isActive ? 'border-brand' : 'border-line'}`}
+              >
+                <Pressable
+                  aria-hidden
+                  tabIndex={-1}
+                  testID={`drag-${item}`}
+                  onPressIn={drag}
+                  disabled={Boolean(pending)}
+                  className="h-11 w-11 items-center justify-center web:touch-none"
+                >
+                  <Icon name="reorder-three" size={26} />
+                </Pressable>
+                <Text kind="strong" className="flex-1">
+                  {name}
+                </Text>
+                <IconButton
+                  icon="arrow-up"
+                  label={t('moveUp', { name })}
+                  disabled={index === 0}
+                  onPress={() => move(item, index - 1)}
+                />
+                <IconButton
+                  icon="arrow-down"
+                  label={t('moveDown', { name })}
+                  disabled={index === steps.length - 1}
+                  onPress={() => move(item, index + 1)}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  label={t('removeStep', { name })}
+                  onPress={() => change(without(item))}
+                />
+              </View>
+            </View>
+          );
+        }}
+      />
+      {isAdding && <StepSheet storeId={store.id} steps={steps} onClose={() => setIsAdding(false)} />}
+    </Frame>
+  );
+}
+
+export function OrderFlowScreen() {
+  const { t } = useTranslation('storeSettings');
+  return <ForOneStore title={t('screens.OrderFlow')} page={OrderFlow} />;
+}
