@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createBusiness, newEmail } from '../server/test/support/people';
+import { createBusiness, newEmail, PASSWORD } from '../server/test/support/people';
 import { fill, see, signIn, signUp, tabsOf, tap } from './app';
 
 async function inviteAndAccept(owner, browser, role, store) {
@@ -99,4 +99,30 @@ test('an owner promotes and removes a member, and a refused form keeps its input
   await see(page, "Couldn't save – try again");
   await see(page, 'This person is already a member');
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(owner.email);
+});
+
+test('an owner changes their password, then hands the brand over with it', async ({ page, baseURL }) => {
+  const { owner, manager, brandId } = await createBusiness({ origin: baseURL });
+  await signIn(page, owner.email);
+  await tap(page, 'Profile');
+  await tap(page, 'Change password');
+  await fill(page, 'Password', PASSWORD);
+  await fill(page, 'New password', 'a newer password');
+  await tap(page, 'Save');
+  await see(page, 'Password changed');
+  await page.reload();
+
+  await tap(page, /Corner Café/);
+  await tap(page, /All stores/);
+  await tap(page, 'Team', 'tab');
+  await tap(page, /Marco Manager/);
+  await tap(page, 'History');
+  await see(page, 'Accepted: Marco Manager');
+  await tap(page, 'Back');
+  await tap(page, 'Transfer ownership');
+  await tap(page, 'Manager', 'radio');
+  await fill(page, 'Your password', 'a newer password');
+  await tap(page, 'Transfer ownership');
+  await see(page, 'you are now Manager');
+  expect(await manager.call('getBrand', { id: brandId })).toMatchObject({ ownerId: manager.id });
 });

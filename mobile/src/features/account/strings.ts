@@ -3,6 +3,8 @@ import { defineStrings } from '@/i18n/strings';
 export const accountStrings = defineStrings(
   {
     profile: 'Profile',
+    changePassword: 'Change password',
+    passwordChanged: 'Password changed. Your other devices were signed out.',
     language: 'Language',
     signOut: 'Sign out',
     everywhere: 'Sign out everywhere',
@@ -15,6 +17,8 @@ export const accountStrings = defineStrings(
   },
   {
     profile: 'Perfil',
+    changePassword: 'Cambiar la contraseña',
+    passwordChanged: 'Contraseña cambiada. Se cerraron tus otras sesiones.',
     language: 'Idioma',
     signOut: 'Cerrar sesión',
     everywhere: 'Cerrar todas las sesiones',

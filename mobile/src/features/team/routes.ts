@@ -8,7 +8,7 @@ import { MyAccessScreen } from './screens/MyAccessScreen';
 export interface TeamParams {
   Team: undefined;
   Invite: undefined;
-  AccessLog: undefined;
+  AccessLog: { membershipId: string } | undefined;
   MyAccess: undefined;
   Member: { id: string };
 }

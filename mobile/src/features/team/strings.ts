@@ -3,6 +3,10 @@ import { defineStrings } from '@/i18n/strings';
 export const teamStrings = defineStrings(
   {
     invite: 'Invite',
+    history: 'History',
+    transfer: 'Transfer ownership',
+    transferDetail: '{{name}} becomes an owner, with every store and every right, including the right to remove you.',
+    stayAs: 'You stay as',
     invited: 'Invited',
     role: 'Role',
     stores: 'Stores',
@@ -50,6 +54,11 @@ export const teamStrings = defineStrings(
   },
   {
     invite: 'Invitar',
+    history: 'Historial',
+    transfer: 'Transferir la propiedad',
+    transferDetail:
+      '{{name}} pasa a ser propietario, con todas las tiendas y todos los derechos, incluido el de quitarte.',
+    stayAs: 'Tú quedas como',
     invited: 'Invitado',
     role: 'Rol',
     stores: 'Tiendas',

@@ -15,7 +15,7 @@ const languageOptions = [
 
 export function ProfileScreen() {
   const { t } = useTranslation(['account', 'common']);
-  const { back } = useOpen();
+  const { open, back } = useOpen();
   const user = useSession().me?.user;
   const { run } = useAction();
   const form = useSaveForm({
@@ -39,6 +39,7 @@ export function ProfileScreen() {
         <FormText form={form} name="name" kind="name" label={t('common:name')} />
         <FormChips form={form} name="locale" label={t('language')} options={languageOptions} />
       </Section>
+      <Button kind="outline" label={t('changePassword')} onPress={() => open('Password')} />
       <Button kind="outline" label={t('signOut')} onPress={signOut} />
       <Button
         kind="outline"

@@ -4,12 +4,13 @@ import { ListScreen, Pill, RowCard } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
+import { useParams } from '@/navigation/useOpen';
 import { useRoleName, useStoreNames } from '../wording';
 
 export function AccessLogScreen() {
   const { t } = useTranslation('team');
   const [roleName, storeNames, format] = [useRoleName(), useStoreNames(), useFormat()];
-  const log = useList(routes.listAccessLog, { id: useScope().brandId });
+  const log = useList(routes.listAccessLog, { id: useScope().brandId, ...useParams<'AccessLog'>() });
   const pill = (grant: Grant | null, isNew: boolean) =>
     grant && (
       <Pill

@@ -9,15 +9,17 @@ import { useScope } from '@/hooks/useScope';
 import { useOpen, useParams } from '@/navigation/useOpen';
 import { ChangeGrantSheet } from '../components/ChangeGrantSheet';
 import { InvitationSheet } from '../components/InvitationSheet';
+import { TransferSheet } from '../components/TransferSheet';
 import { useRoleName, useStoreNames } from '../wording';
 
 function MemberActions({ member }: { member: Membership }) {
   const { t } = useTranslation(['team', 'common']);
-  const { back } = useOpen();
+  const { open, back, canOpen } = useOpen();
   const { can, membership } = useScope();
   const { run } = useAction();
   const [password, setPassword] = useState('');
   const [isEditing, setIsEditing] = useState(false);
+  const [isTransferring, setIsTransferring] = useState(false);
   const [invitation, setInvitation] = useState<Invitation>();
   const { id, mayResend } = member;
   const mayRemove = can('members.manage') && member.status === 'active' && id !== membership.id;
@@ -42,6 +44,11 @@ function MemberActions({ member }: { member: Membership }) {
   return (
     <>
       {can('members.manage') && <Button label={t('common:edit')} onPress={() => setIsEditing(true)} />}
+      {canOpen('AccessLog') && (
+        <Button kind="outline" label={t('history')} onPress={() => open('AccessLog', { membershipId: id })} />
+      )}
+      {mayRemove && <Button kind="outline" label={t('transfer')} onPress={() => setIsTransferring(true)} />}
+      {isTransferring && <TransferSheet heir={member} onClose={() => setIsTransferring(false)} />}
       {(mayRemove || mayResend) && needsPassword({ before: member.role, after: null, ofSelf: false }) && (
         <TextBox kind="password" label={t('password')} value={password} onChangeText={setPassword} />
       )}

@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { permissions, permissionTable, reachOf, roles } from './permissions';
+
+const words = { brand: 'yes', stores: 'own stores', self: 'self', none: 'no' };
+
+const cell = (role, permission) => {
+  const narrower = permissionTable[permission].narrower?.[role]?.en;
+  return words[reachOf(role, permission)] + (narrower ? ` (${narrower})` : '');
+};
+
+// After a change to the table: npx vitest run core/src/access --update
+test('docs/rights.md is the permission table', async () => {
+  const rows = permissions.map((permission) => [
+    permissionTable[permission].wording.en,
+    ...roles.map((role) => cell(role, permission)),
+  ]);
+  const table = [['Right', 'Owner', 'Manager', 'Staff'], ['---', '---', '---', '---'], ...rows].map(
+    (row) => `| ${row.join(' | ')} |`,
+  );
+  await expect(
+    ['# Rights', '', 'Generated from the permission table in `core`.', '', ...table, ''].join('\n'),
+  ).toMatchFileSnapshot('../../../docs/rights.md');
+});
