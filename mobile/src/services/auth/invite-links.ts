@@ -9,10 +9,6 @@ function follow(url: string | null): void {
   if (Platform.OS === 'web') history.replaceState(null, '', location.pathname);
 }
 
-/** The same invitation as a link that opens the installed app. */
-export const appLinkOf = ({ id, code = '' }: { id: string; code?: string }): string =>
-  `backoffice://accept?invite=${id}&code=${code}`;
-
 export async function watchInviteLinks(): Promise<() => void> {
   if (Platform.OS === 'web') {
     const followAddress = () => follow(location.href);
