@@ -7,9 +7,9 @@ import { pipeline, type Readable, type Writable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { syncToDisk } from '../db/disk';
 import { knownMigrations } from '../db/migrate';
-import { entry, header, VERSION, type Batch, type Header } from './format';
+import { entry, header, VERSION, type Batch, type BackupPreamble } from './format';
 
-export interface Backup extends Header {
+export interface Backup extends BackupPreamble {
   /** Throws if the file turns out to be damaged or cut short, so commit nothing before its end. */
   batches: AsyncIterable<Batch>;
 }

@@ -12,7 +12,7 @@ export const header = z.object({
   createdAt: z.iso.datetime(),
   migrations: z.array(z.string()).min(1),
 });
-export type Header = z.output<typeof header>;
+export type BackupPreamble = z.output<typeof header>;
 
 const batch = z.object({
   table: z.string(),

@@ -7,12 +7,12 @@ import type { Database } from '../db/database';
 import { appliedMigrations } from '../db/migrate';
 import { transact } from '../db/transaction';
 import { readTables } from './catalog';
-import { FORMAT, VERSION, type Batch, type Entry, type Header } from './format';
+import { FORMAT, VERSION, type Batch, type Entry, type BackupPreamble } from './format';
 
 // The small work_mem sends each cursor's rows to a temporary file.
 const BEGIN_SNAPSHOT = `begin isolation level repeatable read, read only; set local work_mem = '256kB'`;
 const asText = { getTypeParser: () => (value: string) => value };
-const lineOf = (content: Header | Entry) => `${JSON.stringify(content)}\n`;
+const lineOf = (content: BackupPreamble | Entry) => `${JSON.stringify(content)}\n`;
 
 /**
  * Held cursors keep one moment's rows past their transaction. So the embedded database's only connection is taken
