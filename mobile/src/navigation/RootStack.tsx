@@ -29,9 +29,9 @@ export function RootStack() {
         <NavigationContainer key={key} ref={navigator} theme={theme} documentTitle={{ enabled: false }}>
           <Stack.Navigator initialRouteName={layout.first} screenOptions={{ headerShown: false }}>
             {layout.tabs.length > 0 && <Stack.Screen name="Tabs" component={Tabs} />}
-            {layout.stack.map(
-              (name) => screens[name] && <Stack.Screen key={name} name={name} component={screens[name].component} />,
-            )}
+            {layout.stack.map((name) => (
+              <Stack.Screen key={name} name={name} component={screens[name].component} />
+            ))}
           </Stack.Navigator>
         </NavigationContainer>
       </LayoutContext>

@@ -22,7 +22,9 @@ export function Tabs() {
       screenOptions={{ headerShown: false, lazy: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
-      {tabs.map((name) => screens[name] && <Tab.Screen key={name} name={name} component={screens[name].component} />)}
+      {tabs.map((name) => (
+        <Tab.Screen key={name} name={name} component={screens[name].component} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -13,7 +13,7 @@ export interface Layout {
 }
 
 const screensWhere = (isOpen: (access: ScreenEntry['access']) => boolean) =>
-  (Object.keys(screens) as ScreenName[]).filter((name) => screens[name] && isOpen(screens[name].access));
+  (Object.keys(screens) as ScreenName[]).filter((name) => isOpen(screens[name].access));
 
 const tabsOf = (role: Role): TabName[] =>
   reachOf(role, 'shifts.read') === 'self'

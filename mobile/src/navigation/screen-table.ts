@@ -7,4 +7,4 @@ export interface ScreenEntry {
   access: 'signedOut' | 'signedIn' | 'invited' | 'awaitingDeletion' | Permission;
 }
 
-export type ScreenTable<Params> = { [Name in keyof Params]?: ScreenEntry };
+export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
