@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { PASSWORD } from '../server/test/support/people';
 
 export const tap = (page, name, role = 'button') =>
@@ -24,4 +25,14 @@ export async function signIn(page, email, password = PASSWORD) {
   await fill(page, 'Email', email);
   await fill(page, 'Password', password);
   await tap(page, 'Sign in');
+}
+
+/** Fails on any finding of axe at one of the given impacts. */
+export async function expectAccessible(page, impacts = ['serious', 'critical']) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate('axe.run()');
+  const findings = violations
+    .filter(({ impact }) => impacts.includes(impact))
+    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html, failureSummary }) => ({ html, failureSummary })) }));
+  expect(findings).toEqual([]);
 }

@@ -1,7 +1,8 @@
 import { expect, test as base } from '@playwright/test';
-import axe from 'axe-core';
 import { createBusiness } from '../server/test/support/people';
+import { expectAccessible } from './app';
 
+const EVERY_IMPACT = ['minor', 'moderate', 'serious', 'critical'];
 const options = (deltas) => Object.entries(deltas).map(([name, priceDeltaMinor]) => ({ name, priceDeltaMinor }));
 
 /** A café whose menu is open in the page. */
@@ -27,11 +28,6 @@ const test = base.extend({
 
 const button = (page, name) => page.getByRole('button', { name });
 
-async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  expect((await page.evaluate('axe.run()')).violations).toEqual([]);
-}
-
 async function checkOut(page) {
   await button(page, 'View basket').click();
   await page.getByLabel('Name').fill('Ana');
@@ -40,7 +36,7 @@ async function checkOut(page) {
 }
 
 test('a customer orders with add-ons, and pays what the basket showed', async ({ page, cafe }) => {
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
   await button(page, 'Add Beans').click();
   // 4.1% of 15.00 is 0.615, which binary floating point rounds down.
   await expect(button(page, 'View basket (1)')).toContainText('$15.62');
@@ -50,7 +46,7 @@ test('a customer orders with add-ons, and pays what the basket showed', async ({
   await expect(page.getByText('Choose at least 1')).toBeVisible();
   for (const choice of ['Large', 'Oat', '<b>Syrup</b>']) await page.getByLabel(choice).check();
   await expect(page.getByLabel('Shot')).toBeDisabled();
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
   await button(page, 'Add to basket').click();
 
   await page.reload();
@@ -60,12 +56,12 @@ test('a customer orders with add-ons, and pays what the basket showed', async ({
   await page.getByLabel('Name').fill('Ana');
   await button(page, 'Place order').click();
   await expect(page.getByLabel('Phone')).toHaveAccessibleDescription('Give a phone number or an email');
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
 
   await page.getByLabel('Email').fill('ana@example.com');
   await button(page, 'Place order').click();
   await expect(page.getByRole('dialog')).toContainText(/Your order number is #1.*Pay \$29\.04/);
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
   expect(await cafe.orders()).toMatchObject([{ channel: 'online', number: 1, totalMinor: 2904 }]);
   await button(page, 'Back to the menu').click();
   await expect(button(page, 'View basket')).toBeHidden();
@@ -114,10 +110,10 @@ test('a closed or unknown menu says so', async ({ page, cafe }) => {
   await cafe.owner.call('updateStore', { id: cafe.storeA.id, onlineOrdering: false });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Not accepting online orders' })).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
   await page.goto('/menu/nowhere');
   await expect(page.getByRole('heading', { name: 'We can’t find this menu' })).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, EVERY_IMPACT);
 });
 
 test.describe('in Spanish on a small phone', () => {
