@@ -76,7 +76,9 @@ export function useList<R extends Route>(route: R, values: CallArguments<R>, { l
     error,
     fetchStatus,
     refetch,
+    hasNextPage,
     isFetchingNextPage,
+    isPlaceholderData: query.isPlaceholderData,
     loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
   };
 }

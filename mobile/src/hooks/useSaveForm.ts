@@ -29,6 +29,8 @@ interface FormOptions<Values extends FieldValues, Valid, Result> {
   values: NoInfer<DefaultValues<Values>>;
   save: (valid: Valid, send: Send) => Promise<Result>;
   onSaved?: (result: Result) => void;
+  /** The form's name for a field that the server refused, where `save` sends another shape. */
+  fieldOf?: (sentField: string, valid: Valid) => string;
   /** The heading of a failure, where "Couldn't save – try again" does not fit. */
   failureTitle?: string;
 }
@@ -39,6 +41,7 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>({
   values,
   save: write,
   onSaved,
+  fieldOf = (field) => field,
   failureTitle,
 }: FormOptions<Values, Valid, Result>): UseFormReturn<Values, unknown, Valid> & SaveState {
   const { t, i18n } = useTranslation();
@@ -60,7 +63,7 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>({
     const { error } = outcome;
     setFailure({ ...describeFailure(error, failureTitle ?? t('saveFailed')), error });
     for (const [field, message] of Object.entries((error instanceof Refused && error.reason.fields) || {}))
-      form.setError(field as Path<Values>, { message });
+      form.setError(fieldOf(field, valid) as Path<Values>, { message });
   }
 
   const { isDirty, dirtyFields, errors } = form.formState;

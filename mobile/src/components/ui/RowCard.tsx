@@ -8,6 +8,8 @@ interface Props {
   lead?: ReactNode;
   title: string;
   detail?: string;
+  /** Someone's own words, shown whole. */
+  note?: string | null;
   /** An amount or quantity, beside the title. */
   figure?: string;
   /** `Pill`s, under the detail. */
@@ -15,7 +17,7 @@ interface Props {
   onPress?: () => unknown;
 }
 
-export function RowCard({ lead, title, detail, figure, pills, onPress }: Props) {
+export function RowCard({ lead, title, detail, note, figure, pills, onPress }: Props) {
   const box = 'flex-row items-center gap-3 rounded-2xl border border-line bg-card p-4';
   const content = (
     <>
@@ -30,6 +32,11 @@ export function RowCard({ lead, title, detail, figure, pills, onPress }: Props) 
         {detail ? (
           <Text kind="small" numberOfLines={2}>
             {detail}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text kind="small" tone="ink">
+            {note}
           </Text>
         ) : null}
         {pills ? <View className="mt-1 flex-row flex-wrap gap-1.5">{pills}</View> : null}

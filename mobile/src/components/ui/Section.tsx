@@ -72,7 +72,7 @@ export function LinkRow({
       <View className="flex-1">
         <Text>{label}</Text>
         {detail ? (
-          <Text kind="small" numberOfLines={1}>
+          <Text kind="small" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}
