@@ -27,6 +27,13 @@ export async function signIn(page, email, password = PASSWORD) {
   await tap(page, 'Sign in');
 }
 
+/** Signs in and goes to Home. Someone with several stores has to name one. */
+export async function enterStore(page, person, store) {
+  await signIn(page, person.email);
+  await tap(page, /Corner Café/);
+  if (store) await tap(page, new RegExp(`^${store}`));
+}
+
 /** Fails on any finding of axe at one of the given impacts. */
 export async function expectAccessible(page, impacts = ['serious', 'critical']) {
   await page.evaluate(axe.source);
