@@ -14,6 +14,7 @@ for (const fields of [
   { name: '100% Juice_Bar\\' },
   { name: '李小龙' },
   { name: 'Мария' },
+  { name: 'Søren Weiß' },
 ])
   await owner.call('createCustomer', { brandId, ...fields });
 
@@ -33,6 +34,7 @@ test.each([
   ...['%', '_', '\\', '100%', 'juice_bar\\'].map((q) => [q, ['100% Juice_Bar\\']]),
   ['李小龙', ['李小龙']],
   ['МАРИЯ', ['Мария']],
+  ...['soren', 'SØREN', 'weiss'].map((q) => [q, ['Søren Weiß']]),
   ...['j_se', 'jo%ez', 'jose lee', '"{}'].map((q) => [q, []]),
 ])('searching for %s finds %j, in this brand only', async (q, names) => {
   expect(await namesFound(q)).toEqual(names);
