@@ -9,12 +9,17 @@ export interface Search {
   q: string | undefined;
 }
 
+/** The value as it was when typing last paused. */
+export function useSettled<Value>(value: Value): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
+
 export function useSearch(): Search {
   const [text, setText] = useState('');
-  const [q, setQ] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(text.trim() || undefined), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return { text, setText, q };
+  return { text, setText, q: useSettled(text.trim() || undefined) };
 }
