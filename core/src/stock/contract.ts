@@ -73,7 +73,13 @@ export const stockRoutes = {
     method: 'GET',
     path: '/items',
     access: 'catalog.edit',
-    input: brandList({ q: searchText }),
+    input: brandList({
+      q: searchText,
+      /** Only the item that a stock item of this name would join. */
+      name: name.optional(),
+      /** Only the items that this product, its recipe or its add-ons use. */
+      productId: id.optional(),
+    }),
     output: pageOf(item),
   }),
   listStockItems: stockItems.list(storeList({ q: searchText, low: flag.optional() })),

@@ -64,7 +64,7 @@ export const memberCases = {
   updateProduct: inBrand(MANAGERS, (place) => ({ id: place.product.id, ...fieldsOf.productParts(place) })),
   uploadPhoto: inBrand(MANAGERS, ({ brandId }) => ({ brandId, file: photo })),
 
-  listItems: inBrand(MANAGERS, brand),
+  listItems: inBrand(MANAGERS, ({ brandId, product }) => ({ brandId, productId: product.id })),
   listStockItems: inStore(EVERYONE, store),
   getStockItem: inStore(EVERYONE, the('stock')),
   createStockItem: inStore(MANAGERS, ({ storeId }) => ({ storeId, name: newName(), unit: 'pcs', reorderLevel: 0 })),

@@ -1,7 +1,15 @@
 import { routes } from '@backoffice/core';
-import { useAll } from '@/hooks/useRead';
+import { useAll, useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
+import { useParams } from '@/navigation/useOpen';
 
 export const useCategories = () => useAll(routes.listCategories, { brandId: useScope().brandId });
 
-export const useItems = () => useAll(routes.listItems, { brandId: useScope().brandId });
+export const useProductsForSale = (filters?: { categoryId?: string; q?: string }) =>
+  useList(routes.listProducts, { brandId: useScope().brandId, active: true, ...filters });
+
+/** The items that the product being edited was saved with. */
+export function useSavedItems() {
+  const productId = useParams<'ProductEdit'>().id;
+  return useAll(routes.listItems, { brandId: useScope().brandId, productId }, { enabled: productId !== undefined });
+}

@@ -4,6 +4,7 @@ import { refuseOn } from '../../db/errors';
 import { matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
+import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
 
 // An item is the part of a stock item that all the brand's stores share.
@@ -77,8 +78,17 @@ export async function changeItem(context: MemberContext, itemId: string, changes
     .catch(refuseOn('items_name_key', () => new Refusal('item_name_taken', { field: 'name' })));
 }
 
+const usedBy = (productId: string) => sql<boolean>`id = any(array(
+  select item_id from products where id = ${productId}
+  union all select item_id from recipe_lines where product_id = ${productId}
+  union all select item_id from addon_options where group_id in (select id from addon_groups where product_id = ${productId})))`;
+
 export const itemHandlers = [
-  handle(routes.listItems, (context, input) =>
-    fetchPage(items(context).where(matches('nameKey', input.q)), input, { by: { nameKey: 'text', id: 'uuid' } }),
-  ),
+  handle(routes.listItems, async (context, { q, name, productId, ...page }) => {
+    await checkIds(context, 'products', { productId });
+    let found = items(context).where(matches('nameKey', q));
+    if (name) found = found.where('matchKey', '=', itemKey(name));
+    if (productId) found = found.where(usedBy(productId));
+    return fetchPage(found, page, { by: { nameKey: 'text', id: 'uuid' } });
+  }),
 ];

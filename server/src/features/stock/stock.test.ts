@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createBusiness, join, refused, signUp } from '../../../test/support/people';
+import { createProduct } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
@@ -159,6 +160,24 @@ describe('adjusting', () => {
       refused(400, 'invalid_input', field),
     );
   });
+});
+
+test('items are found by their whole name, or by the product that uses them', async () => {
+  const [cup, milk, syrup] = await Promise.all(
+    ['Cup', 'Cup milk', 'Cup syrup', 'Cup lid'].map((name) => stock({ name })),
+  );
+  const options = [{ name: 'Sweet', priceDeltaMinor: 0, itemId: syrup.itemId }];
+  const { id: productId } = await createProduct(
+    { owner, brandId },
+    {
+      itemId: cup.itemId,
+      recipe: [{ itemId: milk.itemId, qty: 1 }],
+      addonGroups: [{ name: 'Extras', minChoices: 0, maxChoices: 1, options }],
+    },
+  );
+  const names = async (query) => (await manager.call('listItems', { brandId, ...query })).items.map(({ name }) => name);
+  expect(await names({ name: ' cUP ' })).toEqual(['Cup']);
+  expect(await names({ productId })).toEqual(['Cup', 'Cup milk', 'Cup syrup']);
 });
 
 test('staff only count, and get no cost field', async () => {

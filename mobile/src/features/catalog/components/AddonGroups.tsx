@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { FormNumber, FormText } from '@/components/form';
 import { Button, Section } from '@/components/ui';
 import type { ProductFormProps } from '../productForm';
-import { ItemUsage } from './ItemFields';
+import { ItemFields } from './ItemFields';
+import { Removable } from './Removable';
 
 const blankOption = { name: '', priceDeltaMinor: 0, itemId: null, qty: null };
 
@@ -14,7 +15,9 @@ function AddonGroup({ form, index, onRemove }: ProductFormProps & { index: numbe
   const { fields, append, remove } = useFieldArray({ control: form.control, name: `${group}.options` });
   return (
     <View className="gap-3 border-t border-line pt-4">
-      <FormText form={form} name={`${group}.name`} label={t('groupName')} />
+      <Removable label={t('removeGroup')} onRemove={onRemove}>
+        <FormText form={form} name={`${group}.name`} label={t('groupName')} />
+      </Removable>
       <View className="flex-row gap-3">
         {(['minChoices', 'maxChoices'] as const).map((bound) => (
           <View key={bound} className="flex-1">
@@ -24,7 +27,9 @@ function AddonGroup({ form, index, onRemove }: ProductFormProps & { index: numbe
       </View>
       {fields.map(({ id }, place) => (
         <View key={id} className="gap-3 rounded-2xl border border-line p-3">
-          <FormText form={form} name={`${group}.options.${place}.name`} label={t('optionName')} />
+          <Removable label={t('removeOption')} onRemove={() => remove(place)}>
+            <FormText form={form} name={`${group}.options.${place}.name`} label={t('optionName')} />
+          </Removable>
           <FormNumber
             form={form}
             name={`${group}.options.${place}.priceDeltaMinor`}
@@ -33,14 +38,16 @@ function AddonGroup({ form, index, onRemove }: ProductFormProps & { index: numbe
             whenEmpty={0}
             label={t('priceDelta')}
           />
-          <ItemUsage form={form} at={`${group}.options.${place}`} label={t('usesItem')} optional />
-          <Button kind="link" label={t('removeOption')} onPress={() => remove(place)} className="self-end" />
+          <ItemFields form={form} at={`${group}.options.${place}`} label={t('usesItem')} optional />
         </View>
       ))}
-      <View className="flex-row flex-wrap justify-between">
-        <Button kind="link" icon="add" label={t('addOption')} onPress={() => append(blankOption)} />
-        <Button kind="link" label={t('removeGroup')} onPress={onRemove} />
-      </View>
+      <Button
+        kind="link"
+        icon="add"
+        label={t('addOption')}
+        onPress={() => append(blankOption)}
+        className="self-start"
+      />
     </View>
   );
 }

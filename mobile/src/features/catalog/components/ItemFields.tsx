@@ -1,69 +1,96 @@
-import { useWatch } from 'react-hook-form';
+import { routes, type Item } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceBox, FormNumber, useField } from '@/components/form';
+import { View } from 'react-native';
+import { FormNumber, PickerBox, useField } from '@/components/form';
+import { Button, LookupSheet, Text } from '@/components/ui';
+import { useUnits } from '@/features/inventory/useUnits';
+import { useList } from '@/hooks/useRead';
+import { useScope } from '@/hooks/useScope';
+import { useSearch } from '@/hooks/useSearch';
 import type { ProductFormProps } from '../productForm';
-import { useItems } from '../useCatalog';
+import { useSavedItems } from '../useCatalog';
 
-type Usage = `recipe.${number}` | `addonGroups.${number}.options.${number}`;
-
-interface ChoiceProps extends ProductFormProps {
-  name: 'itemId' | `${Usage}.itemId`;
-  label: string;
-  hint?: string;
-  optional?: boolean;
-  onCleared?: () => void;
+interface SheetProps {
+  title: string;
+  selectedId: string | undefined;
+  onPick: (item: Item) => void;
+  onClear?: () => void;
+  onClose: () => void;
 }
 
-export function ItemChoice({ form, name, optional, onCleared, ...text }: ChoiceProps) {
-  const { t } = useTranslation();
-  const { data: items = [] } = useItems();
-  const { value, onChange, error } = useField({ form, name });
-  const options = items.map((item) => ({ value: item.id, label: item.name, detail: item.unit }));
-  const choose = (itemId: unknown) => {
-    if (!itemId) onCleared?.();
-    onChange(itemId);
-  };
+function ItemSheet({ onClear, ...sheet }: SheetProps) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { unitName } = useUnits();
+  const search = useSearch();
+  const items = useList(routes.listItems, { brandId: useScope().brandId, q: search.q });
+  const footer =
+    items.data?.length === 0 ? (
+      <Text kind="small">{t('noItems')}</Text>
+    ) : (
+      onClear && sheet.selectedId && <Button kind="outline" label={t('common:none')} onPress={onClear} />
+    );
   return (
-    <ChoiceBox
-      {...text}
-      options={optional ? [{ value: null, label: t('none') }, ...options] : options}
-      value={value}
-      onChange={choose}
-      error={error}
+    <LookupSheet
+      {...sheet}
+      search={search}
+      list={items}
+      describe={({ name, unit }) => ({ label: name, detail: unitName(unit) })}
+      footer={footer}
     />
   );
 }
 
-/** A stock item, and how much of it an ingredient or an add-on uses. */
-export function ItemUsage({
-  form,
-  at,
-  label,
-  optional,
-}: ProductFormProps & { at: Usage; label: string; optional?: boolean }) {
-  const { t } = useTranslation('catalog');
-  const itemId = useWatch({ control: form.control, name: `${at}.itemId` });
-  const unit = useItems().data?.find(({ id }) => id === itemId)?.unit;
+interface Props extends ProductFormProps {
+  /** The ingredient or add-on that uses a quantity of the item. Without it, this is the product's own stocked item. */
+  at?: `recipe.${number}` | `addonGroups.${number}.options.${number}`;
+  label: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+export function ItemFields({ form, at, optional, ...text }: Props) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { unitName } = useUnits();
+  const { value, onChange, error } = useField({ form, name: at ? `${at}.itemId` : 'itemId' });
+  const { data: saved = [] } = useSavedItems();
+  const [picked, setPicked] = useState<Item>();
+  const [isPicking, setIsPicking] = useState(false);
+  const item = [picked, ...saved].find((known) => known?.id === value);
+  function pick(next?: Item) {
+    if (!next && at) form.setValue(`${at}.qty`, null, { shouldDirty: true });
+    setPicked(next);
+    onChange(next?.id ?? null);
+    setIsPicking(false);
+  }
+  const unnamed = value ? '…' : optional ? t('common:none') : undefined;
   return (
-    <>
-      <ItemChoice
-        form={form}
-        name={`${at}.itemId`}
-        label={label}
-        optional={optional}
-        onCleared={() => form.setValue(`${at}.qty`, null, { shouldDirty: true })}
-      />
-      {itemId || !optional ? (
-        <FormNumber
-          form={form}
-          name={`${at}.qty`}
-          kind="quantity"
-          label={t('quantity')}
-          suffix={unit}
-          placeholder={optional ? '1' : undefined}
-          whenEmpty={optional ? null : undefined}
-        />
+    <View className="flex-row flex-wrap gap-3">
+      <View className="shrink grow-[3] basis-32">
+        <PickerBox {...text} shown={item?.name ?? unnamed} error={error} onPress={() => setIsPicking(true)} />
+      </View>
+      {at && (value || !optional) ? (
+        <View className="shrink grow basis-28">
+          <FormNumber
+            form={form}
+            name={`${at}.qty`}
+            kind="quantity"
+            label={t('quantity')}
+            suffix={item && unitName(item.unit)}
+            placeholder={optional ? '1' : undefined}
+            whenEmpty={optional ? null : undefined}
+          />
+        </View>
       ) : null}
-    </>
+      {isPicking && (
+        <ItemSheet
+          title={text.label}
+          selectedId={item?.id}
+          onPick={pick}
+          onClear={optional ? pick : undefined}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </View>
   );
 }

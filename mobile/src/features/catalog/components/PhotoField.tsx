@@ -1,27 +1,33 @@
-import { routes } from '@backoffice/core';
+import { limits, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { FieldError, useField } from '@/components/form';
-import { Button, Notice, toast } from '@/components/ui';
-import type { useAction } from '@/hooks/useSave';
+import { Button, Notice } from '@/components/ui';
+import type { useSave } from '@/hooks/useSave';
 import { useScope } from '@/hooks/useScope';
+import { describeFailure, type FailureText } from '@/i18n/failures';
 import { choosePhoto } from '../photos/choosePhoto';
 import type { ProductFormProps } from '../productForm';
 import { ProductPhoto } from './ProductPhoto';
 
-export function PhotoField({ form, upload }: ProductFormProps & { upload: ReturnType<typeof useAction> }) {
-  const { t } = useTranslation(['catalog', 'common']);
+export function PhotoField({ form, upload }: ProductFormProps & { upload: ReturnType<typeof useSave> }) {
+  const { t } = useTranslation(['catalog', 'common', 'errors']);
   const { brandId } = useScope();
   const { value, onChange, error } = useField({ form, name: 'photoUrl' });
   const [isDenied, setIsDenied] = useState(false);
+  const [failure, setFailure] = useState<FailureText>();
   const url = typeof value === 'string' ? value : null;
 
   async function choose() {
-    const file = await choosePhoto().catch(() => toast({ tone: 'red', title: t('photoUnreadable') }));
+    setFailure(undefined);
+    const file = await choosePhoto().catch(() => setFailure({ title: t('photoUnreadable') }));
     setIsDenied(file === 'denied');
     if (typeof file !== 'object') return;
-    await upload.run(async (send) => onChange((await send(routes.uploadPhoto, { brandId, file })).photoUrl));
+    if (file.size > limits.photoBytes) return setFailure({ title: t('errors:photo_too_large') });
+    const outcome = await upload.save((send) => send(routes.uploadPhoto, { brandId, file }));
+    if (outcome?.saved) onChange(outcome.result.photoUrl);
+    else if (outcome) setFailure(describeFailure(outcome.error, t('common:saveFailed')));
   }
 
   return (
@@ -34,6 +40,7 @@ export function PhotoField({ form, upload }: ProductFormProps & { upload: Return
         </View>
       </View>
       <FieldError error={error} />
+      {failure && <Notice tone="red" {...failure} />}
       {isDenied && (
         <Notice title={t('photosDenied')} detail={t('photosDeniedDetail')}>
           <Button kind="link" label={t('common:openSettings')} onPress={() => Linking.openSettings()} />

@@ -7,6 +7,7 @@ import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useSearch } from '@/hooks/useSearch';
 import { useOpen } from '@/navigation/useOpen';
+import { CategoryChips } from '../components/CategoryChips';
 import { ProductRow } from '../components/ProductRow';
 import { useCategories } from '../useCatalog';
 
@@ -30,10 +31,7 @@ export function CatalogScreen() {
       filters={
         <>
           <Chip icon="create-outline" label={t('categories')} selected={false} onPress={() => open('Categories')} />
-          <Chip label={t('common:all')} selected={!categoryId} onPress={() => setChosenId(undefined)} />
-          {categories.map(({ id, name }) => (
-            <Chip key={id} label={name} selected={id === categoryId} onPress={() => setChosenId(id)} />
-          ))}
+          <CategoryChips value={categoryId} onChange={setChosenId} />
         </>
       }
       empty={{ icon: 'pricetags-outline', title: t('noProducts'), detail: t('noProductsDetail'), action: add }}

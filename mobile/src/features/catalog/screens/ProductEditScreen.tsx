@@ -1,10 +1,11 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import type { DefaultValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { FormNumber, FormScreen, FormSwitch, FormText } from '@/components/form';
 import { Loaded, Notice, Screen, Section, toast } from '@/components/ui';
 import { useRead } from '@/hooks/useRead';
-import { useAction } from '@/hooks/useSave';
+import { useSave } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 import { useStores } from '@/hooks/useStores';
@@ -14,11 +15,12 @@ import { CategoryField } from '../components/CategoryField';
 import { PhotoField } from '../components/PhotoField';
 import { RecipeSection } from '../components/RecipeSection';
 import type { ProductValues } from '../productForm';
+import { useSavedItems } from '../useCatalog';
 
 function ProductForm({ id, values }: { id?: string; values: DefaultValues<ProductValues> }) {
   const { t } = useTranslation(['catalog', 'common']);
   const { back } = useOpen();
-  const upload = useAction();
+  const upload = useSave();
   const form = useSaveForm({
     schema: routes.createProduct.input,
     values,
@@ -37,11 +39,17 @@ function ProductForm({ id, values }: { id?: string; values: DefaultValues<Produc
     >
       <Notice title={t('everyStore')} />
       <Section>
+        <PhotoField form={form} upload={upload} />
         <FormText form={form} name="name" label={t('common:name')} />
         <CategoryField form={form} />
-        <FormNumber form={form} name="priceMinor" kind="money" label={t('price')} />
-        <FormNumber form={form} name="taxRatePct" kind="percentage" label={t('taxRate')} />
-        <PhotoField form={form} upload={upload} />
+        <View className="flex-row flex-wrap gap-3">
+          <View className="shrink grow-[2] basis-44">
+            <FormNumber form={form} name="priceMinor" kind="money" label={t('price')} hint={t('priceHint')} />
+          </View>
+          <View className="shrink grow basis-28">
+            <FormNumber form={form} name="taxRatePct" kind="percentage" label={t('taxRate')} />
+          </View>
+        </View>
         <FormSwitch form={form} name="onlineVisible" label={t('onlineVisible')} hint={t('onlineVisibleHint')} />
         {id ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
       </Section>
@@ -72,6 +80,8 @@ function NewProduct({ categoryId }: { categoryId?: string }) {
 function SavedProduct({ id }: { id: string }) {
   const { t } = useTranslation('catalog');
   const product = useRead(routes.getProduct, { id });
+  // Asked for beside the product, not after it.
+  useSavedItems();
   if (!product.data)
     return (
       <Screen title={t('editProduct')}>

@@ -1,7 +1,8 @@
 import type { MovementReason, StockMovement, Unit } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { IconCircle, RowCard, Text, type IconName } from '@/components/ui';
+import { IconCircle, RowCard, type IconName } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpen } from '@/navigation/useOpen';
 import { useUnits } from '../useUnits';
 
 export const reasonIcons: Record<MovementReason, IconName> = {
@@ -17,20 +18,17 @@ export function MovementCard({ movement, unit }: { movement: StockMovement; unit
   const { t } = useTranslation('inventory');
   const { dateTime, person } = useFormat();
   const { quantity } = useUnits();
-  const { reason, delta, userName, at, note } = movement;
+  const { reason, delta, userName, at, note, refId } = movement;
+  const { open, canOpen } = useOpen();
+  const source = reason === 'purchase' ? 'PurchaseOrder' : 'OrderDetail';
   return (
     <RowCard
       lead={<IconCircle name={reasonIcons[reason]} tone={delta > 0 ? 'green' : 'grey'} size="small" />}
       title={t(`reasons.${reason}`)}
       figure={`${delta > 0 ? '+' : ''}${quantity(delta, unit)}`}
-      detail={`${userName ? person(userName) : t('system')} · ${dateTime(at)}`}
-      pills={
-        note && (
-          <Text kind="small" tone="ink" className="shrink">
-            {note}
-          </Text>
-        )
-      }
+      detail={`${userName ? person(userName) : t('onlineOrder')} · ${dateTime(at)}`}
+      note={note}
+      onPress={refId && canOpen(source) ? () => open(source, { id: refId }) : undefined}
     />
   );
 }

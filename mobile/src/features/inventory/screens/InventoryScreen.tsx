@@ -1,7 +1,7 @@
 import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, ListScreen, RowCard } from '@/components/ui';
+import { Chips, IconCircle, ListScreen, RowCard } from '@/components/ui';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useSearch } from '@/hooks/useSearch';
@@ -59,6 +59,9 @@ export function InventoryScreen() {
       }}
       row={(item) => (
         <RowCard
+          lead={
+            <IconCircle name="cube-outline" size="small" tone={item.onHand < 0 ? 'red' : item.low ? 'amber' : 'grey'} />
+          }
           title={item.name}
           figure={quantity(item.onHand, item.unit)}
           detail={[

@@ -1,34 +1,30 @@
-import { itemKey, routes, units, type StockItem, type Unit } from '@backoffice/core';
+import { routes, units, type Item, type StockItem } from '@backoffice/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormNumber, FormScreen, FormText, StoreField } from '@/components/form';
 import { Loaded, Screen, Section, toast } from '@/components/ui';
-import { useAll, useRead } from '@/hooks/useRead';
+import { useRead } from '@/hooks/useRead';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
+import { useSettled } from '@/hooks/useSearch';
 import { useOpen, useParams } from '@/navigation/useOpen';
 import { usualCostPer, useUnits } from '../useUnits';
 
 const schema = routes.createStockItem.input;
 
+/** The brand's item that a stock item of this name would join. */
+function useNamesake(typed: string): Item | undefined {
+  const name = useSettled(schema.shape.name.safeParse(typed).data);
+  return useRead(routes.listItems, { brandId: useScope().brandId, name }, { enabled: name !== undefined }).data
+    ?.items[0];
+}
+
 function StockItemForm({ item }: { item?: StockItem }) {
   const { t } = useTranslation('inventory');
   const { t: common } = useTranslation();
-  const { brandId, storeId } = useScope();
+  const { storeId } = useScope();
   const { back } = useOpen();
   const { unitName, costUnit } = useUnits();
-  const { data: brandItems } = useAll(routes.listItems, { brandId }, { enabled: !item });
-
-  const namesake = (typed: string) => {
-    const key = itemKey(schema.shape.name.safeParse(typed).data ?? '');
-    return item ? undefined : brandItems?.find(({ name }) => itemKey(name) === key);
-  };
-  // All the brand's stores cost an item on one basis.
-  const costPerOf = (name: string, unit: Unit) => {
-    const known = item ?? namesake(name);
-    return schema.shape.costPer.parse(known?.unit === unit ? known.costPer : usualCostPer(unit));
-  };
-
   const form = useSaveForm({
     schema,
     values: {
@@ -40,7 +36,6 @@ function StockItemForm({ item }: { item?: StockItem }) {
     },
     save: (valid, send) => {
       const { name, unit, reorderLevel } = valid;
-      const costPer = costPerOf(name, unit);
       if (!item) return send(routes.createStockItem, { ...valid, costPer });
       // An untouched cost is left out, since a delivery may have moved it meanwhile.
       const avgUnitCostMinor = valid.avgUnitCostMinor === item.avgUnitCostMinor ? undefined : valid.avgUnitCostMinor;
@@ -52,7 +47,12 @@ function StockItemForm({ item }: { item?: StockItem }) {
     },
   });
   const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
-  const shared = namesake(name);
+  const shared = useNamesake(item ? '' : name);
+  // All the brand's stores cost an item on one basis.
+  const known = item ?? shared;
+  const costPer: 1 | 1000 | undefined = schema.shape.costPer.parse(
+    known?.unit === unit ? known.costPer : usualCostPer(unit),
+  );
   return (
     <FormScreen form={form} title={t(item ? 'editItem' : 'addItem')}>
       <Section>
@@ -90,7 +90,7 @@ function StockItemForm({ item }: { item?: StockItem }) {
           form={form}
           name="avgUnitCostMinor"
           kind="money"
-          label={t('averageCost', { unit: costUnit({ unit, costPer: costPerOf(name, unit) }) })}
+          label={t('averageCost', { unit: costUnit({ unit, costPer }) })}
         />
       </Section>
     </FormScreen>
