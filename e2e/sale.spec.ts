@@ -40,7 +40,8 @@ test('a manager adds stock and a product, and its sale reaches Orders, Home and 
   await tap(page, 'Orders', 'tab');
   await tap(page, 'Record sale');
   await tap(page, 'Add product');
-  await tap(page, 'Latte', 'radio');
+  await tap(page, /^Latte/);
+  await tap(page, /^Done/);
   await tap(page, 'Cash', 'radio');
   await tap(page, /^Record sale/);
   await see(page, 'Order #1');

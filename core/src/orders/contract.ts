@@ -16,6 +16,7 @@ const order = z.object({
   channel: z.enum(channels),
   status: z.string(),
   customerId: z.string().nullable(),
+  customerName: z.string().nullable(),
   employeeId: z.string().nullable(),
   subtotalMinor: z.number(),
   taxMinor: z.number(),
@@ -51,7 +52,6 @@ const payment = z.object({
 export type OrderPayment = z.output<typeof payment>;
 const fullOrder = order.extend({
   flow: z.array(z.string()),
-  customerName: z.string().nullable(),
   employeeName: z.string().nullable(),
   lines: z.array(orderLine),
   payments: z.array(payment),

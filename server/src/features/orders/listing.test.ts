@@ -44,3 +44,9 @@ test.each([
 ])('filter %# pages newest first, within each person’s stores', async (filters, ...expected) => {
   expect(await Promise.all([owner, managerOfTwo, manager].map((person) => listed(person, filters)))).toEqual(expected);
 });
+
+test('an order is listed with its customer’s name', async () => {
+  const names = async (filters) =>
+    (await manager.call('listOrders', { brandId, ...filters })).items.map((order) => order.customerName);
+  expect([await names({}), await names({ customerId })]).toEqual([[null, null, 'Ana'], ['Ana']]);
+});

@@ -18,6 +18,10 @@ type Filters = RouteInput<typeof routes.listOrders>;
 
 const newestFirst: Ordering = { by: { createdAt: 'timestamptz', number: 'bigint', id: 'uuid' }, descending: true };
 
+const customerName = sql<string | null>`(select name from customers where customers.id = customer_id)`.as(
+  'customerName',
+);
+
 function matching({ db, brand }: MemberContext, { status, from, to }: Filters) {
   let query = db
     .selectFrom('orders')
@@ -36,7 +40,10 @@ export async function listOrders(context: MemberContext, filters: Filters): Prom
 
   if (customerId) {
     await checkIds(context, 'customers', { customerId });
-    const ofCustomer = orders.where('customerId', '=', customerId).where(inStores(context, 'orders'));
+    const ofCustomer = orders
+      .select(customerName)
+      .where('customerId', '=', customerId)
+      .where(inStores(context, 'orders'));
     return fetchPage(channel ? ofCustomer.where('channel', '=', channel) : ofCustomer, filters, newestFirst);
   }
 
@@ -49,5 +56,5 @@ export async function listOrders(context: MemberContext, filters: Filters): Prom
   // With a limit that it can see, the planner takes any two dates for a narrow range, and sorts a store's whole history.
   const newest = limitToPage(range, filters, newestFirst).limit(opaque(filters.limit + 1, 'integer'));
   const merged = db.selectFrom(ranges.as('wanted')).crossJoinLateral(newest.as('newest')).selectAll('newest');
-  return fetchPage(merged, { limit: filters.limit }, newestFirst);
+  return fetchPage(merged.select(customerName), { limit: filters.limit }, newestFirst);
 }

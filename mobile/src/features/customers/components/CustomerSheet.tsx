@@ -5,7 +5,13 @@ import { toast } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 
-export function CustomerSheet({ customer, onClose }: { customer?: Customer; onClose: () => void }) {
+interface Props {
+  customer?: Customer;
+  onSaved?: (customer: Customer) => void;
+  onClose: () => void;
+}
+
+export function CustomerSheet({ customer, onSaved, onClose }: Props) {
   const { t } = useTranslation(['customers', 'common']);
   const form = useSaveForm({
     schema: routes.createCustomer.input,
@@ -21,8 +27,9 @@ export function CustomerSheet({ customer, onClose }: { customer?: Customer; onCl
       customer
         ? send(routes.updateCustomer, { id: customer.id, ...fields })
         : send(routes.createCustomer, { brandId, ...fields }),
-    onSaved() {
+    onSaved(saved) {
       onClose();
+      onSaved?.(saved);
       toast({ title: t('common:saved') });
     },
   });

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, ListScreen, Loaded, Screen, Text, type FrameProps } from '@/components/ui';
+import { OrderRow } from '@/features/orders/components/OrderRow';
 import { useList, useRead } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useSave';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
 import { useOpen, useParams } from '@/navigation/useOpen';
-import { CustomerOrderRow } from '../components/CustomerOrderRow';
 import { CustomerSheet } from '../components/CustomerSheet';
 import { CustomerSummary } from '../components/CustomerSummary';
 import { PointsSheet } from '../components/PointsSheet';
@@ -74,7 +74,7 @@ export function CustomerDetailScreen() {
         </View>
       }
       empty={{ icon: 'receipt-outline', title: t('noOrders'), detail: t('noOrdersDetail') }}
-      row={(order) => <CustomerOrderRow order={order} storeName={storeName(order.storeId)} />}
+      row={(order) => <OrderRow order={order} about={[storeName(order.storeId)]} />}
     >
       {openSheet}
     </ListScreen>

@@ -35,7 +35,9 @@ export function CustomersScreen() {
         />
       )}
     >
-      {isAdding && <CustomerSheet onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <CustomerSheet onSaved={({ id }) => open('CustomerDetail', { id })} onClose={() => setIsAdding(false)} />
+      )}
     </ListScreen>
   );
 }

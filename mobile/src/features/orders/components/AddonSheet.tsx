@@ -23,8 +23,9 @@ export function AddonSheet({
   const [chosen, setChosen] = useState<string[]>([]);
   const [refusal, setRefusal] = useState<Refusal>();
 
-  function toggle({ maxChoices, options }: Group, optionId: string) {
-    const kept = maxChoices === 1 ? chosen.filter((id) => !options.some((option) => option.id === id)) : chosen;
+  function toggle(group: Group, optionId: string) {
+    const kept =
+      group.maxChoices === 1 ? chosen.filter((id) => !group.options.some((option) => option.id === id)) : chosen;
     setChosen(chosen.includes(optionId) ? chosen.filter((id) => id !== optionId) : [...kept, optionId]);
     setRefusal(undefined);
   }
@@ -36,6 +37,8 @@ export function AddonSheet({
     if (line instanceof Refusal) setRefusal(line);
     else onAdd(line.addonOptionIds);
   }
+  const options = product.addonGroups.flatMap((group) => group.options).filter(({ id }) => chosen.includes(id));
+  const unitPrice = options.reduce((price, option) => price + option.priceDeltaMinor, product.priceMinor);
   const ruleOf = ({ minChoices: min, maxChoices: max }: Group) =>
     t(min === 0 ? 'chooseUpTo' : min === max ? 'chooseExactly' : 'chooseBetween', { min, max });
 
@@ -46,7 +49,7 @@ export function AddonSheet({
       footer={
         <>
           {refusal && <RefusalNotice refusal={refusal} />}
-          <Button label={t('addToSale')} onPress={add} />
+          <Button label={`${t('addToSale')} · ${money(unitPrice)}`} onPress={add} />
         </>
       }
     >

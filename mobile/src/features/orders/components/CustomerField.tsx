@@ -3,22 +3,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerBox, useField } from '@/components/form';
 import { Button, LookupSheet } from '@/components/ui';
+import { CustomerSheet } from '@/features/customers/components/CustomerSheet';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useSearch } from '@/hooks/useSearch';
 import type { SaleForm } from '../sale-form';
 
 export function CustomerField({ form }: { form: SaleForm }) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'customers']);
   const { onChange, error } = useField({ form, name: 'customerId' });
   const [customer, setCustomer] = useState<Customer>();
   const [isPicking, setIsPicking] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
   const search = useSearch();
   const customers = useList(routes.listCustomers, { brandId: useScope().brandId, q: search.q }, { enabled: isPicking });
   function pick(picked?: Customer) {
     setCustomer(picked);
     onChange(picked?.id ?? null);
     setIsPicking(false);
+    search.setText('');
   }
   return (
     <>
@@ -37,7 +40,21 @@ export function CustomerField({ form }: { form: SaleForm }) {
           describe={({ name, phone, email }) => ({ label: name, detail: phone ?? email ?? undefined })}
           onPick={pick}
           onClose={() => setIsPicking(false)}
-          footer={customer && <Button kind="outline" label={t('noCustomer')} onPress={pick} />}
+          footer={
+            <>
+              {customer ? (
+                <Button kind="outline" label={t('noCustomer')} onPress={pick} />
+              ) : (
+                <Button
+                  kind="outline"
+                  icon="add"
+                  label={t('customers:addCustomer')}
+                  onPress={() => setIsAdding(true)}
+                />
+              )}
+              {isAdding && <CustomerSheet onSaved={pick} onClose={() => setIsAdding(false)} />}
+            </>
+          }
         />
       )}
     </>

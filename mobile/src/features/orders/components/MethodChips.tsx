@@ -13,15 +13,20 @@ interface Props {
   others?: Option<string>[];
 }
 
+export function useEnabledMethods(storeId: string) {
+  const methods = useAll(routes.listPaymentMethods, { storeId });
+  return { ...methods, data: methods.data?.filter(({ enabled }) => enabled) };
+}
+
 export function MethodChips({ storeId, error, others = [], ...choice }: Props) {
   const { t } = useTranslation('orders');
-  const methods = useAll(routes.listPaymentMethods, { storeId });
+  const methods = useEnabledMethods(storeId);
   return (
     <Loaded reading={methods}>
       {(all) => {
-        const options = all.filter(({ enabled }) => enabled).map(({ id, name }) => ({ value: id, label: name }));
+        const options = all.map(({ id, name }) => ({ value: id, label: name }));
         return (
-          <Field label={t('method')} error={error} hint={options.length === 0 ? t('noMethods') : undefined}>
+          <Field label={t('method')} error={error}>
             <Chips {...choice} label={t('method')} options={[...options, ...others]} />
           </Field>
         );

@@ -1,45 +1,32 @@
-import { CANCELLED, routes, stepsAhead, stillPaid, stillToPay, type FullOrder } from '@backoffice/core';
-import { useState } from 'react';
+import { COMPLETED, routes, stepsAhead, type FullOrder } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useAction } from '@/hooks/useSave';
 import { useStatusName } from '../useStatusName';
-import { PaymentSheet } from './PaymentSheet';
-import { RefundSheet } from './RefundSheet';
+import { awaitsPayment } from './OrderPills';
 
-export function AdvanceButton({ order: { id, status }, next }: { order: FullOrder; next: string }) {
+export const hasNextAction = (order: FullOrder): boolean => stepsAhead(order).length > 0 || awaitsPayment(order);
+
+/** Paying comes first once the order is about to be handed over. */
+export function OrderActions({ order, onPay }: { order: FullOrder; onPay: () => void }) {
   const { t } = useTranslation('orders');
   const statusName = useStatusName();
   const { run, isSaving } = useAction();
-  return (
-    <Button
-      label={t('advance', { status: statusName(next) })}
-      busy={isSaving}
-      onPress={() => run((send) => send(routes.advanceOrder, { id, from: status }))}
-    />
-  );
-}
-
-export function PaymentActions({ order }: { order: FullOrder }) {
-  const { t } = useTranslation('orders');
-  const [sheet, setSheet] = useState<'payment' | 'refund'>();
-  const close = () => setSheet(undefined);
-  if (order.status === CANCELLED) return null;
+  const [next] = stepsAhead(order);
+  const isPaymentDue = awaitsPayment(order) && (next ?? COMPLETED) === COMPLETED;
   return (
     <>
-      {stillToPay(order) > 0 && (
+      {next ? (
         <Button
-          kind={stepsAhead(order).length > 0 ? 'outline' : 'main'}
-          icon="card-outline"
-          label={t('takePayment')}
-          onPress={() => setSheet('payment')}
+          kind={isPaymentDue ? 'outline' : 'main'}
+          label={t('advance', { status: statusName(next) })}
+          busy={isSaving}
+          onPress={() => run((send) => send(routes.advanceOrder, { id: order.id, from: order.status }))}
         />
+      ) : null}
+      {awaitsPayment(order) && (
+        <Button kind={isPaymentDue ? 'main' : 'outline'} icon="card-outline" label={t('takePayment')} onPress={onPay} />
       )}
-      {stillPaid(order) > 0 && (
-        <Button kind="outline" icon="arrow-undo-outline" label={t('refund')} onPress={() => setSheet('refund')} />
-      )}
-      {sheet === 'payment' && <PaymentSheet order={order} onClose={close} />}
-      {sheet === 'refund' && <RefundSheet order={order} onClose={close} />}
     </>
   );
 }

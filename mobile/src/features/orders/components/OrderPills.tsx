@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
 import { useStatusName } from '../useStatusName';
 
+export const awaitsPayment = (order: Order): boolean => order.status !== CANCELLED && stillToPay(order) > 0;
+
 export function OrderPills({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const statusName = useStatusName();
@@ -11,9 +13,7 @@ export function OrderPills({ order }: { order: Order }) {
     <>
       <Pill label={statusName(status)} tone={status === COMPLETED ? 'green' : status === CANCELLED ? 'grey' : 'blue'} />
       <Pill label={t(channel)} icon={channel === 'online' ? 'globe-outline' : 'storefront-outline'} />
-      {status !== CANCELLED && stillToPay(order) > 0 && (
-        <Pill tone="amber" label={t(paidMinor > 0 ? 'partlyPaid' : 'unpaid')} />
-      )}
+      {awaitsPayment(order) && <Pill tone="amber" label={t(paidMinor > 0 ? 'partlyPaid' : 'unpaid')} />}
       {refundedMinor > 0 && <Pill tone="violet" label={t(stillPaid(order) > 0 ? 'partlyRefunded' : 'refunded')} />}
     </>
   );

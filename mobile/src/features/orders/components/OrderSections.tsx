@@ -1,21 +1,23 @@
-import { CANCELLED, stillToPay, type FullOrder } from '@backoffice/core';
+import { CANCELLED, stillPaid, stillToPay, type FullOrder } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fact, Pill, Section, StepLine, Text } from '@/components/ui';
+import { Button, Fact, LinkRow, Pill, Section, StepLine, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
+import { useOpen } from '@/navigation/useOpen';
 import { useStatusName } from '../useStatusName';
-import { PaymentActions } from './OrderActions';
-import { OrderPills } from './OrderPills';
+import { awaitsPayment, OrderPills } from './OrderPills';
 import { Totals } from './Totals';
 
 const cancelledStep = { icon: 'close', tone: 'red' } as const;
 
-export function OrderSections({ order }: { order: FullOrder }) {
+export function OrderSections({ order, onRefund }: { order: FullOrder; onRefund: () => void }) {
   const { t } = useTranslation(['orders', 'common']);
   const { money, dateTime, person } = useFormat();
   const statusName = useStatusName();
   const store = useStores().data?.find(({ id }) => id === order.storeId);
+  const { open } = useOpen();
+  const { customerId, customerName } = order;
   return (
     <>
       <Section title={t('numbered', { number: order.number })} detail={dateTime(order.createdAt)}>
@@ -24,10 +26,18 @@ export function OrderSections({ order }: { order: FullOrder }) {
         </View>
         <View className="gap-1">
           {store && <Fact label={t('common:store')} value={store.name} />}
-          {order.customerName ? <Fact label={t('customer')} value={order.customerName} /> : null}
           <Fact label={t('employee')} value={order.employeeName ? person(order.employeeName) : t('unassigned')} />
           {order.externalPaymentRef ? <Fact label={t('paymentRef')} value={order.externalPaymentRef} /> : null}
         </View>
+        {customerId && customerName ? (
+          <LinkRow
+            icon="person-outline"
+            tone="green"
+            label={customerName}
+            detail={t('customer')}
+            onPress={() => open('CustomerDetail', { id: customerId })}
+          />
+        ) : null}
       </Section>
       <Section title={t('lines')}>
         {order.lines.map((line) => (
@@ -59,10 +69,10 @@ export function OrderSections({ order }: { order: FullOrder }) {
             <Text kind="small">{dateTime(at)}</Text>
           </View>
         ))}
-        {order.status !== CANCELLED && stillToPay(order) > 0 && (
-          <Fact label={t('stillToPay')} value={money(stillToPay(order))} />
+        {awaitsPayment(order) && <Fact label={t('stillToPay')} value={money(stillToPay(order))} />}
+        {stillPaid(order) > 0 && (
+          <Button kind="outline" icon="arrow-undo-outline" label={t('refund')} onPress={onRefund} />
         )}
-        <PaymentActions order={order} />
       </Section>
       <Section title={t('history')}>
         <StepLine

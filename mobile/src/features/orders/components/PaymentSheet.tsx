@@ -4,14 +4,15 @@ import { FormNumber, FormSheet, useField } from '@/components/form';
 import { Fact, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useSaveForm } from '@/hooks/useSaveForm';
-import { MethodChips } from './MethodChips';
+import { MethodChips, useEnabledMethods } from './MethodChips';
 
 export function PaymentSheet({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('orders');
   const { money } = useFormat();
+  const [first, second] = useEnabledMethods(order.storeId).data ?? [];
   const form = useSaveForm({
     schema: routes.payOrder.input,
-    values: { methodId: '', amountMinor: stillToPay(order) },
+    values: { methodId: first && !second ? first.id : '', amountMinor: stillToPay(order) },
     save: (payment, send) => send(routes.payOrder, { id: order.id, ...payment }),
     onSaved: () => {
       onClose();

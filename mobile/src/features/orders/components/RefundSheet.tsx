@@ -28,6 +28,8 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
   const units = new Map(lines.map(({ lineId, qty }) => [lineId, qty]));
   const worth = { everything: stillPaid(order), lines: valueOfUnits(order.lines, units), amount: amountMinor }[way];
 
+  const linesError = form.formState.errors.lines?.message;
+
   // A body with neither field refunds everything, so the other two ways start out invalid, never absent.
   function choose(next: Way) {
     setWay(next);
@@ -56,20 +58,23 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
         onChange={choose}
       />
       {way === 'lines' &&
-        order.lines.map((line) => (
-          <UnitsRow
-            key={line.id}
-            line={line}
-            qty={units.get(line.id) ?? 0}
-            most={unitsLeft(line)}
-            onChange={(qty) => setUnits(line.id, qty)}
-          />
-        ))}
-      <FieldError error={form.formState.errors.lines?.message} />
+        order.lines
+          .filter((line) => unitsLeft(line) > 0)
+          .map((line) => (
+            <UnitsRow
+              key={line.id}
+              line={line}
+              detail={t('upTo', { qty: unitsLeft(line) })}
+              qty={units.get(line.id) ?? 0}
+              most={unitsLeft(line)}
+              onChange={(qty) => setUnits(line.id, qty)}
+            />
+          ))}
+      <FieldError error={linesError && (lines.length > 0 ? linesError : t('chooseLines'))} />
       {way === 'amount' && (
         <FormNumber form={form} name="amountMinor" kind="money" label={t('amount')} whenEmpty={null} />
       )}
-      <Text kind="small">{t('refundHint')}</Text>
+      <Text kind="small">{`${t(`restocks.${way}`)} ${t('refundHint')}`}</Text>
     </FormSheet>
   );
 }

@@ -11,7 +11,7 @@ import { MethodChips } from './MethodChips';
 
 const PAY_LATER = 'later';
 
-/** The employee and the payment method, which belong to one store and start over when it changes. */
+/** The payment method and the employee, which belong to one store and start over when it changes. */
 export function SaleStoreFields({ form, storeId }: { form: SaleForm; storeId: string }) {
   const { t } = useTranslation('orders');
   const { brandId, membership } = useScope();
@@ -36,7 +36,6 @@ export function SaleStoreFields({ form, storeId }: { form: SaleForm; storeId: st
   ];
   return (
     <>
-      <FormChoice form={form} name="employeeId" label={t('employee')} options={employees} />
       <MethodChips
         storeId={storeId}
         value={payment?.methodId ?? PAY_LATER}
@@ -44,6 +43,7 @@ export function SaleStoreFields({ form, storeId }: { form: SaleForm; storeId: st
         others={[{ value: PAY_LATER, label: t('payLater') }]}
         error={errors.payments?.[0]?.methodId?.message}
       />
+      <FormChoice form={form} name="employeeId" label={t('employee')} options={employees} />
     </>
   );
 }

@@ -1,46 +1,72 @@
 import type { OrderLine } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { FieldError } from '@/components/form';
 import { IconButton, Text } from '@/components/ui';
 
+/** A longer name and amount take a row of their own, above the buttons. */
+const SHORT_LINE = 30;
+
 interface Props {
   line: Pick<OrderLine, 'name' | 'addons'>;
-  figure?: string;
+  detail: string;
   error?: string;
   qty: number;
   most: number;
+  /** The line goes away at zero. */
+  removable?: boolean;
   onChange: (qty: number) => void;
 }
 
-/** A line with buttons for one unit fewer and one more. */
-export function UnitsRow({ line: { name, addons }, figure, error, qty, most, onChange }: Props) {
+/** A line whose units are stepped or typed. */
+export function UnitsRow({ line: { name, addons }, detail, error, qty, most, removable, onChange }: Props) {
   const { t } = useTranslation('orders');
+  // Emptying the box to type another number must not remove the line.
+  const [isEmptied, setIsEmptied] = useState(false);
+  function change(next: number) {
+    setIsEmptied(false);
+    onChange(next);
+  }
+  function type(text: string) {
+    if (!/^\d*$/.test(text)) return;
+    const typed = Math.min(Number(text), most);
+    if (typed === 0 && removable) setIsEmptied(true);
+    else change(typed);
+  }
   return (
-    <View className="flex-row items-center gap-1">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+      <View className={`shrink grow ${name.length + detail.length > SHORT_LINE ? 'basis-full' : 'basis-20'}`}>
         <Text kind="strong">{name}</Text>
         {addons.length > 0 && <Text kind="small">{addons.map((addon) => addon.name).join(', ')}</Text>}
-        {figure ? <Text kind="label">{figure}</Text> : null}
+        <Text kind="label">{detail}</Text>
         <FieldError error={error} />
       </View>
-      <IconButton
-        kind="soft"
-        icon="remove"
-        label={t('fewer', { name })}
-        disabled={qty === 0}
-        onPress={() => onChange(qty - 1)}
-      />
-      <Text kind="strong" aria-live="polite" className="min-w-7 text-center">
-        {qty}
-      </Text>
-      <IconButton
-        kind="soft"
-        icon="add"
-        label={t('more', { name })}
-        disabled={qty >= most}
-        onPress={() => onChange(qty + 1)}
-      />
+      <View className="flex-row items-center">
+        <IconButton
+          kind="soft"
+          icon={removable && qty === 1 ? 'trash-outline' : 'remove'}
+          label={t('fewer', { name })}
+          disabled={qty === 0}
+          onPress={() => change(qty - 1)}
+        />
+        <TextInput
+          aria-label={t('unitsOf', { name })}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={isEmptied ? '' : String(qty)}
+          onChangeText={type}
+          onBlur={() => setIsEmptied(false)}
+          className={`min-h-11 p-0 text-center text-[16px] font-bold text-ink ${qty > 999 ? 'w-16' : 'w-11'}`}
+        />
+        <IconButton
+          kind="soft"
+          icon="add"
+          label={t('more', { name })}
+          disabled={qty >= most}
+          onPress={() => change(qty + 1)}
+        />
+      </View>
     </View>
   );
 }

@@ -1,29 +1,35 @@
-import { CANCELLED, routes, stepsAhead } from '@backoffice/core';
+import { CANCELLED, routes } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen } from '@/components/ui';
 import { useRead } from '@/hooks/useRead';
 import { useParams } from '@/navigation/useOpen';
 import { CancelButton } from '../components/CancelButton';
-import { AdvanceButton } from '../components/OrderActions';
+import { hasNextAction, OrderActions } from '../components/OrderActions';
 import { OrderSections } from '../components/OrderSections';
+import { PaymentSheet } from '../components/PaymentSheet';
+import { RefundSheet } from '../components/RefundSheet';
 
 export function OrderDetailScreen() {
   const { t } = useTranslation('orders');
   const { id } = useParams<'OrderDetail'>();
   const reading = useRead(routes.getOrder, { id }, { live: true });
+  const [sheet, setSheet] = useState<'payment' | 'refund'>();
+  const close = () => setSheet(undefined);
   const { data } = reading;
-  const next = data && stepsAhead(data)[0];
   return (
     <Screen
       title={t('detailTitle')}
       onRefresh={reading.refetch}
-      footer={data && next && <AdvanceButton order={data} next={next} />}
+      footer={data && hasNextAction(data) && <OrderActions order={data} onPay={() => setSheet('payment')} />}
     >
       <Loaded reading={reading}>
         {(order) => (
           <>
-            <OrderSections order={order} />
+            <OrderSections order={order} onRefund={() => setSheet('refund')} />
             {order.status !== CANCELLED && <CancelButton order={order} />}
+            {sheet === 'payment' && <PaymentSheet order={order} onClose={close} />}
+            {sheet === 'refund' && <RefundSheet order={order} onClose={close} />}
           </>
         )}
       </Loaded>

@@ -1,21 +1,19 @@
 import { CANCELLED, channels, COMPLETED, routes, type Order } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen, RowCard } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { ListScreen } from '@/components/ui';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName, useStores } from '@/hooks/useStores';
 import { useOpen } from '@/navigation/useOpen';
 import { ChoiceFilter } from '../components/ChoiceFilter';
 import { DateFilter, type OrderDays } from '../components/DateFilter';
-import { OrderPills } from '../components/OrderPills';
+import { OrderRow } from '../components/OrderRow';
 import { useStatusName } from '../useStatusName';
 
 export function OrdersScreen() {
   const { t } = useTranslation(['orders', 'common']);
   const { storeId, storeFilter } = useScope();
-  const { money, dateTime } = useFormat();
   const { open } = useOpen();
   const { data: stores = [] } = useStores();
   const storeName = useStoreName();
@@ -36,7 +34,7 @@ export function OrdersScreen() {
       subtitle={storeId ? storeName(storeId) : t('common:allStores')}
       list={orders}
       add={recordSale}
-      empty={{ icon: 'receipt-outline', title: t('emptyTitle'), detail: t('emptyDetail') }}
+      empty={{ icon: 'receipt-outline', title: t('emptyTitle'), detail: t('emptyDetail'), action: recordSale }}
       isFiltered={Boolean(channel ?? status ?? days)}
       filters={
         <>
@@ -56,13 +54,7 @@ export function OrdersScreen() {
         </>
       }
       row={(order) => (
-        <RowCard
-          title={t('numbered', { number: order.number })}
-          figure={money(order.totalMinor)}
-          detail={[dateTime(order.createdAt), !storeId && storeName(order.storeId)].filter(Boolean).join(' · ')}
-          pills={<OrderPills order={order} />}
-          onPress={() => open('OrderDetail', { id: order.id })}
-        />
+        <OrderRow order={order} about={[order.customerName, storeId ? null : storeName(order.storeId)]} />
       )}
     />
   );

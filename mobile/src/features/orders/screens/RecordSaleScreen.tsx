@@ -3,19 +3,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormSwitch, StoreField } from '@/components/form';
 import { Section, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
 import { useOpen } from '@/navigation/useOpen';
 import { CustomerField } from '../components/CustomerField';
-import { SaleLines } from '../components/SaleLines';
+import { SaleProducts } from '../components/SaleProducts';
 import { SaleStoreFields } from '../components/SaleStoreFields';
 import { undecidedPayment } from '../sale-form';
+import { useSaleLines } from '../useSaleLines';
 
 export function RecordSaleScreen() {
   const { t } = useTranslation('orders');
   const scope = useScope();
   const { replace } = useOpen();
+  const { money } = useFormat();
   const storeName = useStoreName();
   const form = useSaveForm({
     schema: routes.createOrder.input,
@@ -34,13 +37,15 @@ export function RecordSaleScreen() {
     },
   });
   const storeId = useWatch({ control: form.control, name: 'storeId' });
+  const lines = useSaleLines(form);
+  const submitLabel = lines.totals ? `${t('recordSale')} · ${money(lines.totals.totalMinor)}` : t('recordSale');
   return (
-    <FormScreen form={form} title={t('recordSale')} subtitle={storeName(storeId)} submitLabel={t('recordSale')}>
-      <SaleLines form={form} />
+    <FormScreen form={form} title={t('recordSale')} subtitle={storeName(storeId)} submitLabel={submitLabel}>
+      <SaleProducts form={form} lines={lines} />
       <Section>
         <StoreField form={form} name="storeId" />
-        <CustomerField form={form} />
         {storeId ? <SaleStoreFields form={form} storeId={storeId} /> : null}
+        <CustomerField form={form} />
         <FormSwitch form={form} name="complete" label={t('complete')} hint={t('completeHint')} />
       </Section>
     </FormScreen>

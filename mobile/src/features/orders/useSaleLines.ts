@@ -1,0 +1,47 @@
+import { priceLine, Refusal, totalsOf, type PricedLine, type Product, type WantedLine } from '@backoffice/core';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { attempt } from './attempt';
+import type { SaleForm } from './sale-form';
+
+export const identityOf = ({ productId, addonOptionIds = [] }: WantedLine) => [productId, ...addonOptionIds].join();
+
+/** By line, so that a line is still priced after its product's add-ons were edited. */
+type Products = ReadonlyMap<string, Product>;
+
+const price = (wanted: WantedLine[], products: Products): PricedLine[] =>
+  wanted.flatMap((line) => {
+    const product = products.get(identityOf(line));
+    return product ? [priceLine(product, line, 'lines')] : [];
+  });
+
+export type SaleLines = ReturnType<typeof useSaleLines>;
+
+/** The form's lines, priced as the server will price them. */
+export function useSaleLines(form: SaleForm) {
+  const [products, setProducts] = useState<Products>(new Map());
+  const [refusal, setRefusal] = useState<Refusal>();
+  const lines = useWatch({ control: form.control, name: 'lines' });
+
+  /** Keeps only lines that can be priced, so that drawing them never fails. */
+  function setLines(next: WantedLine[], known = products) {
+    const totals = attempt(() => totalsOf(price(next, known)));
+    if (totals instanceof Refusal) return setRefusal(totals);
+    setRefusal(undefined);
+    setProducts(known);
+    form.setValue('lines', next, { shouldDirty: true });
+    form.clearErrors('lines');
+  }
+  const setQty = (index: number, qty: number) =>
+    setLines(lines.map((line, place) => (place === index ? { ...line, qty } : line)).filter((line) => line.qty > 0));
+  function add(product: Product, addonOptionIds: string[]) {
+    const added = { productId: product.id, qty: 1, addonOptionIds };
+    const index = lines.findIndex((line) => identityOf(line) === identityOf(added));
+    const same = lines[index];
+    if (same) setQty(index, same.qty + 1);
+    else setLines([...lines, added], new Map(products).set(identityOf(added), product));
+  }
+
+  const priced = price(lines, products);
+  return { priced, totals: priced.length > 0 ? totalsOf(priced) : undefined, refusal, add, setQty };
+}
