@@ -9,8 +9,8 @@ export const generalErrors = {
   invalid_input: { status: 400, en: 'Some fields need correcting', es: 'Hay datos que corregir' },
   malformed_request: {
     status: 400,
-    en: 'The request could not be read. Send JSON to a valid address',
-    es: 'No se pudo leer la solicitud. Envía JSON a una dirección válida',
+    en: 'The request could not be read. Send its fields as a JSON body in UTF-8, to a valid address',
+    es: 'No se pudo leer la solicitud. Envía sus campos en un cuerpo JSON en UTF-8, a una dirección válida',
   },
   invalid_cursor: { status: 400, en: 'This cursor is not from this list', es: 'Este cursor no es de esta lista' },
   wrong_store: { status: 400, en: 'This belongs to another store', es: 'Esto pertenece a otra tienda' },

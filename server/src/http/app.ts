@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { limits, Refusal } from '@backoffice/core';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
@@ -26,8 +27,8 @@ function acceptJsonOnly(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   // Many clients send the content type even with nothing to say.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    parseJson(request, body || '{}', done),
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) =>
+    isUtf8(body) ? parseJson(request, body.toString() || '{}', done) : done(new Refusal('malformed_request')),
   );
 }
 

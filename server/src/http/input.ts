@@ -27,12 +27,18 @@ export function validated<Value>(schema: z.ZodType<Value>, value: unknown, langu
   return parsed.data;
 }
 
+/** Fields sent any other way are refused, not ignored: a refund without its amount would refund everything. */
+function jsonBodyOf(request: FastifyRequest): unknown {
+  if (request.isMultipart() || Object.keys(request.query as object).length > 0) throw new Refusal('malformed_request');
+  return request.body ?? {};
+}
+
 export function readInput(route: Route, request: FastifyRequest, language: Language): object {
   const path = pathValues.safeParse(request.params);
   // An id that cannot exist is an unknown id.
   if (!path.success) throw new Refusal('not_found');
   return {
-    ...validated(route.input, takesQuery(route) ? request.query : (request.body ?? {}), language),
+    ...validated(route.input, takesQuery(route) ? request.query : jsonBodyOf(request), language),
     ...path.data,
   };
 }
