@@ -9,6 +9,7 @@ export const homeStrings = defineStrings(
     low: 'Low stock',
     purchases: 'Open purchase orders',
     nextShift: 'Next shift',
+    noShift: 'None scheduled yet',
     switchStore: 'Switch store',
   },
   {
@@ -19,6 +20,7 @@ export const homeStrings = defineStrings(
     low: 'Stock bajo',
     purchases: 'Compras abiertas',
     nextShift: 'Próximo turno',
+    noShift: 'Aún no tienes ninguno',
     switchStore: 'Cambiar de tienda',
   },
 );

@@ -1,9 +1,10 @@
+import type { QuickRange } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
 import { PerformanceScreen } from './screens/PerformanceScreen';
 import { ReportsScreen } from './screens/ReportsScreen';
 
 export interface ReportsParams {
-  Reports: undefined;
+  Reports: { period: QuickRange } | undefined;
   Performance: undefined;
 }
 

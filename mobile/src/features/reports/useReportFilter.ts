@@ -6,12 +6,12 @@ import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
 
 /** The range and store of a report. Choosing a store here leaves the rest of the app in its own. */
-export function useReportFilter() {
+export function useReportFilter(firstPeriod: QuickRange = 'last7Days') {
   const { t } = useTranslation();
   const scope = useScope();
   const format = useFormat();
   const storeName = useStoreName();
-  const [period, setPeriod] = useState<QuickRange | DayRange>('last7Days');
+  const [period, setPeriod] = useState<QuickRange | DayRange>(firstPeriod);
   const [storeId, setStoreId] = useState(scope.storeId);
   const range = typeof period === 'string' ? quickRange(period, format.today()) : period;
   return {

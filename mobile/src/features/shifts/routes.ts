@@ -1,3 +1,4 @@
+import type { Shift } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
 import { EditShiftScreen, NewShiftScreen } from './screens/ShiftFormScreens';
 import { ShiftsScreen } from './screens/ShiftsScreen';
@@ -5,7 +6,7 @@ import { ShiftsScreen } from './screens/ShiftsScreen';
 export interface ShiftsParams {
   Shifts: undefined;
   NewShift: { day: string };
-  EditShift: { id: string };
+  EditShift: { shift: Shift };
 }
 
 export const shiftsScreens: ScreenTable<ShiftsParams> = {

@@ -1,16 +1,13 @@
 import type { ScreenTable } from '@/navigation/screen-table';
+import type { StorePageName } from './components/StorePage';
 import { BrandDetailsScreen } from './screens/BrandDetailsScreen';
 import { OnlineOrderingScreen } from './screens/OnlineOrderingScreen';
 import { OrderFlowScreen } from './screens/OrderFlowScreen';
 import { PaymentMethodsScreen } from './screens/PaymentMethodsScreen';
 import { ReceiptDefaultsScreen } from './screens/ReceiptDefaultsScreen';
 
-export interface StoreSettingsParams {
+export interface StoreSettingsParams extends Record<StorePageName, { storeId: string }> {
   BrandDetails: undefined;
-  OnlineOrdering: undefined;
-  OrderFlow: undefined;
-  PaymentMethods: undefined;
-  ReceiptDefaults: undefined;
 }
 
 export const storeSettingsScreens: ScreenTable<StoreSettingsParams> = {

@@ -1,6 +1,7 @@
 import { routes, type manualCashKinds } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormNumber, FormSheet, FormText, StoreField } from '@/components/form';
+import { toast } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 
@@ -12,7 +13,10 @@ export function CashEntrySheet({ kind, onClose }: { kind: ManualKind; onClose: (
     schema: routes.createCashEntry.input,
     values: { storeId: useScope().storeId ?? undefined, kind, amountMinor: undefined, note: '' },
     save: (entry, send) => send(routes.createCashEntry, entry),
-    onSaved: onClose,
+    onSaved() {
+      toast({ title: t('common:saved') });
+      onClose();
+    },
   });
   return (
     <FormSheet form={form} title={t(`kinds.${kind}`)} onClose={onClose}>

@@ -1,19 +1,22 @@
-import { manualCashKinds, routes, takesCashOut } from '@backoffice/core';
+import { manualCashKinds, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ListScreen, Loaded, Pill, RowCard, Section, Text } from '@/components/ui';
+import { Button, ListScreen, Loaded, Section, Text } from '@/components/ui';
 import { useSummary } from '@/features/home/useSummary';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
+import { CashEntryCard } from '../components/CashEntryCard';
 import { CashEntrySheet, type ManualKind } from '../components/CashEntrySheet';
+
+const LONG_BALANCE = 13;
 
 export function CashDrawerScreen() {
   const { t } = useTranslation(['cash', 'common']);
   const { storeId, storeFilter } = useScope();
-  const { money, dateTime, person } = useFormat();
+  const { money } = useFormat();
   const storeName = useStoreName();
   const summary = useSummary({ live: true });
   const entries = useList(routes.listCashEntries, storeFilter, { live: true });
@@ -26,9 +29,10 @@ export function CashDrawerScreen() {
       lead={
         <Section title={t('balance')}>
           <Loaded reading={summary}>
-            {({ cashInDrawerMinor }) =>
-              cashInDrawerMinor !== undefined && <Text kind="display">{money(cashInDrawerMinor)}</Text>
-            }
+            {({ cashInDrawerMinor = 0 }) => {
+              const balance = money(cashInDrawerMinor);
+              return <Text kind={balance.length > LONG_BALANCE ? 'title' : 'display'}>{balance}</Text>;
+            }}
           </Loaded>
           <View className="flex-row flex-wrap gap-2">
             {manualCashKinds.map((kind) => (
@@ -43,18 +47,7 @@ export function CashDrawerScreen() {
           </View>
         </Section>
       }
-      row={(entry) => (
-        <RowCard
-          title={t(`kinds.${entry.kind}`)}
-          figure={money(takesCashOut(entry.kind) ? -entry.amountMinor : entry.amountMinor)}
-          detail={entry.note}
-          pills={[
-            dateTime(entry.at),
-            entry.userName && person(entry.userName),
-            !storeId && storeName(entry.storeId),
-          ].map((label, index) => (label ? <Pill key={index} label={label} /> : null))}
-        />
-      )}
+      row={(entry) => <CashEntryCard entry={entry} storeName={storeId ? undefined : storeName(entry.storeId)} />}
       empty={{ icon: 'cash-outline', title: t('empty'), detail: t('emptyDetail') }}
     >
       {adding && <CashEntrySheet kind={adding} onClose={() => setAdding(undefined)} />}

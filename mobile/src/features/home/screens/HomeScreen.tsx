@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Figure, Figures, IconCircle, Loaded, RowCard, Screen, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
-import { useStoreName } from '@/hooks/useStores';
+import { IconCircle, Loaded, Screen, Text } from '@/components/ui';
 import { useOpen } from '@/navigation/useOpen';
 import { Greeting } from '../components/Greeting';
+import { NextShift } from '../components/NextShift';
+import { Tiles } from '../components/Tiles';
 import { useSummary } from '../useSummary';
 
 const menu = [
@@ -19,50 +19,20 @@ const menu = [
   ['Settings', 'settings-outline', 'grey'],
 ] as const;
 
-const tiles = [
-  ['salesTotalMinor', 'sales', 'trending-up', 'green'],
-  ['cashInDrawerMinor', 'cash', 'cash-outline', 'teal'],
-  ['orderCount', 'orders', 'receipt-outline', 'blue'],
-  ['lowStockCount', 'low', 'warning-outline', 'amber'],
-  ['openPurchaseOrders', 'purchases', 'cart-outline', 'violet'],
-] as const;
-
 export function HomeScreen() {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation();
   const { open, canOpen } = useOpen();
   const summary = useSummary();
-  const format = useFormat();
-  const storeName = useStoreName();
-  const shift = summary.data?.nextShift;
   return (
-    <Screen title={t('common:screens.Home')} header={<Greeting />} onRefresh={summary.refetch}>
+    <Screen title={t('screens.Home')} header={<Greeting />} onRefresh={summary.refetch}>
       <Loaded reading={summary}>
         {(figures) => (
-          <Figures>
-            {tiles.map(([field, label, icon, tone]) => {
-              const value = figures[field];
-              return (
-                value !== undefined && (
-                  <Figure
-                    key={field}
-                    icon={icon}
-                    tone={tone}
-                    label={t(label)}
-                    value={field.endsWith('Minor') ? format.money(value) : format.number(value)}
-                  />
-                )
-              );
-            })}
-          </Figures>
+          <>
+            <Tiles summary={figures} />
+            <NextShift shift={figures.nextShift} />
+          </>
         )}
       </Loaded>
-      {shift && (
-        <RowCard
-          lead={<IconCircle name="time-outline" tone="blue" />}
-          title={t('nextShift')}
-          detail={`${format.dateTime(shift.start)} · ${storeName(shift.storeId) ?? ''}`}
-        />
-      )}
       <View className="-m-1.5 flex-row flex-wrap">
         {menu
           .filter(([name]) => canOpen(name))
@@ -70,12 +40,12 @@ export function HomeScreen() {
             <View key={name} className="w-1/3 p-1.5">
               <Pressable
                 role="button"
-                aria-label={t(`common:screens.${name}`)}
+                aria-label={t(`screens.${name}`)}
                 onPress={() => open(name)}
                 className="aspect-square items-center justify-center gap-2 rounded-2xl border border-line bg-card active:bg-grey-tint"
               >
                 <IconCircle name={icon} tone={tone} />
-                <Text kind="tag">{t(`common:screens.${name}`)}</Text>
+                <Text kind="tag">{t(`screens.${name}`)}</Text>
               </Pressable>
             </View>
           ))}

@@ -1,6 +1,7 @@
 import type { StockItem } from '@backoffice/core';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FormNumber } from '@/components/form';
 import { IconButton, Section } from '@/components/ui';
 import { useUnits } from '@/features/inventory/useUnits';
@@ -14,7 +15,8 @@ interface Props<Values extends FieldValues, Valid> {
   detail?: string;
   quantityName: Path<Values>;
   costName: Path<Values>;
-  onRemove: (() => void) | undefined;
+  emptyQuantity?: number;
+  onRemove?: () => void;
 }
 
 /** The quantity and cost of one item, on an order or a receipt. */
@@ -24,6 +26,7 @@ export function LineFields<Values extends FieldValues, Valid>({
   detail,
   quantityName,
   costName,
+  emptyQuantity,
   onRemove,
 }: Props<Values, Valid>) {
   const { t } = useTranslation('purchasing');
@@ -36,8 +39,21 @@ export function LineFields<Values extends FieldValues, Valid>({
         onRemove && <IconButton icon="trash-outline" label={t('removeItem', { name: item.name })} onPress={onRemove} />
       }
     >
-      <FormNumber form={form} name={quantityName} kind="quantity" label={t('quantity')} suffix={unitName(item.unit)} />
-      <FormNumber form={form} name={costName} kind="money" label={t('cost', { unit: costUnit(item) })} />
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow basis-36">
+          <FormNumber
+            form={form}
+            name={quantityName}
+            kind="quantity"
+            label={t('quantity')}
+            suffix={unitName(item.unit)}
+            whenEmpty={emptyQuantity}
+          />
+        </View>
+        <View className="grow basis-36">
+          <FormNumber form={form} name={costName} kind="money" label={t('cost', { unit: costUnit(item) })} />
+        </View>
+      </View>
     </Section>
   );
 }

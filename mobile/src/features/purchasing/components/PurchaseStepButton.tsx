@@ -26,5 +26,13 @@ export function PurchaseStepButton({ order, step }: { order: PurchaseOrder; step
     };
     if (await confirm(question)) await run((send) => send(route, { id: order.id }), t(`${step}.done`));
   }
-  return <Button kind={kind} icon={icon} label={label} busy={isSaving} onPress={take} />;
+  return (
+    <Button
+      kind={order.status === 'received' ? 'main' : kind}
+      icon={icon}
+      label={label}
+      busy={isSaving}
+      onPress={take}
+    />
+  );
 }

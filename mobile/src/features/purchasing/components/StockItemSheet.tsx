@@ -22,9 +22,9 @@ export function StockItemSheet({ storeId, ...sheet }: Props) {
       title={t('addItem')}
       search={search}
       list={list}
-      describe={({ name, onHand, unit }) => ({
+      describe={({ name, onHand, unit, low }) => ({
         label: name,
-        detail: t('onHand', { quantity: quantity(onHand, unit) }),
+        detail: t(low ? 'lowOnHand' : 'onHand', { quantity: quantity(onHand, unit) }),
       })}
     />
   );

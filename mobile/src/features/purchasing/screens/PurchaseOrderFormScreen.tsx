@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldError, FormChoice, FormScreen, StoreField } from '@/components/form';
-import { Button, Fact, Section, Text } from '@/components/ui';
+import { Button, Fact, Loaded, Section, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useAll } from '@/hooks/useRead';
 import { useSaveForm } from '@/hooks/useSaveForm';
@@ -22,7 +22,7 @@ export function PurchaseOrderFormScreen() {
   const { back, replace } = useOpen();
   const { money } = useFormat();
   const storeName = useStoreName();
-  const { data: suppliers = [] } = useAll(routes.listSuppliers, { brandId: scope.brandId });
+  const suppliers = useAll(routes.listSuppliers, { brandId: scope.brandId });
   const [sheet, setSheet] = useState<'item' | 'supplier'>();
   const [items, setItems] = useState(
     () => new Map<string, LineItem>(order?.lines.map((line) => [line.stockItemId, line])),
@@ -55,7 +55,8 @@ export function PurchaseOrderFormScreen() {
 
   function addLine(item: StockItem) {
     setSheet(undefined);
-    if (fields.some(({ stockItemId }) => stockItemId === item.id)) return;
+    if (fields.some(({ stockItemId }) => stockItemId === item.id))
+      return toast({ tone: 'amber', title: t('alreadyAdded', { name: item.name }) });
     setItems(new Map(items).set(item.id, item));
     // NaN shows as an empty field, which has to be filled in.
     append({ stockItemId: item.id, qtyOrdered: NaN, unitCostMinor: item.avgUnitCostMinor || NaN });
@@ -79,8 +80,9 @@ export function PurchaseOrderFormScreen() {
           form={form}
           name="supplierId"
           label={t('supplier')}
-          options={suppliers.map(({ id, name }) => ({ value: id, label: name }))}
+          options={(suppliers.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
         />
+        {suppliers.isError && <Loaded reading={suppliers}>{() => null}</Loaded>}
         <Button kind="link" icon="add" label={t('addSupplier')} onPress={() => setSheet('supplier')} />
       </Section>
       {fields.map(({ id, stockItemId }, index) => {

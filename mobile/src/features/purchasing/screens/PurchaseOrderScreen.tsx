@@ -30,6 +30,15 @@ function Line({ line, showsReceived }: { line: PurchaseLine; showsReceived: bool
   );
 }
 
+/** The app does not contact the supplier, so whoever sends the order needs these at hand. */
+function SupplierContact({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { data: supplier } = useRead(routes.getSupplier, { id });
+  return (['phone', 'email'] as const).map(
+    (way) => supplier?.[way] && <Fact key={way} label={t(way)} value={supplier[way]} />,
+  );
+}
+
 export function PurchaseOrderScreen() {
   const { t } = useTranslation('purchasing');
   const { t: common } = useTranslation();
@@ -62,7 +71,14 @@ export function PurchaseOrderScreen() {
       <Loaded reading={reading}>
         {(order) => (
           <>
-            <Section title={order.supplierName} action={<PurchaseStatusPill status={order.status} />}>
+            <Section>
+              <View className="gap-1.5">
+                <Text kind="heading" role="heading" aria-level={2}>
+                  {order.supplierName}
+                </Text>
+                <PurchaseStatusPill status={order.status} />
+              </View>
+              <SupplierContact id={order.supplierId} />
               <Fact label={common('store')} value={storeName(order.storeId) ?? ''} />
               <Fact label={t('created')} value={dateTime(order.createdAt)} />
             </Section>

@@ -1,12 +1,14 @@
-import { leftToReceive, routes } from '@backoffice/core';
-import { useFieldArray } from 'react-hook-form';
+import { field, leftToReceive, routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '@/components/form';
+import { z } from 'zod';
+import { FieldError, FormScreen } from '@/components/form';
 import { Text, toast } from '@/components/ui';
 import { useUnits } from '@/features/inventory/useUnits';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useOpen, useParams } from '@/navigation/useOpen';
 import { LineFields } from '../components/LineFields';
+
+const receiptLine = routes.receivePurchaseOrder.input.shape.lines.element;
 
 export function PurchaseReceiptScreen() {
   const { t } = useTranslation('purchasing');
@@ -15,36 +17,40 @@ export function PurchaseReceiptScreen() {
   const { quantity } = useUnits();
   const awaited = order.lines.filter((line) => leftToReceive(line) > 0);
   const form = useSaveForm({
-    schema: routes.receivePurchaseOrder.input,
+    // The route takes only what arrived. The form lists every line, with 0 for one that did not.
+    schema: z.object({
+      lines: z
+        .array(receiptLine.extend({ qty: field.quantity }))
+        .refine((lines) => lines.some(({ qty }) => qty > 0), t('nothingArrived')),
+    }),
     values: {
       lines: awaited.map((line) => ({ lineId: line.id, qty: leftToReceive(line), unitCostMinor: line.unitCostMinor })),
     },
-    save: (valid, send) => send(routes.receivePurchaseOrder, { ...valid, id: order.id }),
+    save: ({ lines }, send) =>
+      send(routes.receivePurchaseOrder, { id: order.id, lines: lines.filter(({ qty }) => qty > 0) }),
+    fieldOf: (sentField, { lines }) =>
+      sentField.replace(/\d+/, (at) => String(lines.flatMap(({ qty }, index) => (qty > 0 ? [index] : []))[Number(at)])),
     onSaved: () => {
       toast({ title: t('addedToStock') });
       back();
     },
   });
-  const { fields, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const { lines: linesError } = form.formState.errors;
   return (
     <FormScreen form={form} title={t('receive')} subtitle={order.supplierName} submitLabel={t('addToStock')}>
       <Text kind="small">{t('receiveDetail')}</Text>
-      {fields.map(({ id, lineId }, index) => {
-        const line = awaited.find((candidate) => candidate.id === lineId);
-        return (
-          line && (
-            <LineFields
-              key={id}
-              form={form}
-              item={line}
-              detail={t('left', { quantity: quantity(leftToReceive(line), line.unit) })}
-              quantityName={`lines.${index}.qty`}
-              costName={`lines.${index}.unitCostMinor`}
-              onRemove={fields.length > 1 ? () => remove(index) : undefined}
-            />
-          )
-        );
-      })}
+      <FieldError error={linesError?.message ?? linesError?.root?.message} />
+      {awaited.map((line, index) => (
+        <LineFields
+          key={line.id}
+          form={form}
+          item={line}
+          detail={t('left', { quantity: quantity(leftToReceive(line), line.unit) })}
+          quantityName={`lines.${index}.qty`}
+          costName={`lines.${index}.unitCostMinor`}
+          emptyQuantity={0}
+        />
+      ))}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { purchaseOrderStatuses, routes, type PurchaseOrderStatus } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, LinkRow, ListScreen, RowCard, Section } from '@/components/ui';
+import { Chips, LinkRow, ListScreen, Pill, RowCard, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
@@ -47,8 +47,13 @@ export function PurchasingScreen() {
         <RowCard
           title={order.supplierName}
           figure={money(order.totalMinor)}
-          detail={[date(order.createdAt), !storeId && storeName(order.storeId)].filter(Boolean).join(' · ')}
-          pills={<PurchaseStatusPill status={order.status} />}
+          detail={`${date(order.createdAt)} · ${order.lines.map(({ name }) => name).join(', ')}`}
+          pills={
+            <>
+              <PurchaseStatusPill status={order.status} />
+              {!storeId && <Pill icon="storefront-outline" label={storeName(order.storeId) ?? ''} />}
+            </>
+          }
           onPress={() => open('PurchaseOrder', { id: order.id })}
         />
       )}

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useScope } from '@/hooks/useScope';
+import { isOnline } from '@/services/api/connection';
 import { reportHtml } from '../pdf/reportHtml';
 import { sharePdf } from '../pdf/sharePdf';
 import type { ReportFilter } from '../useReportFilter';
 import { useReportTables } from '../useReportTables';
+import { useSalesSeries } from '../useSalesSeries';
 
 export function ExportButton({ report, filter }: { report: Report; filter: ReportFilter }) {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'common']);
   const { membership } = useScope();
   const format = useFormat();
   const tablesOf = useReportTables();
+  const series = useSalesSeries(report);
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportPdf() {
@@ -23,15 +26,17 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
       { label: t('orders'), value: format.number(report.orderCount) },
       { label: t('refunds'), value: format.money(report.refundsMinor) },
     ];
-    const days = report.salesByDay.map(({ date, totalMinor }) => ({
-      label: format.date(date),
-      value: format.money(totalMinor),
-    }));
+    const periods = series.points.map(({ name, totalMinor }) => ({ label: name, value: format.money(totalMinor) }));
     const html = reportHtml({
       language: format.locale,
       title,
-      lines: [filter.storeText, filter.rangeText, t('exportedAt', { time: format.dateTime(new Date().toISOString()) })],
-      tables: [{ title: t('sales'), rows: totals }, ...tablesOf(report), { title: t('salesByDay'), rows: days }],
+      lines: [
+        filter.storeText,
+        filter.rangeText,
+        t('exportedAt', { time: format.dateTime(new Date().toISOString()) }),
+        ...(isOnline() ? [] : [t('common:offline')]),
+      ],
+      tables: [{ title: t('sales'), rows: totals }, ...tablesOf(report), { title: series.title, rows: periods }],
       emptyText: t('noSales'),
     });
     setIsExporting(true);

@@ -1,85 +1,126 @@
 import { toMajor, type Report } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
+import { VictoryArea, VictoryAxis, VictoryChart, VictoryScatter } from 'victory-native';
 import { Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useScope } from '@/hooks/useScope';
 import { palette } from '@/theme';
+import { useSalesSeries } from '../useSalesSeries';
 
 const HEIGHT = 200;
-const MOST_DATES = 4;
-const MOST_DOTS = 31;
-const DIGIT_WIDTH = 7;
+const RIGHT = 8;
+const MOST_DOTS = 14;
+const LETTER_WIDTH = 7;
 const tickLabels = {
   fill: palette.muted,
-  fontSize: 11,
+  fontSize: 12,
   padding: 6,
   fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }),
 };
+// Hermes on iOS has no compact notation.
+const scales = [
+  [1e9, 'billions'],
+  [1e6, 'millions'],
+  [1e3, 'thousands'],
+] as const;
 
-export function SalesChart({ days }: { days: Report['salesByDay'] }) {
+/** Round values from zero to past the highest, in at most four steps of at least one unit. */
+function amountTicks(highest: number): number[] {
+  const power = 10 ** Math.max(0, Math.floor(Math.log10(highest / 4)));
+  const step = power * ([1, 2, 5].find((factor) => factor * power * 4 >= highest) ?? 10);
+  return Array.from({ length: Math.ceil(highest / step) + 1 }, (_, index) => index * step);
+}
+
+export function SalesChart({ report }: { report: Report }) {
   const { t } = useTranslation('reports');
   const { currency } = useScope();
   const format = useFormat();
+  const { title, summary, points } = useSalesSeries(report);
   const [width, setWidth] = useState(0);
-  const [best] = [...days].sort((a, b) => b.totalMinor - a.totalMinor);
-  if (!best?.totalMinor) return <Section title={t('salesByDay')} detail={t('noSales')} />;
+  const [touchedName, setTouchedName] = useState<string>();
+  if (!summary) return <Section title={title} detail={t('noSales')} />;
 
-  const summary = t('bestDay', { day: format.date(best.date), amount: format.money(best.totalMinor) });
-  const major = (minor: number) => toMajor(minor, currency).toNumber();
-  const points = days.map(({ totalMinor }, index) => ({ x: index + 1, y: major(totalMinor) }));
-  const step = Math.ceil(days.length / MOST_DATES);
-  const dateStyle =
-    days.length > 366 ? ({ month: 'short', year: 'numeric' } as const) : ({ month: 'short', day: 'numeric' } as const);
-  const dateAt = (x: number) => {
-    const day = days[x - 1];
-    return day ? format.moment(day.date, dateStyle) : '';
+  const data = points.map(({ totalMinor }, x) => ({ x, y: toMajor(totalMinor, currency).toNumber() }));
+  const amounts = amountTicks(Math.max(...data.map(({ y }) => y)));
+  const shorten = (value: number) => {
+    const scale = scales.find(([size]) => value >= size);
+    return scale ? t(scale[1], { number: format.number(value / scale[0]) }) : format.number(value);
   };
-  const top = major(best.totalMinor);
+  const left = 10 + LETTER_WIDTH * Math.max(...amounts.map((amount) => shorten(amount).length));
+  const pointWidth = (width - left - RIGHT) / points.length;
+  // Dates stand far enough from each other, and from the right edge, to be read whole.
+  const dateWidth = 12 + LETTER_WIDTH * Math.max(...points.map(({ tick }) => tick.length));
+  const dated = data
+    .map(({ x }) => x)
+    .filter(
+      (x) =>
+        x % Math.ceil(dateWidth / pointWidth) === 0 &&
+        (points.length - x - 0.5) * pointWidth + RIGHT > dateWidth / 2 - 6,
+    );
+  const touchedAt = points.findIndex(({ name }) => name === touchedName);
+  const touched = points[points.length === 1 ? 0 : touchedAt];
 
   return (
-    <Section title={t('salesByDay')} detail={summary}>
-      <View
-        accessible
+    <Section title={title} detail={touched ? `${touched.name}: ${format.money(touched.totalMinor)}` : summary}>
+      <Pressable
         role="img"
-        aria-label={`${t('salesByDay')}. ${summary}`}
-        style={{ height: HEIGHT, pointerEvents: 'none' }}
+        aria-label={`${title}. ${summary}`}
+        tabIndex={-1}
+        style={{ height: HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onPressIn={({ nativeEvent }) =>
+          setTouchedName(points[Math.floor((nativeEvent.locationX - left) / pointWidth)]?.name)
+        }
       >
         {width > 0 && (
           // Victory's own container would take the touches that scroll the page.
-          <Svg width={width} height={HEIGHT}>
-            <VictoryChart
-              standalone={false}
-              width={width}
-              height={HEIGHT}
-              domain={{ x: [0.5, days.length + 0.5], y: [0, top * 1.1] }}
-              padding={{ top: 8, right: 16, bottom: 28, left: 20 + DIGIT_WIDTH * format.number(Math.ceil(top)).length }}
-            >
-              <VictoryAxis
-                tickValues={points.map(({ x }) => x).filter((x) => (x - 1) % step === 0)}
-                tickFormat={dateAt}
-                style={{ axis: { stroke: palette.line }, tickLabels }}
-              />
-              <VictoryAxis
-                dependentAxis
-                tickCount={4}
-                tickFormat={(value: number) => format.number(value)}
-                style={{ axis: { stroke: palette.transparent }, grid: { stroke: palette.line }, tickLabels }}
-              />
-              {points.length > 1 && (
-                <VictoryLine data={points} style={{ data: { stroke: palette.brand, strokeWidth: 2 } }} />
-              )}
-              {points.length <= MOST_DOTS && (
-                <VictoryScatter data={points} size={3} style={{ data: { fill: palette.brand } }} />
-              )}
-            </VictoryChart>
-          </Svg>
+          <View style={{ pointerEvents: 'none' }}>
+            <Svg width={width} height={HEIGHT}>
+              <VictoryChart
+                standalone={false}
+                width={width}
+                height={HEIGHT}
+                domain={{ x: [-0.5, points.length - 0.5], y: [0, Math.max(...amounts)] }}
+                padding={{ top: 10, right: RIGHT, bottom: 26, left }}
+              >
+                <VictoryAxis
+                  dependentAxis
+                  crossAxis={false}
+                  offsetX={left}
+                  tickValues={amounts}
+                  tickFormat={shorten}
+                  style={{ axis: { stroke: palette.transparent }, grid: { stroke: palette.line }, tickLabels }}
+                />
+                <VictoryAxis
+                  crossAxis={false}
+                  tickValues={dated}
+                  tickFormat={(x: number) => points[x]?.tick ?? ''}
+                  style={{ axis: { stroke: palette.line }, tickLabels }}
+                />
+                {points.length > 1 && (
+                  <VictoryArea
+                    data={data}
+                    style={{ data: { stroke: palette.brand, strokeWidth: 2, fill: palette.accent, fillOpacity: 0.1 } }}
+                  />
+                )}
+                {points.length <= MOST_DOTS && (
+                  <VictoryScatter data={data} size={3} style={{ data: { fill: palette.brand } }} />
+                )}
+                {touched && (
+                  <VictoryScatter
+                    data={data.filter(({ x }) => points[x] === touched)}
+                    size={6}
+                    style={{ data: { fill: palette.card, stroke: palette.brand, strokeWidth: 3 } }}
+                  />
+                )}
+              </VictoryChart>
+            </Svg>
+          </View>
         )}
-      </View>
+      </Pressable>
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { palette } from '@/theme';
-import type { ReportTable } from '../useReportTables';
+import type { ReportRow, ReportTable } from '../useReportTables';
 
 interface Page {
   language: string;
@@ -23,10 +23,12 @@ const style = `
   tr { break-inside: avoid }
   td { padding: 4pt 0; border-bottom: 1px solid ${palette.line} }
   td + td { padding-left: 12pt; text-align: right; white-space: nowrap }
+  td:first-child { width: 100% }
+  td:nth-child(2) { color: ${palette.muted} }
   .strong { font-weight: bold }`;
 
-const rowHtml = ({ label, value, strong }: ReportTable['rows'][number]): string =>
-  `<tr${strong ? ' class="strong"' : ''}>${element('td', label)}${element('td', value)}</tr>`;
+const rowHtml = ({ label, detail = '', value, strong }: ReportRow): string =>
+  `<tr${strong ? ' class="strong"' : ''}>${[label, detail, value].map((text) => element('td', text)).join('')}</tr>`;
 
 export function reportHtml({ language, title, lines, tables, emptyText }: Page): string {
   const body = [

@@ -1,10 +1,25 @@
 import { languageOf, routes, say, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { IconCircle, Initial, ListScreen, RowCard } from '@/components/ui';
+import { Figure, Figures, IconCircle, Initial, ListScreen, RowCard } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useAll } from '@/hooks/useRead';
 import { ReportFilters } from '../components/ReportFilters';
 import { useReportFilter } from '../useReportFilter';
+
+function Totals({ rows }: { rows: PerformanceRow[] }) {
+  const { t } = useTranslation('reports');
+  const { money, number } = useFormat();
+  const sum = (field: 'salesTotalMinor' | 'orderCount' | 'hours') =>
+    rows.reduce((total, row) => total.plus(row[field]), Big(0)).toNumber();
+  return (
+    <Figures>
+      <Figure icon="trending-up" tone="green" label={t('sales')} value={money(sum('salesTotalMinor'))} />
+      <Figure icon="receipt-outline" tone="blue" label={t('orders')} value={number(sum('orderCount'))} />
+      <Figure icon="time-outline" tone="violet" label={t('hours')} value={number(sum('hours'))} />
+    </Figures>
+  );
+}
 
 export function PerformanceScreen() {
   const { t, i18n } = useTranslation('reports');
@@ -32,6 +47,7 @@ export function PerformanceScreen() {
       subtitle={filter.rangeText}
       filters={<ReportFilters filter={filter} />}
       list={list}
+      lead={list.data?.length ? <Totals rows={list.data} /> : undefined}
       keyOf={({ memberId }) => memberId ?? 'unassigned'}
       row={row}
       empty={{ icon: 'people-outline', title: t('nobody'), detail: t('nobodyDetail') }}

@@ -1,13 +1,14 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, Fact, Figure, Figures, Loaded, Screen, Section, Text } from '@/components/ui';
+import { ChipRow, Figure, Figures, Loaded, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen, useParams } from '@/navigation/useOpen';
 import { isRefused } from '@/services/api/failures';
 import { ExportButton } from '../components/ExportButton';
 import { ReportFilters } from '../components/ReportFilters';
 import { SalesChart } from '../components/SalesChart';
+import { TableSection } from '../components/TableSection';
 import { useReportFilter } from '../useReportFilter';
 import { useReportTables } from '../useReportTables';
 
@@ -15,16 +16,16 @@ export function ReportsScreen() {
   const { t } = useTranslation('reports');
   const { open } = useOpen();
   const format = useFormat();
-  const filter = useReportFilter();
+  const filter = useReportFilter(useParams<'Reports'>()?.period);
   const tablesOf = useReportTables();
-  const reading = useRead(routes.getReport, filter.query);
+  const reading = useRead(routes.getReport, filter.query, { live: true });
   const shown = !isRefused(reading.error, 403, 404) && reading.data;
 
   return (
     <Screen
       title={t('title')}
       subtitle={filter.rangeText}
-      actions={[{ icon: 'people-outline', label: t('performance'), onPress: () => open('Performance') }]}
+      actions={[{ icon: 'podium-outline', label: t('performance'), onPress: () => open('Performance') }]}
       onRefresh={reading.refetch}
       footer={shown ? <ExportButton report={shown} filter={filter} /> : undefined}
     >
@@ -44,14 +45,9 @@ export function ReportsScreen() {
                 value={format.money(report.refundsMinor)}
               />
             </Figures>
-            <SalesChart days={report.salesByDay} />
-            {tablesOf(report).map(({ title, detail, rows }) => (
-              <Section key={title} title={title} detail={detail}>
-                {rows.length === 0 && <Text kind="small">{t('noSales')}</Text>}
-                {rows.map((row, index) => (
-                  <Fact key={index} {...row} />
-                ))}
-              </Section>
+            <SalesChart report={report} />
+            {tablesOf(report).map((table) => (
+              <TableSection key={table.title} {...table} />
             ))}
           </>
         )}

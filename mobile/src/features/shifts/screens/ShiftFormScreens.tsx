@@ -1,19 +1,136 @@
-import { routes } from '@backoffice/core';
+import { dayOf, field, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen } from '@/components/ui';
-import { useRead } from '@/hooks/useRead';
-import { useParams } from '@/navigation/useOpen';
-import { ShiftForm } from '../components/ShiftForm';
+import { z } from 'zod';
+import { FormChoice, FormMoment, FormScreen, FormText, StoreField } from '@/components/form';
+import { Button, confirm, Fact, Loaded, Section, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useAll } from '@/hooks/useRead';
+import { useAction } from '@/hooks/useSave';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useScope } from '@/hooks/useScope';
+import { useStoreName } from '@/hooks/useStores';
+import { useOpen, useParams } from '@/navigation/useOpen';
+import { useHoursText } from '../useHoursText';
 
-export const NewShiftScreen = () => <ShiftForm day={useParams<'NewShift'>().day} />;
+// The route takes two moments. The form asks for a day and what the brand's clocks show.
+const clockTime = z.iso.time({ precision: -1 });
+const schema = routes.createShift.input.extend({ day: field.day, start: clockTime, end: clockTime });
 
-export function EditShiftScreen() {
+const clockValues = ({ start, end }: Shift, zone: string) => ({
+  day: dayOf(start, zone),
+  start: inZone(start, zone).toISOTime({ includeOffset: false }).slice(0, 5),
+  end: inZone(end, zone).toISOTime({ includeOffset: false }).slice(0, 5),
+});
+
+function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const { t } = useTranslation('shifts');
-  const shift = useRead(routes.getShift, { id: useParams<'EditShift'>().id });
-  if (shift.data) return <ShiftForm shift={shift.data} />;
+  const { t: common } = useTranslation();
+  const { brandId, storeId: chosenStoreId, timezone } = useScope();
+  const { back } = useOpen();
+  const format = useFormat();
+  const hoursText = useHoursText();
+  const storeName = useStoreName();
+  const { run, isSaving: isDeleting } = useAction();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const saved = shift && clockValues(shift, timezone);
+
+  const form = useSaveForm({
+    schema,
+    values: shift
+      ? { storeId: shift.storeId, memberId: shift.memberId, note: shift.note ?? '', ...saved }
+      : { storeId: chosenStoreId ?? undefined, day, start: '09:00', end: '17:00', note: '' },
+    save({ storeId, day, start, end, ...rest }, send) {
+      const times = shiftTimesOn(day, start, end, timezone);
+      if (!shift) return send(routes.createShift, { storeId, ...rest, ...times });
+      // Untouched times are not sent: on the night the clocks go back, one clock time names two moments.
+      const isMoved = day !== saved?.day || start !== saved.start || end !== saved.end;
+      return send(routes.updateShift, { id: shift.id, ...rest, ...(isMoved && times) });
+    },
+    onSaved() {
+      toast({ title: common('saved') });
+      back();
+    },
+  });
+  const [storeId, chosenDay, start, end] = useWatch({
+    control: form.control,
+    name: ['storeId', 'day', 'start', 'end'],
+  });
+  const length = hoursText([shiftTimesOn(chosenDay, start, end, timezone)]);
+  const members = useAll(routes.listMemberships, { brandId, storeId, status: 'active' }, { enabled: !!storeId });
+
+  const memberOptions = (members.data ?? []).map(({ id, name, email }) => ({
+    value: id,
+    label: name ?? email ?? '',
+    detail: email ?? undefined,
+  }));
+  // A past shift may belong to someone who has since left the store.
+  if (shift && !memberOptions.some(({ value }) => value === shift.memberId))
+    memberOptions.push({ value: shift.memberId, label: format.person(shift.memberName), detail: undefined });
+
+  async function remove({ id, memberName, start }: Shift) {
+    const isConfirmed = await confirm({
+      icon: 'trash-outline',
+      title: t('deleteTitle'),
+      detail: t('deleteDetail', { name: format.person(memberName), day: format.date(start) }),
+      confirmLabel: common('delete'),
+    });
+    if (isConfirmed) setIsDeleted(await run((send) => send(routes.deleteShift, { id }), t('deleted')));
+  }
+  // Leaves after the render in which the form stops guarding what was typed.
+  useEffect(() => {
+    if (isDeleted) back();
+  }, [isDeleted, back]);
+
   return (
-    <Screen title={t('editShift')}>
-      <Loaded reading={shift}>{() => null}</Loaded>
-    </Screen>
+    <FormScreen
+      title={t(shift ? 'editShift' : 'newShift')}
+      form={{ ...form, wasSaved: () => isDeleted || form.wasSaved() }}
+    >
+      <Section>
+        {shift ? (
+          <Fact label={common('store')} value={storeName(shift.storeId) ?? ''} />
+        ) : (
+          <StoreField form={form} name="storeId" />
+        )}
+        <FormChoice
+          form={form}
+          name="memberId"
+          label={t('member')}
+          hint={storeId ? undefined : t('chooseStoreFirst')}
+          options={memberOptions}
+        />
+        {members.isError && <Loaded reading={members}>{() => null}</Loaded>}
+        <FormMoment form={form} name="day" mode="date" label={t('day')} />
+        <FormMoment
+          form={form}
+          name="start"
+          mode="time"
+          label={t('start')}
+          hint={t('timesIn', { zone: timezone.replaceAll('_', ' ') })}
+        />
+        <FormMoment
+          form={form}
+          name="end"
+          mode="time"
+          label={t('end')}
+          hint={end < start ? `${t('endsNextDay')} · ${length}` : length}
+        />
+        <FormText form={form} name="note" kind="notes" label={common('note')} />
+      </Section>
+      {shift && (
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t('deleteShift')}
+          busy={isDeleting}
+          onPress={() => remove(shift)}
+        />
+      )}
+    </FormScreen>
   );
 }
+
+export const NewShiftScreen = () => <ShiftForm day={useParams<'NewShift'>().day} />;
+export const EditShiftScreen = () => <ShiftForm shift={useParams<'EditShift'>().shift} />;

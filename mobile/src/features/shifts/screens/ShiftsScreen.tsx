@@ -1,67 +1,67 @@
-import { addDays, dayOf, reachOf, routes, weekOf } from '@backoffice/core';
+import { addDays, dayOf, reachOf, routes, weekOf, type Shift } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, IconButton, Loaded, Screen, Text } from '@/components/ui';
+import { ListScreen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useAll } from '@/hooks/useRead';
+import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
+import { useStoreName } from '@/hooks/useStores';
 import { useOpen } from '@/navigation/useOpen';
-import { ShiftDay } from '../components/ShiftDay';
+import { DayHeading } from '../components/DayHeading';
+import { ShiftCard } from '../components/ShiftCard';
+import { WeekPicker } from '../components/WeekPicker';
+import { useHoursText } from '../useHoursText';
+
+type Row = Shift | { id: string; day: string; isFree: boolean };
+
+/** Each day and then its shifts. While more are to come it stops at the last one, since later days may not be free. */
+function rowsOf(monday: string, shifts: Shift[], timezone: string, isWhole: boolean): Row[] {
+  const days = shifts.map(({ start }) => dayOf(start, timezone));
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index))
+    .filter((day) => isWhole || days.some((other) => other >= day))
+    .flatMap((day) => [{ id: day, day, isFree: !days.includes(day) }, ...shifts.filter((_, at) => days[at] === day)]);
+}
 
 export function ShiftsScreen() {
   const { t } = useTranslation('shifts');
-  const { role, can, storeFilter, timezone } = useScope();
-  const { open } = useOpen();
-  const format = useFormat();
-  const today = format.today();
+  const { role, brandId, storeId, storeFilter, timezone } = useScope();
+  const { open, canOpen } = useOpen();
+  const storeName = useStoreName();
+  const hoursText = useHoursText();
+  const today = useFormat().today();
   const [monday, setMonday] = useState(weekOf(today));
-  const sunday = addDays(monday, 6);
-  const shifts = useAll(routes.listShifts, { ...storeFilter, from: monday, to: sunday }, { live: true });
-  const days = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
-  const isThisWeek = monday === weekOf(today);
   const isOwn = reachOf(role, 'shifts.read') === 'self';
-  const add = () => open('NewShift', { day: isThisWeek ? today : monday });
+  // Someone who works in several stores would otherwise read "No shifts" on a day they are due in another.
+  const stores = isOwn ? { brandId } : storeFilter;
+  const list = useList(routes.listShifts, { ...stores, from: monday, to: addDays(monday, 6) }, { live: true });
+  const shifts = list.isPlaceholderData ? undefined : list.data;
+  const isWhole = !list.hasNextPage;
+  const add = {
+    label: t('newShift'),
+    onPress: () => open('NewShift', { day: monday === weekOf(today) ? today : monday }),
+  };
 
   return (
-    <Screen
+    <ListScreen
       title={t(isOwn ? 'ownTitle' : 'title')}
       subtitle={t('timesIn', { zone: timezone.replaceAll('_', ' ') })}
-      actions={[can('shifts.edit') && { icon: 'add', label: t('newShift'), onPress: add }]}
-      onRefresh={shifts.refetch}
-    >
-      <View className="rounded-2xl border border-line bg-card p-2">
-        <View className="flex-row items-center gap-2">
-          <IconButton
-            kind="soft"
-            icon="chevron-back"
-            label={t('previousWeek')}
-            onPress={() => setMonday(addDays(monday, -7))}
-          />
-          <Text kind="strong" aria-live="polite" className="flex-1 text-center">
-            {`${format.moment(monday, { month: 'short', day: 'numeric' })} – ${format.date(sunday)}`}
-          </Text>
-          <IconButton
-            kind="soft"
-            icon="chevron-forward"
-            label={t('nextWeek')}
-            onPress={() => setMonday(addDays(monday, 7))}
-          />
-        </View>
-        {!isThisWeek && <Button kind="link" label={t('thisWeek')} onPress={() => setMonday(weekOf(today))} />}
-      </View>
-      <Loaded reading={shifts}>
-        {(week) =>
-          days.map((day) => (
-            <ShiftDay
-              key={day}
-              day={day}
-              isOwn={isOwn}
-              shifts={week.filter(({ start }) => dayOf(start, timezone) === day)}
-            />
-          ))
-        }
-      </Loaded>
-    </Screen>
+      add={canOpen('NewShift') && add}
+      list={{ ...list, data: shifts && rowsOf(monday, shifts, timezone, isWhole) }}
+      lead={
+        <WeekPicker
+          monday={monday}
+          detail={shifts && isWhole ? t('scheduled', { hours: hoursText(shifts) }) : undefined}
+          onChange={setMonday}
+        />
+      }
+      row={(row) =>
+        'day' in row ? (
+          <DayHeading {...row} />
+        ) : (
+          <ShiftCard shift={row} isOwn={isOwn} storeName={isOwn || !storeId ? storeName(row.storeId) : undefined} />
+        )
+      }
+      empty={{ icon: 'calendar-outline', title: t('noShifts') }}
+    />
   );
 }

@@ -5,11 +5,13 @@ import { toast } from '@/components/ui';
 import { BrandFields } from '@/features/brands/components/BrandFields';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
+import { useOpen } from '@/navigation/useOpen';
 import { rereadMe } from '@/services/auth/sign-in';
 
 export function BrandDetailsScreen() {
   const { t } = useTranslation(['storeSettings', 'common']);
   const { brandId, brandName, currency, timezone } = useScope().membership;
+  const { back } = useOpen();
   const form = useSaveForm({
     schema: routes.updateBrand.input,
     values: { name: brandName, currency, timezone },
@@ -17,7 +19,10 @@ export function BrandDetailsScreen() {
       await send(routes.updateBrand, { id: brandId, ...fields });
       await rereadMe();
     },
-    onSaved: () => toast({ title: t('common:saved') }),
+    onSaved() {
+      toast({ title: t('common:saved') });
+      back();
+    },
   });
   return (
     <FormScreen form={form} title={t('screens.BrandDetails')}>

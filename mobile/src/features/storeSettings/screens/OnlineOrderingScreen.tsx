@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { SwitchRow } from '@/components/form';
 import { Button, Screen, Section, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useSave';
-import { ForOneStore, type StorePageProps } from '../components/ForOneStore';
+import { StorePage, type StorePageProps } from '../components/StorePage';
 
 function OnlineOrdering({ title, store }: StorePageProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
@@ -14,28 +14,24 @@ function OnlineOrdering({ title, store }: StorePageProps) {
       <Section>
         <SwitchRow
           label={title}
+          hint={t(store.onlineOrdering ? 'orderingOn' : 'orderingOff')}
           value={store.onlineOrdering}
           onChange={(onlineOrdering) =>
             run((send) => send(routes.updateStore, { id: store.id, onlineOrdering }), t('common:saved'))
           }
         />
       </Section>
-      {store.onlineOrdering && (
-        <Section title={t('menuLink')}>
-          <Text selectable>{store.menuUrl}</Text>
-          <Button
-            kind="outline"
-            icon="open-outline"
-            label={t('openMenu')}
-            onPress={() => Linking.openURL(store.menuUrl)}
-          />
-        </Section>
-      )}
+      <Section title={t('menuLink')}>
+        <Text selectable>{store.menuUrl}</Text>
+        <Button
+          kind="outline"
+          icon="open-outline"
+          label={t('openMenu')}
+          onPress={() => Linking.openURL(store.menuUrl)}
+        />
+      </Section>
     </Screen>
   );
 }
 
-export function OnlineOrderingScreen() {
-  const { t } = useTranslation('storeSettings');
-  return <ForOneStore title={t('screens.OnlineOrdering')} page={OnlineOrdering} />;
-}
+export const OnlineOrderingScreen = () => <StorePage name="OnlineOrdering" page={OnlineOrdering} />;

@@ -1,31 +1,13 @@
-import { COMPLETED, orderFlow, orderStatus, routes } from '@backoffice/core';
+import { COMPLETED, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { z } from 'zod';
-import { FormSheet, FormText } from '@/components/form';
-import { Button, Frame, Icon, IconButton, RowCard, Text } from '@/components/ui';
+import { Button, confirm, Frame, Icon, IconButton, RowCard, Text } from '@/components/ui';
 import { useStatusName } from '@/features/orders/useStatusName';
 import { useAction } from '@/hooks/useSave';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { ForOneStore, type StorePageProps } from '../components/ForOneStore';
-
-function StepSheet({ storeId, steps, onClose }: { storeId: string; steps: string[]; onClose: () => void }) {
-  const { t } = useTranslation(['storeSettings', 'common']);
-  const form = useSaveForm({
-    // The typed step becomes the whole new flow, so the flow's own rules check it.
-    schema: z.object({ orderFlow: orderStatus.transform((step) => [...steps, step, COMPLETED]).pipe(orderFlow) }),
-    values: { orderFlow: '' },
-    save: (fields, send) => send(routes.updateStore, { id: storeId, ...fields }),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet form={form} title={t('addStep')} onClose={onClose}>
-      <FormText form={form} name="orderFlow" label={t('common:name')} />
-    </FormSheet>
-  );
-}
+import { StepSheet } from '../components/StepSheet';
+import { StorePage, type StorePageProps } from '../components/StorePage';
 
 function OrderFlow({ title, store }: StorePageProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
@@ -33,15 +15,25 @@ function OrderFlow({ title, store }: StorePageProps) {
   const { run } = useAction();
   const [isAdding, setIsAdding] = useState(false);
   const [pending, setPending] = useState<string[]>();
+  const isBusy = pending !== undefined;
   const steps = pending ?? store.orderFlow.filter((step) => step !== COMPLETED);
   async function change(next: string[]) {
-    if (pending) return;
+    if (isBusy) return;
     setPending(next);
     await run((send) => send(routes.updateStore, { id: store.id, orderFlow: [...next, COMPLETED] }), t('common:saved'));
     setPending(undefined);
   }
   const without = (step: string) => steps.filter((other) => other !== step);
   const move = (step: string, to: number) => change([...without(step).slice(0, to), step, ...without(step).slice(to)]);
+  async function remove(step: string) {
+    const isSure = await confirm({
+      icon: 'trash-outline',
+      title: t('removeStepTitle', { name: statusName(step) }),
+      detail: t('removeStepDetail'),
+      confirmLabel: t('common:remove'),
+    });
+    if (isSure) await change(without(step));
+  }
   return (
     <Frame
       title={title}
@@ -76,30 +68,31 @@ function OrderFlow({ title, store }: StorePageProps) {
                   tabIndex={-1}
                   testID={`drag-${item}`}
                   onPressIn={drag}
-                  disabled={Boolean(pending)}
+                  disabled={isBusy}
                   className="h-11 w-11 items-center justify-center web:touch-none"
                 >
                   <Icon name="reorder-three" size={26} />
                 </Pressable>
-                <Text kind="strong" className="flex-1">
+                <Text kind="strong" className="min-w-0 flex-1">
                   {name}
                 </Text>
                 <IconButton
                   icon="arrow-up"
                   label={t('moveUp', { name })}
-                  disabled={index === 0}
+                  disabled={isBusy || index === 0}
                   onPress={() => move(item, index - 1)}
                 />
                 <IconButton
                   icon="arrow-down"
                   label={t('moveDown', { name })}
-                  disabled={index === steps.length - 1}
+                  disabled={isBusy || index === steps.length - 1}
                   onPress={() => move(item, index + 1)}
                 />
                 <IconButton
                   icon="trash-outline"
                   label={t('removeStep', { name })}
-                  onPress={() => change(without(item))}
+                  disabled={isBusy}
+                  onPress={() => remove(item)}
                 />
               </View>
             </View>
@@ -111,7 +104,4 @@ function OrderFlow({ title, store }: StorePageProps) {
   );
 }
 
-export function OrderFlowScreen() {
-  const { t } = useTranslation('storeSettings');
-  return <ForOneStore title={t('screens.OrderFlow')} page={OrderFlow} />;
-}
+export const OrderFlowScreen = () => <StorePage name="OrderFlow" page={OrderFlow} />;
