@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { permissions, permissionTable, reachOf, roles } from './permissions';
 
@@ -9,7 +10,7 @@ const cell = (role, permission) => {
 };
 
 // After a change to the table: npx vitest run core/src/access --update
-test('docs/rights.md is the permission table', async () => {
+test('docs/access.md holds the permission table', async () => {
   const rows = permissions.map((permission) => [
     permissionTable[permission].wording.en,
     ...roles.map((role) => cell(role, permission)),
@@ -17,7 +18,8 @@ test('docs/rights.md is the permission table', async () => {
   const table = [['Right', 'Owner', 'Manager', 'Staff'], ['---', '---', '---', '---'], ...rows].map(
     (row) => `| ${row.join(' | ')} |`,
   );
-  await expect(
-    ['# Rights', '', 'Generated from the permission table in `core`.', '', ...table, ''].join('\n'),
-  ).toMatchFileSnapshot('../../../docs/rights.md');
+  const page = '../../../docs/access.md';
+  const text = await readFile(new URL(page, import.meta.url), 'utf8');
+  const [before, after] = text.split(/(?<=<!-- generated -->).*(?=<!-- end -->)/s);
+  await expect([before, '', ...table, '', after].join('\n')).toMatchFileSnapshot(page);
 });

@@ -32,6 +32,7 @@ export async function startTestServer(settings = {}) {
   });
   return {
     origin,
+    app,
     services,
     /** Access tokens expire with it, so call `refresh()` on the people who carry on. */
     moveClock: ({ days = 0, minutes = 0 }) => void (offsetMs += (days * 1440 + minutes) * 60_000),

@@ -49,6 +49,13 @@ test('requests cannot read accounts or secrets', () => {
   expect(closed).toEqual(['attempts', 'password_resets', 'secrets', 'sign_ins', 'users']);
 });
 
+test('requests can only add to the access log', async () => {
+  const granted = await server.query(`
+    select privilege from unnest(array['insert', 'update', 'delete', 'truncate']) as privilege
+    where has_table_privilege('backoffice_request', 'access_log', privilege)`);
+  expect(granted).toEqual([{ privilege: 'insert' }]);
+});
+
 test.each(readable)('an unfiltered select on %s returns just the caller’s rows', async (table) => {
   const all = await server.query(`select * from ${table}`);
   // Without rows to hide, this would pass under any policy.

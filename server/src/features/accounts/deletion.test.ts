@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createBusiness, join, newEmail, PASSWORD, refused, signUp } from '../../../test/support/people';
 import { createProduct, sell } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
-import { eraseDueAccounts } from './erasure';
+import { startJobs } from '../../jobs';
 
 const server = await startTestServer();
 
@@ -12,7 +12,8 @@ async function signInAgain(person) {
 
 async function eraseAfter(time) {
   server.moveClock(time);
-  await eraseDueAccounts(server.services);
+  const stop = startJobs(server);
+  await stop();
 }
 
 async function tablesHolding(text) {

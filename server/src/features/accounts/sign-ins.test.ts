@@ -57,6 +57,25 @@ test('signing out ends that sign-in at once, and no other', async () => {
   expect((await phone.attempt('getMe', {})).status).toBe(200);
 });
 
+test('signing out everywhere ends every sign-in', async () => {
+  const person = await signUp(server);
+  const phone = await onSecondPhone(person);
+  await person.call('signOut', { everywhere: true });
+  expect(await phone.attempt('getMe', {})).toMatchObject(signedOut);
+  expect(await refreshWith(phone.tokens.refreshToken)).toMatchObject(signedOut);
+});
+
+test('ten wrong passwords stop that address for 15 minutes, and not the account’s owner', async () => {
+  const person = await signUp(server);
+  const guesser = visitor(server);
+  const guess = (password) => guesser.attempt('signIn', { email: person.email, password });
+  for (let tries = 0; tries < 10; tries++) expect((await guess('a guess')).status).toBe(401);
+  expect(await guess(PASSWORD)).toMatchObject(refused(429, 'too_many_requests'));
+  expect((await person.attempt('signIn', { email: person.email, password: PASSWORD })).status).toBe(200);
+  server.moveClock({ minutes: 15 });
+  expect((await guess(PASSWORD)).status).toBe(200);
+});
+
 test('changing the password ends the other sign-ins', async () => {
   const person = await signUp(server);
   const phone = await onSecondPhone(person);
