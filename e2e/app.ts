@@ -11,6 +11,7 @@ export const fill = (page, label, text) => page.getByLabel(label, { exact: true 
 export const see = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 export const tabsOf = (page) =>
   page.getByRole('tab').evaluateAll((tabs) => tabs.map((tab) => tab.ariaLabel.split(',')[0]));
+export const storageOf = (page) => page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
 
 export async function signUp(page, name, email) {
   await tap(page, 'Sign up');

@@ -41,3 +41,9 @@ export function compareRoles(before: Role, after: Role): { gained: Permission[];
   const promoted = after === 'owner' || before === 'staff';
   return promoted ? { gained: beyond(after, before), lost: [] } : { gained: [], lost: beyond(before, after) };
 }
+
+/** Which of the brand's stores a change adds, and which it takes away. */
+export function compareStores(before: Grant, after: Grant, storeIds: string[]): { gained: string[]; lost: string[] } {
+  const beyond = (holder: Grant, other: Grant) => storeIds.filter((id) => hasStore(holder, id) && !hasStore(other, id));
+  return { gained: beyond(after, before), lost: beyond(before, after) };
+}

@@ -4,6 +4,7 @@ export const commonStrings = defineStrings(
   {
     save: 'Save',
     saved: 'Saved',
+    copied: 'Copied',
     cancel: 'Cancel',
     close: 'Close',
     back: 'Back',
@@ -65,6 +66,7 @@ export const commonStrings = defineStrings(
   {
     save: 'Guardar',
     saved: 'Guardado',
+    copied: 'Copiado',
     cancel: 'Cancelar',
     close: 'Cerrar',
     back: 'Atrás',

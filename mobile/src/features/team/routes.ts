@@ -1,3 +1,4 @@
+import type { Grant } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
 import { TeamScreen } from './screens/TeamScreen';
 import { InviteScreen } from './screens/InviteScreen';
@@ -7,7 +8,7 @@ import { MyAccessScreen } from './screens/MyAccessScreen';
 
 export interface TeamParams {
   Team: undefined;
-  Invite: undefined;
+  Invite: (Grant & { email: string }) | undefined;
   AccessLog: { membershipId: string } | undefined;
   MyAccess: undefined;
   Member: { id: string };

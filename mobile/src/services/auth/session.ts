@@ -26,6 +26,10 @@ export const useSession = create(
 export const currentMembership = ({ me, brandId } = useSession.getState()): MyMembership | undefined =>
   me?.memberships.find((membership) => membership.brandId === brandId);
 
+/** An invitation becomes the membership, so its link may be opened again long after. */
+export const isAccepted = (inviteId: string, me: Me | undefined): boolean =>
+  me?.memberships.some(({ id }) => id === inviteId) ?? false;
+
 /** Someone with a single store has nothing to pick. */
 export const onlyStoreOf = ({ storeIds }: MyMembership): string | undefined =>
   storeIds.length === 1 ? storeIds[0] : undefined;

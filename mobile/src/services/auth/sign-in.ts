@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { eraseCache } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { changesBetween, useAccessNews } from './access-changes';
-import { currentMembership, onlyStoreOf, useSession, type Session } from './session';
+import { currentMembership, isAccepted, onlyStoreOf, useSession, type Session } from './session';
 import { forgetTokens, keepTokens, signOutCount } from './tokens';
 
 const HOUR_MS = 3_600_000;
@@ -34,7 +34,7 @@ export async function rereadMe({ byOwnHand = false } = {}): Promise<void> {
   useSession.setState({
     me,
     syncedAt,
-    invite: invite && { id: invite.id, code: session.invite?.code },
+    invite: invite && !isAccepted(invite.id, me) ? { id: invite.id, code: session.invite?.code } : undefined,
     ...choiceUnder(me, session),
   });
   if (!byOwnHand) useAccessNews.setState((news) => ({ changes: [...news.changes, ...changes] }));

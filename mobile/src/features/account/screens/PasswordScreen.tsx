@@ -20,7 +20,7 @@ export function PasswordScreen() {
   return (
     <FormScreen form={form} title={t('changePassword')}>
       <Section>
-        <FormText form={form} name="password" kind="password" label={t('auth:password')} />
+        <FormText form={form} name="password" kind="password" label={t('currentPassword')} />
         <FormText
           form={form}
           name="newPassword"

@@ -1,12 +1,13 @@
-import { DELETION_DELAY_DAYS, routes } from '@backoffice/core';
+import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormScreen, FormText } from '@/components/form';
-import { Button, confirm, Section } from '@/components/ui';
+import { confirm, LinkRow, Section } from '@/components/ui';
 import { useAction } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useOpen } from '@/navigation/useOpen';
 import { useSession } from '@/services/auth/session';
 import { forgetSession, rereadMe, signOut } from '@/services/auth/sign-in';
+import { DeletionButton } from '../components/DeletionButton';
 
 const languageOptions = [
   { value: 'en', label: 'English' },
@@ -24,14 +25,14 @@ export function ProfileScreen() {
     save: (valid, send) => send(routes.updateMe, valid).then(() => rereadMe()),
     onSaved: () => back(),
   });
-  const requestDeletion = async () => {
+  const signOutEverywhere = async () => {
     const isSure = await confirm({
-      icon: 'trash-outline',
-      title: t('deletion'),
-      detail: t('deletionDetail', { days: DELETION_DELAY_DAYS }),
-      confirmLabel: t('request'),
+      icon: 'phone-portrait-outline',
+      title: t('everywhere'),
+      detail: t('everywhereDetail'),
+      confirmLabel: t('signOut'),
     });
-    if (isSure) await run((send) => send(routes.requestDeletion, {}).then(() => forgetSession()));
+    if (isSure) await run((send) => send(routes.signOut, { everywhere: true }).then(() => forgetSession()));
   };
   return (
     <FormScreen form={form} title={t('profile')} subtitle={user?.email}>
@@ -39,14 +40,12 @@ export function ProfileScreen() {
         <FormText form={form} name="name" kind="name" label={t('common:name')} />
         <FormChips form={form} name="locale" label={t('language')} options={languageOptions} />
       </Section>
-      <Button kind="outline" label={t('changePassword')} onPress={() => open('Password')} />
-      <Button kind="outline" label={t('signOut')} onPress={signOut} />
-      <Button
-        kind="outline"
-        label={t('everywhere')}
-        onPress={() => run((send) => send(routes.signOut, { everywhere: true }).then(() => forgetSession()))}
-      />
-      <Button kind="danger" label={t('deletion')} onPress={requestDeletion} />
+      <Section>
+        <LinkRow icon="lock-closed-outline" tone="blue" label={t('changePassword')} onPress={() => open('Password')} />
+        <LinkRow icon="log-out-outline" tone="grey" label={t('signOut')} onPress={signOut} />
+        <LinkRow icon="phone-portrait-outline" tone="grey" label={t('everywhere')} onPress={signOutEverywhere} />
+      </Section>
+      <DeletionButton />
     </FormScreen>
   );
 }

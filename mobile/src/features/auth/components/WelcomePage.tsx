@@ -7,6 +7,7 @@ import { IconCircle, Notice, Text } from '@/components/ui';
 import { isServerChosen, serverAddress, useServerAddress } from '@/config/server-address';
 import { useAccessNews } from '@/services/auth/access-changes';
 import { useSession } from '@/services/auth/session';
+import { OpenInAppButton } from './OpenInAppButton';
 
 export function WelcomePage({ title, children }: { title: string; children: ReactNode }) {
   const { t } = useTranslation('auth');
@@ -27,6 +28,7 @@ export function WelcomePage({ title, children }: { title: string; children: Reac
             </Text>
           </View>
           {invite && <Notice title={t('invited')} />}
+          <OpenInAppButton />
           {signInEnded && <Notice title={t('ended')} />}
           {isServerChosen && (
             <TextBox

@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { chooseBrand, useSession } from '@/services/auth/session';
 import { rereadMe, signOut } from '@/services/auth/sign-in';
+import { OpenInAppButton } from '../components/OpenInAppButton';
 
 export function AcceptInviteScreen() {
   const { t } = useTranslation('auth');
@@ -39,7 +40,9 @@ export function AcceptInviteScreen() {
       {offer ? (
         <>
           <Section title={t('offer', { brand: offer.brandName, role: roleName(offer.role) })}>
-            <FormText form={form} name="code" kind="code" label={t('code')} />
+            <FormText form={form} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
+          </Section>
+          <Section title={t('youCan')}>
             <Rights role={offer.role} rights={rightsOf(offer.role)} />
           </Section>
           <Button kind="danger" label={t('decline')} onPress={decline} />
@@ -52,6 +55,7 @@ export function AcceptInviteScreen() {
           action={{ label: t('otherAccount'), onPress: () => signOut({ invite }) }}
         />
       )}
+      <OpenInAppButton />
       <Button kind="link" label={t('notNow')} onPress={() => useSession.setState({ invite: undefined })} />
     </Screen>
   );

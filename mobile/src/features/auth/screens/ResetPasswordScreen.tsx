@@ -1,16 +1,18 @@
 import { routes } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText, SaveBar } from '@/components/form';
+import { Button, Notice, toast } from '@/components/ui';
+import { useAction } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useOpen } from '@/navigation/useOpen';
 import { WelcomePage } from '../components/WelcomePage';
-import { Button, toast } from '@/components/ui';
-import { useAction } from '@/hooks/useSave';
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { back } = useOpen();
   const mail = useAction();
+  const [isMailed, setIsMailed] = useState(false);
   const form = useSaveForm({
     schema: routes.resetPassword.input,
     values: { email: '', code: '', newPassword: '' },
@@ -21,13 +23,14 @@ export function ResetPasswordScreen() {
     },
   });
   const mailCode = async () => {
-    if (await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') })))
-      toast({ tone: 'amber', title: t('mailed') });
+    if (await form.trigger('email'))
+      setIsMailed(await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') })));
   };
   return (
     <WelcomePage title={t('forgot')}>
       <FormText form={form} name="email" kind="email" icon="mail-outline" label={t('common:email')} />
       <Button kind="outline" label={t('mailCode')} busy={mail.isSaving} onPress={mailCode} />
+      {isMailed && <Notice title={t('mailed')} />}
       <FormText form={form} name="code" kind="code" icon="key-outline" label={t('code')} />
       <FormText
         form={form}
@@ -37,7 +40,7 @@ export function ResetPasswordScreen() {
         label={t('newPassword')}
         hint={t('passwordHint')}
       />
-      <SaveBar form={form} />
+      <SaveBar form={form} submitLabel={t('setPassword')} />
       <Button kind="link" label={t('signIn')} onPress={back} />
     </WelcomePage>
   );

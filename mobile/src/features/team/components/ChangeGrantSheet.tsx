@@ -1,24 +1,35 @@
 import { grantFields, needsPassword, routes, type Membership } from '@backoffice/core';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form';
+import { toast } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 import { rereadMe } from '@/services/auth/sign-in';
+import { nameOf } from '../members';
+import { GrantChanges } from './GrantChanges';
 import { GrantFields } from './GrantFields';
 
 export function ChangeGrantSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
+  const { t } = useTranslation('team');
   const ofSelf = useScope().membership.id === member.id;
   const form = useSaveForm({
     schema: grantFields,
     values: { role: member.role, storeIds: member.storeIds },
-    save: (valid, send) =>
-      send(routes.updateMembership, { id: member.id, ...valid }).then(() => (ofSelf ? rereadMe() : undefined)),
-    onSaved: onClose,
+    async save(valid, send) {
+      await send(routes.updateMembership, { id: member.id, ...valid });
+      if (ofSelf) await rereadMe();
+    },
+    onSaved() {
+      if (!ofSelf) toast({ title: t('changeSaved') });
+      onClose();
+    },
   });
-  const after = useWatch({ control: form.control, name: 'role' });
+  const [role, storeIds = []] = useWatch({ control: form.control, name: ['role', 'storeIds'] });
   return (
-    <FormSheet form={form} title={member.name ?? member.email ?? ''} onClose={onClose}>
-      <GrantFields form={form} before={member} asksPassword={needsPassword({ before: member.role, after, ofSelf })} />
+    <FormSheet form={form} title={nameOf(member)} onClose={onClose}>
+      <GrantFields form={form} asksPassword={needsPassword({ before: member.role, after: role, ofSelf })} />
+      <GrantChanges before={member} after={{ role, storeIds }} />
     </FormSheet>
   );
 }

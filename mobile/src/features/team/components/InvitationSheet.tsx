@@ -1,20 +1,17 @@
 import type { Invitation } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { shareText } from '@/utils/share-text';
 
 const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
-export function InvitationSheet({
-  invitation: { code, link, mail, brandName },
-  onClose,
-}: {
-  invitation: Invitation;
-  onClose: () => void;
-}) {
+export function InvitationSheet({ invitation, onClose }: { invitation: Invitation; onClose: () => void }) {
   const { t } = useTranslation('team');
-  // Where there is no share sheet, the code and link on screen can be copied.
-  const share = () => Share.share({ message: t('shareText', { brand: brandName, link, code }) }).catch(() => undefined);
+  const format = useFormat();
+  const { code, link = '', mail, brandName: brand, email, expiresAt } = invitation;
+  const share = () => shareText(t('shareText', { brand, email, link, code }));
   return (
     <Sheet
       title={t('code')}
@@ -22,16 +19,21 @@ export function InvitationSheet({
       footer={code && <Button icon="share-outline" label={t('share')} onPress={share} />}
     >
       {code ? (
-        <Text kind="display" selectable className="text-center">
-          {code}
-        </Text>
+        <>
+          <Text tone="muted">{t('passOn', { email, time: format.dateTime(expiresAt ?? '') })}</Text>
+          <View className="gap-2 rounded-2xl bg-cream p-4">
+            <Text kind="title" selectable className="text-center tracking-widest">
+              {code}
+            </Text>
+            <Text kind="caption" selectable className="text-center">
+              {link}
+            </Text>
+          </View>
+        </>
       ) : (
         <Notice title={t('noCode')} />
       )}
-      <Text kind="small" selectable className="text-center">
-        {link}
-      </Text>
-      {LOOPBACK.test(link ?? '') && <Notice title={t('loopback')} />}
+      {LOOPBACK.test(link) && <Notice title={t('loopback')} />}
       {mail === 'sent' && <Notice tone="green" title={t('mailSent')} />}
       {mail === 'failed' && <Notice tone="red" title={t('mailFailed')} />}
     </Sheet>

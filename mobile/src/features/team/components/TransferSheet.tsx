@@ -1,31 +1,75 @@
 import { routes, type Membership } from '@backoffice/core';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormSheet, FormText } from '@/components/form';
-import { Text } from '@/components/ui';
+import { FormChips, FormSheet, FormText, PickerBox, useField } from '@/components/form';
+import { LookupSheet, Notice, toast } from '@/components/ui';
+import { useList } from '@/hooks/useRead';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useScope } from '@/hooks/useScope';
+import { useSearch } from '@/hooks/useSearch';
 import { rereadMe } from '@/services/auth/sign-in';
+import { nameOf } from '../members';
 import { useRoleName } from '../wording';
 
-export function TransferSheet({ heir, onClose }: { heir: Membership; onClose: () => void }) {
+function HeirSheet(sheet: { selectedId?: string; onPick: (heir: Membership) => void; onClose: () => void }) {
   const { t } = useTranslation('team');
   const roleName = useRoleName();
+  const { brandId, membership } = useScope();
+  const search = useSearch();
+  const members = useList(routes.listMemberships, { brandId, status: 'active', q: search.q });
+  return (
+    <LookupSheet
+      {...sheet}
+      title={t('heir')}
+      search={search}
+      list={{ ...members, data: members.data?.filter(({ id }) => id !== membership.id) }}
+      describe={(member) => ({ label: nameOf(member), detail: `${roleName(member.role)} · ${member.email}` })}
+    />
+  );
+}
+
+export function TransferSheet({ to, onClose }: { to?: Membership; onClose: () => void }) {
+  const { t } = useTranslation('team');
+  const roleName = useRoleName();
+  const { brandId, brandName: brand } = useScope().membership;
+  const [heir, setHeir] = useState(to);
+  const [isPicking, setIsPicking] = useState(false);
   const { input } = routes.transferBrand;
   const form = useSaveForm({
     schema: input,
-    values: { membershipId: heir.id, stayAs: 'owner', password: '' },
-    save: (valid, send) => send(routes.transferBrand, { id: heir.brandId, ...valid }).then(() => rereadMe()),
-    onSaved: onClose,
+    values: { membershipId: to?.id, stayAs: 'owner', password: '' },
+    save: (valid, send) => send(routes.transferBrand, { id: brandId, ...valid }).then(() => rereadMe()),
+    onSaved() {
+      toast({ title: t('transferred', { name: heir?.name, brand }) });
+      onClose();
+    },
   });
+  const heirField = useField({ form, name: 'membershipId' });
+  const stayAs = useWatch({ control: form.control, name: 'stayAs' });
+  const pick = (picked: Membership) => {
+    setHeir(picked);
+    heirField.onChange(picked.id);
+    setIsPicking(false);
+  };
   return (
     <FormSheet form={form} title={t('transfer')} submitLabel={t('transfer')} onClose={onClose}>
-      <Text>{t('transferDetail', { name: heir.name })}</Text>
+      <PickerBox
+        label={t('heir')}
+        shown={heir && nameOf(heir)}
+        error={heirField.error}
+        onPress={() => setIsPicking(true)}
+      />
+      {heir && <Notice title={t('transferDetail', { name: heir.name, brand })} />}
       <FormChips
         form={form}
         name="stayAs"
         label={t('stayAs')}
+        hint={t(`stayHints.${stayAs}`)}
         options={input.shape.stayAs.options.map((value) => ({ value, label: roleName(value) }))}
       />
       <FormText form={form} name="password" kind="password" label={t('password')} />
+      {isPicking && <HeirSheet selectedId={heir?.id} onPick={pick} onClose={() => setIsPicking(false)} />}
     </FormSheet>
   );
 }

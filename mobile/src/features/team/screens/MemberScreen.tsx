@@ -1,91 +1,80 @@
-import { needsPassword, routes, type Invitation, type Membership } from '@backoffice/core';
+import { invitableRoles, routes, type Membership } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextBox } from '@/components/form';
-import { Button, confirm, Fact, Loaded, Screen, Section } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Initial, Loaded, Screen, Section, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
-import { useAction } from '@/hooks/useSave';
 import { useScope } from '@/hooks/useScope';
 import { useOpen, useParams } from '@/navigation/useOpen';
 import { ChangeGrantSheet } from '../components/ChangeGrantSheet';
-import { InvitationSheet } from '../components/InvitationSheet';
-import { TransferSheet } from '../components/TransferSheet';
-import { useRoleName, useStoreNames } from '../wording';
+import { GrantSection } from '../components/GrantSection';
+import { InvitationSection } from '../components/InvitationSection';
+import { LeaveButton } from '../components/LeaveButton';
+import { MemberHistory } from '../components/MemberHistory';
+import { MemberPills } from '../components/MemberPills';
+import { OwnerActions } from '../components/OwnerActions';
+import { nameOf } from '../members';
 
-function MemberActions({ member }: { member: Membership }) {
-  const { t } = useTranslation(['team', 'common']);
-  const { open, back, canOpen } = useOpen();
-  const { can, membership } = useScope();
-  const { run } = useAction();
-  const [password, setPassword] = useState('');
-  const [isEditing, setIsEditing] = useState(false);
-  const [isTransferring, setIsTransferring] = useState(false);
-  const [invitation, setInvitation] = useState<Invitation>();
-  const { id, mayResend } = member;
-  const mayRemove = can('members.manage') && member.status === 'active' && id !== membership.id;
-  const end = async () => {
-    const label = t(mayResend ? 'revoke' : 'common:remove');
-    if (
-      !(await confirm({
-        icon: 'person-remove-outline',
-        title: label,
-        confirmLabel: label,
-        detail: mayResend ? t('revokeDetail') : t('removeDetail', { name: member.name }),
-      }))
-    )
-      return;
-    if (
-      await run((send) =>
-        mayResend ? send(routes.revokeInvite, { id }) : send(routes.removeMembership, { id, password }),
-      )
-    )
-      back();
-  };
+function Identity({ member }: { member: Membership }) {
+  const name = useFormat().person(nameOf(member));
+  return (
+    <Section>
+      <View className="flex-row items-center gap-3">
+        <Initial of={name} />
+        <View className="flex-1 gap-0.5">
+          <Text kind="heading">{name}</Text>
+          {member.name && member.email ? (
+            <Text kind="small" selectable>
+              {member.email}
+            </Text>
+          ) : null}
+          <View className="mt-1 flex-row flex-wrap gap-1.5">
+            <MemberPills member={member} />
+          </View>
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+function MemberDetail({ member }: { member: Membership }) {
+  const { t } = useTranslation('team');
+  const { open } = useOpen();
+  const scope = useScope();
+  const [isChanging, setIsChanging] = useState(false);
+  const { id, status, email, role, storeIds } = member;
+  const manages = scope.can('members.manage');
+  const isSelf = id === scope.membership.id;
   return (
     <>
-      {can('members.manage') && <Button label={t('common:edit')} onPress={() => setIsEditing(true)} />}
-      {canOpen('AccessLog') && (
-        <Button kind="outline" label={t('history')} onPress={() => open('AccessLog', { membershipId: id })} />
+      <Identity member={member} />
+      {status === 'invited' && <InvitationSection member={member} />}
+      {status !== 'removed' && (
+        <GrantSection grant={member}>
+          {manages && <Button label={t('change')} onPress={() => setIsChanging(true)} />}
+        </GrantSection>
       )}
-      {mayRemove && <Button kind="outline" label={t('transfer')} onPress={() => setIsTransferring(true)} />}
-      {isTransferring && <TransferSheet heir={member} onClose={() => setIsTransferring(false)} />}
-      {(mayRemove || mayResend) && needsPassword({ before: member.role, after: null, ofSelf: false }) && (
-        <TextBox kind="password" label={t('password')} value={password} onChangeText={setPassword} />
-      )}
-      {mayResend && (
+      {status === 'removed' && email && invitableRoles(scope.role).includes(role) && (
         <Button
-          kind="outline"
-          label={t('resend')}
-          onPress={() => run(async (send) => setInvitation(await send(routes.resendInvite, { id, password })))}
+          icon="mail-outline"
+          label={t('inviteAgain')}
+          onPress={() => open('Invite', { email, role, storeIds })}
         />
       )}
-      {(mayRemove || mayResend) && (
-        <Button kind="danger" label={t(mayResend ? 'revoke' : 'common:remove')} onPress={end} />
-      )}
-      {isEditing && <ChangeGrantSheet member={member} onClose={() => setIsEditing(false)} />}
-      {invitation && <InvitationSheet invitation={invitation} onClose={() => setInvitation(undefined)} />}
+      {manages && <MemberHistory membershipId={id} />}
+      {isSelf ? <LeaveButton /> : manages && status === 'active' && <OwnerActions member={member} />}
+      {isChanging && <ChangeGrantSheet member={member} onClose={() => setIsChanging(false)} />}
     </>
   );
 }
 
 export function MemberScreen() {
-  const { t } = useTranslation(['team', 'common']);
-  const [roleName, storeNames] = [useRoleName(), useStoreNames()];
-  const reading = useRead(routes.getMembership, { id: useParams<'Member'>().id });
+  const { t } = useTranslation('team');
+  const reading = useRead(routes.getMembership, { id: useParams<'Member'>().id }, { live: true });
   return (
-    <Screen title={reading.data?.name ?? t(reading.data ? 'invited' : 'common:screens.Team')}>
-      <Loaded reading={reading}>
-        {(member) => (
-          <>
-            <Section>
-              <Fact label={t('common:email')} value={member.email ?? ''} />
-              <Fact label={t('role')} value={roleName(member.role)} />
-              <Fact label={t('stores')} value={storeNames(member.storeIds)} />
-            </Section>
-            <MemberActions member={member} />
-          </>
-        )}
-      </Loaded>
+    <Screen title={t('member')} onRefresh={reading.refetch}>
+      <Loaded reading={reading}>{(member) => <MemberDetail member={member} />}</Loaded>
     </Screen>
   );
 }

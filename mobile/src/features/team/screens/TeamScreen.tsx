@@ -1,84 +1,100 @@
-import { roles, routes, type Role } from '@backoffice/core';
+import { roles, routes, type Membership, type Role } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips, ChoiceSheet, Initial, ListScreen, Pill, RowCard } from '@/components/ui';
+import { Chip, Chips, ChoiceSheet, Initial, ListScreen, RowCard } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useSearch } from '@/hooks/useSearch';
 import { useStores } from '@/hooks/useStores';
 import { useOpen } from '@/navigation/useOpen';
+import { MemberPills } from '../components/MemberPills';
+import { TeamLinks } from '../components/TeamLinks';
+import { nameOf } from '../members';
 import { useRoleName, useStoreNames } from '../wording';
 
-const links = [
-  ['Shifts', 'calendar-outline', 'common:screens.Shifts'],
-  ['Performance', 'podium-outline', 'performance'],
-  ['AccessLog', 'document-text-outline', 'log'],
-] as const;
+const statuses = ['invited', 'removed'] as const;
+type Group = Role | (typeof statuses)[number];
 
 export function TeamScreen() {
   const { t } = useTranslation(['team', 'common']);
-  const { open, canOpen } = useOpen();
-  const [roleName, storeNames] = [useRoleName(), useStoreNames()];
+  const { open } = useOpen();
+  const [roleName, storeNames, format] = [useRoleName(), useStoreNames(), useFormat()];
+  const { data: stores = [] } = useStores();
   const search = useSearch();
-  const [role, setRole] = useState<Role>();
+  const [group, setGroup] = useState<Group>();
   const [storeId, setStoreId] = useState<string>();
   const [isPicking, setIsPicking] = useState(false);
-  const members = useList(routes.listMemberships, { brandId: useScope().brandId, role, storeId, q: search.q });
-  const storeOptions = [
-    { value: undefined, label: t('common:allStores') },
-    ...(useStores().data ?? []).map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const members = useList(
+    routes.listMemberships,
+    {
+      brandId: useScope().brandId,
+      role: roles.find((role) => role === group),
+      status: statuses.find((status) => status === group),
+      storeId,
+      q: search.q,
+    },
+    { live: true },
+  );
+
+  function card(member: Membership) {
+    const name = format.person(nameOf(member));
+    return (
+      <RowCard
+        lead={<Initial of={name} />}
+        title={name}
+        detail={storeNames(member.storeIds)}
+        pills={<MemberPills member={member} />}
+        onPress={() => open('Member', { id: member.id })}
+      />
+    );
+  }
+
   return (
     <ListScreen
       title={t('common:screens.Team')}
       list={members}
+      row={card}
       search={search}
-      isFiltered={Boolean(role ?? storeId)}
-      actions={links.map(
-        ([name, icon, label]) => canOpen(name) && { icon, label: t(label), onPress: () => open(name) },
-      )}
+      isFiltered={Boolean(group ?? storeId)}
+      lead={search.q ? undefined : <TeamLinks />}
       add={{ label: t('invite'), onPress: () => open('Invite') }}
       empty={{ icon: 'people-outline', title: t('empty') }}
       filters={
         <>
-          <Chip
-            icon="storefront-outline"
-            label={storeId ? storeNames([storeId]) : t('common:store')}
-            selected={Boolean(storeId)}
-            onPress={() => setIsPicking(true)}
-          />
-          <Chips
+          {stores.length > 1 && (
+            <Chip
+              icon="storefront-outline"
+              label={storeId ? storeNames([storeId]) : t('common:store')}
+              selected={Boolean(storeId)}
+              onPress={() => setIsPicking(true)}
+            />
+          )}
+          <Chips<Group | undefined>
             label={t('role')}
-            value={role}
-            onChange={setRole}
+            value={group}
+            onChange={setGroup}
             options={[
               { value: undefined, label: t('common:all') },
               ...roles.map((value) => ({ value, label: roleName(value) })),
+              ...statuses.map((value) => ({ value, label: t(`groups.${value}`) })),
             ]}
           />
         </>
       }
-      row={(member) => (
-        <RowCard
-          lead={<Initial of={member.name ?? member.email ?? ''} />}
-          title={member.name ?? member.email ?? ''}
-          detail={storeNames(member.storeIds)}
-          onPress={() => open('Member', { id: member.id })}
-          pills={
-            <>
-              <Pill tone="gold" label={roleName(member.role)} />
-              {member.status === 'invited' && <Pill tone="blue" label={t('invited')} />}
-            </>
-          }
-        />
-      )}
     >
       {isPicking && (
         <ChoiceSheet<string | undefined>
           title={t('common:store')}
-          options={storeOptions}
+          options={[
+            { value: undefined, label: t('common:allStores') },
+            ...stores.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           isSelected={(id) => id === storeId}
-          onPick={(id) => [setStoreId(id), setIsPicking(false)]}
+          onPick={(id) => {
+            setStoreId(id);
+            setIsPicking(false);
+          }}
           onClose={() => setIsPicking(false)}
         />
       )}
