@@ -1,6 +1,6 @@
 import { limits, type Page, type Route, type RouteOutput } from '@backoffice/core';
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery, type FetchStatus, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type FetchStatus, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { cacheKey, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
 import { call } from '@/services/api/client';
@@ -54,6 +54,9 @@ export function useRead<R extends Route>(route: R, values: CallArguments<R>, { l
 const readPage = <R extends Route>(route: R, values: CallArguments<R>, paging: { cursor?: string; limit?: number }) =>
   call(route, Object.assign({}, values, paging)) as Promise<Page<ItemOf<R>>>;
 
+const keepAnyRows = <Data extends { pages: Page<unknown>[] }>(last: Data | undefined) =>
+  last?.pages[0]?.items.length ? last : undefined;
+
 /** A list that loads page by page as it is scrolled. `data` is the rows so far. */
 export function useList<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {
   const queryKey = cacheKey(useScope().brandId, route, values, 'pages');
@@ -64,8 +67,8 @@ export function useList<R extends Route>(route: R, values: CallArguments<R>, { l
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     enabled,
-    // The last search's rows stay while the next loads, but offline they would pass for its result.
-    placeholderData: useIsOnline() ? keepPreviousData : undefined,
+    // The last search's rows stay while the next loads, but offline they would pass for its result, as would no rows.
+    placeholderData: useIsOnline() ? keepAnyRows : undefined,
     refetchInterval: ({ state }) =>
       live && isInView && (state.data?.pages.length ?? 0) <= LIVE_PAGES ? POLL_MS : false,
   });

@@ -5,6 +5,7 @@ import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 
 const LONG_FIGURE = 11;
+const LONG_HEADLINE = 13;
 
 /** Figure cards side by side. One whose number needs the room moves to a row of its own. */
 export const Figures = ({ children }: { children: ReactNode }) => (
@@ -34,12 +35,25 @@ export function Figure({
       className={`grow items-center gap-1 rounded-2xl border border-line bg-card px-1 py-3 ${width} ${onPress ? 'active:bg-grey-tint' : ''}`}
     >
       <IconCircle name={icon} tone={tone} size="small" />
-      <Text kind="title" className="text-center">
-        {value}
-      </Text>
-      <Text kind="caption" className="text-center">
-        {label}
-      </Text>
+      {/* In the order of the spoken name, though drawn the other way up. */}
+      <View className="max-w-full flex-col-reverse gap-1">
+        <Text kind="caption" className="text-center">
+          {label}
+        </Text>
+        <Text kind="title" className="text-center">
+          {value}
+        </Text>
+      </View>
     </Pressable>
   );
 }
+
+/** The one figure that a section is about. */
+export const Headline = ({ label, value }: { label: string; value: string }) => (
+  <View accessible role="group" aria-label={`${label}: ${value}`} className="gap-1">
+    <Text kind="label" tone="muted">
+      {label}
+    </Text>
+    <Text kind={value.length > LONG_HEADLINE ? 'title' : 'display'}>{value}</Text>
+  </View>
+);

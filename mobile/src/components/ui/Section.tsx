@@ -64,7 +64,7 @@ export function LinkRow({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
