@@ -2,7 +2,7 @@ import { defineStrings } from '@/i18n/strings';
 
 export const settingsStrings = defineStrings(
   {
-    profileDetail: 'Name, language, password and data deletion',
+    ownLanguage: 'English',
     business: 'Business',
     storeDetails: 'Store details',
     settingsOf: 'Settings of',
@@ -11,7 +11,7 @@ export const settingsStrings = defineStrings(
     off: 'Off',
   },
   {
-    profileDetail: 'Nombre, idioma, contraseña y borrado de datos',
+    ownLanguage: 'Español',
     business: 'Negocio',
     storeDetails: 'Datos de la tienda',
     settingsOf: 'Ajustes de',

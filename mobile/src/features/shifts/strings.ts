@@ -43,7 +43,7 @@ export const shiftsStrings = defineStrings(
     start: 'Inicio',
     end: 'Fin',
     timesIn: 'Horas de {{zone}}',
-    endsNextDay: 'Termina al día siguiente',
+    endsNextDay: 'Acaba al otro día',
     hours: '{{hours}} h',
     scheduled: '{{hours}} programadas',
     deleteShift: 'Eliminar turno',

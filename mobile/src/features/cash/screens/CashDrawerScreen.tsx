@@ -2,7 +2,7 @@ import { manualCashKinds, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ListScreen, Loaded, Section, Text } from '@/components/ui';
+import { Button, Headline, ListScreen, Loaded, Section } from '@/components/ui';
 import { useSummary } from '@/features/home/useSummary';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
@@ -10,8 +10,6 @@ import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
 import { CashEntryCard } from '../components/CashEntryCard';
 import { CashEntrySheet, type ManualKind } from '../components/CashEntrySheet';
-
-const LONG_BALANCE = 13;
 
 export function CashDrawerScreen() {
   const { t } = useTranslation(['cash', 'common']);
@@ -27,12 +25,9 @@ export function CashDrawerScreen() {
       subtitle={storeId ? storeName(storeId) : t('common:allStores')}
       list={{ ...entries, refetch: () => Promise.all([entries.refetch(), summary.refetch()]) }}
       lead={
-        <Section title={t('balance')}>
+        <Section>
           <Loaded reading={summary}>
-            {({ cashInDrawerMinor = 0 }) => {
-              const balance = money(cashInDrawerMinor);
-              return <Text kind={balance.length > LONG_BALANCE ? 'title' : 'display'}>{balance}</Text>;
-            }}
+            {({ cashInDrawerMinor = 0 }) => <Headline label={t('balance')} value={money(cashInDrawerMinor)} />}
           </Loaded>
           <View className="flex-row flex-wrap gap-2">
             {manualCashKinds.map((kind) => (

@@ -13,6 +13,7 @@ export function Greeting() {
   const { membership, role, storeId } = useScope();
   const name = useSession().me?.user.name ?? '';
   const [roleName, storeName] = [useRoleName(), useStoreName()];
+  const place = `${storeId ? (storeName(storeId) ?? '') : t('common:allStores')} · ${membership.brandName}`;
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -35,17 +36,14 @@ export function Greeting() {
       </View>
       <Pressable
         role="button"
-        aria-label={t('switchStore')}
+        aria-label={`${t('switchStore')}: ${place}`}
         onPress={() => open('StorePicker')}
         className="min-h-11 flex-row items-center gap-2 rounded-2xl bg-ink/20 px-4 active:opacity-70"
       >
         <Icon name="storefront-outline" color="white" />
-        <Text
-          kind="label"
-          tone="white"
-          numberOfLines={1}
-          className="flex-1"
-        >{`${storeId ? (storeName(storeId) ?? '') : t('common:allStores')} · ${membership.brandName}`}</Text>
+        <Text kind="label" tone="white" numberOfLines={1} className="flex-1">
+          {place}
+        </Text>
         <Icon name="chevron-down" color="white" />
       </Pressable>
     </View>

@@ -1,5 +1,6 @@
 import type { Summary } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Figure, Figures } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpen } from '@/navigation/useOpen';
@@ -9,21 +10,29 @@ export function Tiles({ summary }: { summary: Summary }) {
   const { t } = useTranslation('home');
   const { open } = useOpen();
   const { money, number } = useFormat();
-  const tiles = [
-    ['sales', summary.salesTotalMinor, money, 'trending-up', 'green', () => open('Reports', { period: 'today' })],
-    ['cash', summary.cashInDrawerMinor, money, 'cash-outline', 'teal', () => open('CashDrawer')],
-    ['orders', summary.orderCount, number, 'receipt-outline', 'blue', () => open('Orders')],
-    ['low', summary.lowStockCount, number, 'warning-outline', 'amber', () => open('Inventory')],
-    ['purchases', summary.openPurchaseOrders, number, 'cart-outline', 'violet', () => open('Purchasing')],
+  const amounts = [
+    ['sales', summary.salesTotalMinor, 'trending-up', 'green', () => open('Reports', { period: 'today' })],
+    ['cash', summary.cashInDrawerMinor, 'cash-outline', 'teal', () => open('CashDrawer')],
   ] as const;
+  const counts = [
+    ['orders', summary.orderCount, 'receipt-outline', 'blue', () => open('Orders')],
+    ['low', summary.lowStockCount, 'warning-outline', 'amber', () => open('Inventory')],
+    ['purchases', summary.openPurchaseOrders, 'cart-outline', 'violet', () => open('Purchasing')],
+  ] as const;
+  function row(tiles: typeof amounts | typeof counts, write: (value: number) => string) {
+    const figures = tiles.flatMap(([label, value, icon, tone, onPress]) =>
+      value === undefined ? (
+        []
+      ) : (
+        <Figure key={label} icon={icon} tone={tone} label={t(label)} value={write(value)} onPress={onPress} />
+      ),
+    );
+    return figures.length > 0 && <Figures>{figures}</Figures>;
+  }
   return (
-    <Figures>
-      {tiles.map(
-        ([label, value, write, icon, tone, onPress]) =>
-          value !== undefined && (
-            <Figure key={label} icon={icon} tone={tone} label={t(label)} value={write(value)} onPress={onPress} />
-          ),
-      )}
-    </Figures>
+    <View className="gap-3">
+      {row(amounts, money)}
+      {row(counts, number)}
+    </View>
   );
 }

@@ -36,7 +36,7 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
         t('exportedAt', { time: format.dateTime(new Date().toISOString()) }),
         ...(isOnline() ? [] : [t('common:offline')]),
       ],
-      tables: [{ title: t('sales'), rows: totals }, ...tablesOf(report), { title: series.title, rows: periods }],
+      tables: [{ title: t('totals'), rows: totals }, ...tablesOf(report), { title: series.title, rows: periods }],
       emptyText: t('noSales'),
     });
     setIsExporting(true);

@@ -60,24 +60,14 @@ export function SalesChart({ report }: { report: Report }) {
         x % Math.ceil(dateWidth / pointWidth) === 0 &&
         (points.length - x - 0.5) * pointWidth + RIGHT > dateWidth / 2 - 6,
     );
-  const touchedAt = points.findIndex(({ name }) => name === touchedName);
-  const touched = points[points.length === 1 ? 0 : touchedAt];
+  const touched = points.find(({ name }) => name === touchedName || points.length === 1);
 
   return (
     <Section title={title} detail={touched ? `${touched.name}: ${format.money(touched.totalMinor)}` : summary}>
-      <Pressable
-        role="img"
-        aria-label={`${title}. ${summary}`}
-        tabIndex={-1}
-        style={{ height: HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPressIn={({ nativeEvent }) =>
-          setTouchedName(points[Math.floor((nativeEvent.locationX - left) / pointWidth)]?.name)
-        }
-      >
+      <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           // Victory's own container would take the touches that scroll the page.
-          <View style={{ pointerEvents: 'none' }}>
+          <View accessible role="img" aria-label={`${title}. ${summary}`} style={{ pointerEvents: 'none' }}>
             <Svg width={width} height={HEIGHT}>
               <VictoryChart
                 standalone={false}
@@ -120,7 +110,18 @@ export function SalesChart({ report }: { report: Report }) {
             </Svg>
           </View>
         )}
-      </Pressable>
+        <View aria-hidden className="absolute inset-y-0 flex-row" style={{ left, right: RIGHT }}>
+          {points.map(({ name }) => (
+            <Pressable
+              key={name}
+              tabIndex={-1}
+              testID="chart-point"
+              onPress={() => setTouchedName(name)}
+              className="flex-1"
+            />
+          ))}
+        </View>
+      </View>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { languageOf, routes, say, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Figure, Figures, IconCircle, Initial, ListScreen, RowCard } from '@/components/ui';
+import { Fact, Headline, IconCircle, Initial, ListScreen, RowCard, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useAll } from '@/hooks/useRead';
 import { ReportFilters } from '../components/ReportFilters';
@@ -13,11 +13,11 @@ function Totals({ rows }: { rows: PerformanceRow[] }) {
   const sum = (field: 'salesTotalMinor' | 'orderCount' | 'hours') =>
     rows.reduce((total, row) => total.plus(row[field]), Big(0)).toNumber();
   return (
-    <Figures>
-      <Figure icon="trending-up" tone="green" label={t('sales')} value={money(sum('salesTotalMinor'))} />
-      <Figure icon="receipt-outline" tone="blue" label={t('orders')} value={number(sum('orderCount'))} />
-      <Figure icon="time-outline" tone="violet" label={t('hours')} value={number(sum('hours'))} />
-    </Figures>
+    <Section>
+      <Headline label={t('sales')} value={money(sum('salesTotalMinor'))} />
+      <Fact label={t('orders')} value={number(sum('orderCount'))} />
+      <Fact label={t('hours')} value={number(sum('hours'))} />
+    </Section>
   );
 }
 

@@ -1,6 +1,6 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, Figure, Figures, Loaded, Screen } from '@/components/ui';
+import { ChipRow, Fact, Headline, Loaded, Screen, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
 import { useOpen, useParams } from '@/navigation/useOpen';
@@ -35,16 +35,11 @@ export function ReportsScreen() {
       <Loaded reading={reading}>
         {(report) => (
           <>
-            <Figures>
-              <Figure icon="trending-up" tone="green" label={t('sales')} value={format.money(report.salesTotalMinor)} />
-              <Figure icon="receipt-outline" tone="blue" label={t('orders')} value={format.number(report.orderCount)} />
-              <Figure
-                icon="arrow-undo-outline"
-                tone="amber"
-                label={t('refunds')}
-                value={format.money(report.refundsMinor)}
-              />
-            </Figures>
+            <Section>
+              <Headline label={t('sales')} value={format.money(report.salesTotalMinor)} />
+              <Fact label={t('orders')} value={format.number(report.orderCount)} />
+              <Fact label={t('refunds')} value={format.money(report.refundsMinor)} />
+            </Section>
             <SalesChart report={report} />
             {tablesOf(report).map((table) => (
               <TableSection key={table.title} {...table} />

@@ -14,10 +14,12 @@ export function SettingsScreen() {
     <Screen title={t('common:screens.Settings')}>
       <Section>
         <PersonCard />
+        <LinkRow icon="person-outline" label={t('account:profile')} onPress={() => open('Profile')} />
         <LinkRow
-          icon="person-outline"
-          label={t('account:profile')}
-          detail={t('profileDetail')}
+          icon="language-outline"
+          tone="violet"
+          label={t('account:language')}
+          detail={t('ownLanguage')}
           onPress={() => open('Profile')}
         />
         <LinkRow icon="key-outline" tone="amber" label={t('team:myAccess')} onPress={() => open('MyAccess')} />

@@ -24,7 +24,7 @@ function rowsOf(monday: string, shifts: Shift[], timezone: string, isWhole: bool
 
 export function ShiftsScreen() {
   const { t } = useTranslation('shifts');
-  const { role, brandId, storeId, storeFilter, timezone } = useScope();
+  const { membership, role, brandId, storeId, storeFilter, timezone } = useScope();
   const { open, canOpen } = useOpen();
   const storeName = useStoreName();
   const hoursText = useHoursText();
@@ -33,6 +33,7 @@ export function ShiftsScreen() {
   const isOwn = reachOf(role, 'shifts.read') === 'self';
   // Someone who works in several stores would otherwise read "No shifts" on a day they are due in another.
   const stores = isOwn ? { brandId } : storeFilter;
+  const namesStores = isOwn ? membership.storeIds.length > 1 : !storeId;
   const list = useList(routes.listShifts, { ...stores, from: monday, to: addDays(monday, 6) }, { live: true });
   const shifts = list.isPlaceholderData ? undefined : list.data;
   const isWhole = !list.hasNextPage;
@@ -58,7 +59,7 @@ export function ShiftsScreen() {
         'day' in row ? (
           <DayHeading {...row} />
         ) : (
-          <ShiftCard shift={row} isOwn={isOwn} storeName={isOwn || !storeId ? storeName(row.storeId) : undefined} />
+          <ShiftCard shift={row} isOwn={isOwn} storeName={namesStores ? storeName(row.storeId) : undefined} />
         )
       }
       empty={{ icon: 'calendar-outline', title: t('noShifts') }}
