@@ -10,6 +10,7 @@ import { useSave, type Send } from './useSave';
 
 export interface SaveState {
   submit: () => void;
+  submitCount: number;
   isSaving: boolean;
   failure: (FailureText & { error?: unknown }) | undefined;
   isDirty: boolean;
@@ -66,11 +67,12 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>({
       form.setError(fieldOf(field, valid) as Path<Values>, { message });
   }
 
-  const { isDirty, dirtyFields, errors } = form.formState;
+  const { isDirty, dirtyFields, errors, submitCount } = form.formState;
   const needsCorrecting = !failure && Object.keys(errors).length > 0;
   return {
     ...form,
     submit: () => void form.handleSubmit(saveValid, () => setFailure(undefined))(),
+    submitCount,
     isSaving,
     failure: needsCorrecting ? { title: t('needsCorrecting') } : failure,
     isDirty: isDirty && Object.keys(dirtyFields).length > 0,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, useErrorMark } from '@/components/ui';
 
 export interface FieldText {
   label: string;
@@ -9,9 +9,10 @@ export interface FieldText {
 }
 
 export function FieldError({ error }: { error: string | undefined }) {
+  const mark = useErrorMark(Boolean(error));
   if (!error) return null;
   return (
-    <View aria-live="polite" className="flex-row gap-1">
+    <View ref={mark} aria-live="polite" className="flex-row gap-1">
       <Icon name="alert-circle" size={18} color="red" />
       <Text kind="small" tone="red" className="flex-1">
         {error}

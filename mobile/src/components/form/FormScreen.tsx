@@ -41,6 +41,7 @@ export function FormScreen({ form, submitLabel, footer, ...screen }: Saving & Fr
   return (
     <Screen
       {...screen}
+      submitCount={form.submitCount}
       footer={
         <>
           {footer}
@@ -56,6 +57,7 @@ export function FormSheet({ form, submitLabel, onClose, ...sheet }: Saving & Omi
   return (
     <Sheet
       {...sheet}
+      submitCount={form.submitCount}
       onClose={() => void mayDiscard(form).then((may) => may && onClose())}
       footer={<SaveBar form={form} submitLabel={submitLabel} />}
     />

@@ -1,12 +1,13 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isOnline, useIsOnline } from '@/services/api/connection';
 import { palette } from '@/theme';
 import { IconButton, type IconAction } from './Button';
 import { Icon } from './Icon';
+import { Scroller, type ScrollerProps } from './Scroller';
 import { Text } from './Text';
 
 export interface FrameProps {
@@ -88,18 +89,23 @@ export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined) 
 }
 
 /** A scrolling page of sections. */
-export function Screen({ children, onRefresh, ...frame }: FrameProps & { onRefresh?: () => Promise<unknown> }) {
+export function Screen({
+  children,
+  onRefresh,
+  submitCount,
+  ...frame
+}: FrameProps & ScrollerProps & { onRefresh?: () => Promise<unknown> }) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <Scroller
+        submitCount={submitCount}
         refreshControl={refreshControl}
         contentContainerClassName="gap-4 p-4"
         tabIndex={0}
       >
         {children}
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
+import { Scroller, type ScrollerProps } from './Scroller';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -17,7 +18,7 @@ export interface SheetProps {
 }
 
 /** A bottom sheet. Render it only while it is open. */
-export function Sheet({ title, onClose, children, footer, holdsList }: SheetProps) {
+export function Sheet({ title, onClose, children, footer, holdsList, submitCount }: SheetProps & ScrollerProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -41,9 +42,9 @@ export function Sheet({ title, onClose, children, footer, holdsList }: SheetProp
           {holdsList ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
+            <Scroller submitCount={submitCount} contentContainerClassName="gap-4 p-5">
               {children}
-            </ScrollView>
+            </Scroller>
           )}
           {footer ? <View className="gap-3 border-t border-line px-5 py-3">{footer}</View> : null}
         </View>

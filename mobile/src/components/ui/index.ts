@@ -12,6 +12,7 @@ export * from './Pill';
 export * from './Placeholder';
 export * from './RowCard';
 export { Frame, Screen, type FrameProps } from './Screen';
+export { useErrorMark } from './Scroller';
 export * from './SearchBox';
 export * from './Section';
 export * from './Sheet';
