@@ -63,7 +63,8 @@ export function useList<R extends Route>(route: R, values: CallArguments<R>, { l
   const isInView = useRefetchInView(queryKey);
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => readPage(route, values, { cursor: pageParam || undefined }),
+    // A short first page shows soon. Long later ones make a scrolled list quick to reread.
+    queryFn: ({ pageParam: cursor }) => readPage(route, values, cursor ? { cursor, limit: limits.pageSize } : {}),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     enabled,

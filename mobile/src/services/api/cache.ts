@@ -9,7 +9,7 @@ import { Unreachable } from './failures';
 export const POLL_MS = 15_000;
 export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
 /** A list longer than this many pages is not polled, and only these are kept on disk. */
-export const LIVE_PAGES = 4;
+export const LIVE_PAGES = 2;
 // Android cannot read back a stored value over 2 MB.
 const MOST_CHARACTERS_ON_DISK = 1_000_000;
 
@@ -23,6 +23,14 @@ export const queryClient = new QueryClient({
     },
     hydrate: { queries: { gcTime: CACHE_LIFE_MS } },
   },
+});
+
+// A list's pages are reread one after another, so a list that nothing shows keeps only its first ones.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (pages && pages.length > LIVE_PAGES)
+    query.setState({ data: { pages: pages.slice(0, LIVE_PAGES), pageParams: pageParams?.slice(0, LIVE_PAGES) } });
 });
 
 /** Keys start with the brand, so that a change of rights can drop that brand's data alone. */
