@@ -45,13 +45,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   size={24}
                   color={isActive ? 'brand' : 'hint'}
                 />
-                {count > 0 && (
-                  <View className="absolute -top-1 right-0 min-w-5 items-center rounded-full border-2 border-white bg-brand px-1">
-                    <Text kind="tag" tone="white" maxFontSizeMultiplier={1.2}>
-                      {count > 99 ? '99+' : count}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text
                 kind={isActive ? 'tag' : 'caption'}
@@ -61,6 +54,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {t(`screens.${tab}`)}
               </Text>
+              {/* After the label, in the order that the tab's name reads them. */}
+              {count > 0 && (
+                <View className="absolute -top-1 left-1/2 ml-2 min-w-5 items-center rounded-full border-2 border-white bg-brand px-1">
+                  <Text kind="tag" tone="white" maxFontSizeMultiplier={1.2}>
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              )}
             </Pressable>
           );
         })}

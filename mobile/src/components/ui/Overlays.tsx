@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,9 +61,14 @@ function QuestionView() {
   );
 }
 
+/** Whether another sheet or a question lies over the sheet whose `Overlays` has this id. */
+export function useIsCovered(id: string): boolean {
+  const isAsking = useOpenQuestion(({ question }) => question !== undefined);
+  return useHosts(({ ids }) => ids.includes(id) && (isAsking || ids[ids.length - 1] !== id));
+}
+
 /** Draws `toast` and `confirm`. A sheet covers the app's own copy, so each sheet has one and the topmost draws. */
-export function Overlays() {
-  const id = useId();
+export function Overlays({ id = 'app' }: { id?: string }) {
   const isTopmost = useHosts(({ ids }) => ids[ids.length - 1] === id);
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));

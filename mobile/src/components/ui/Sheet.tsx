@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Overlays } from './Overlays';
+import { Overlays, useIsCovered } from './Overlays';
 import { Scroller, type ScrollerProps } from './Scroller';
 import { Text } from './Text';
 
@@ -21,6 +21,8 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children, footer, holdsList, submitCount }: SheetProps & ScrollerProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const id = useId();
+  const isCovered = useIsCovered(id);
   return (
     <Modal
       transparent
@@ -29,6 +31,7 @@ export function Sheet({ title, onClose, children, footer, holdsList, submitCount
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
       aria-label={title}
+      aria-hidden={isCovered}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-ink/50">
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
@@ -49,7 +52,7 @@ export function Sheet({ title, onClose, children, footer, holdsList, submitCount
           {footer ? <View className="gap-3 border-t border-line px-5 py-3">{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
+      <Overlays id={id} />
     </Modal>
   );
 }
