@@ -1,6 +1,7 @@
 import { field, Refusal, type Page } from '@backoffice/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import { opaque } from './filters';
 
 const keyTypes = {
   text: z.string().refine(field.isStorable),
@@ -13,6 +14,8 @@ export interface Ordering {
   /** Columns and their SQL types. Together they are unique, and an index has them in this order. */
   by: Record<string, keyof typeof keyTypes>;
   descending?: boolean;
+  /** Has a query that needs no help from its limit planned once, and not for every page. */
+  hidesLimit?: boolean;
 }
 
 export function decodeCursor(cursor: string, types: (keyof typeof keyTypes)[]): unknown[] {
@@ -31,11 +34,11 @@ export function decodeCursor(cursor: string, types: (keyof typeof keyTypes)[]): 
 export function limitToPage<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
   { limit, cursor }: { limit: number; cursor?: string },
-  { by, descending }: Ordering,
+  { by, descending, hidesLimit }: Ordering,
 ): SelectQueryBuilder<Tables, From, Row> {
   const columns = Object.keys(by).map((column) => sql.ref(column));
   const types = Object.values(by);
-  let page = query.limit(limit + 1);
+  let page = query.limit(hidesLimit ? opaque(limit + 1, 'integer') : limit + 1);
   for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
   if (cursor !== undefined) {
     const values = decodeCursor(cursor, types);

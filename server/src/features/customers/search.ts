@@ -20,5 +20,5 @@ export const searchHandler = handle(routes.listCustomers, ({ db, brand }, { q = 
     page.cursor === undefined ? BEFORE_EVERYONE : decodeCursor(page.cursor, Object.values(byName.by));
   const found = sql<Selectable<DB['customers']>>`app.search_customers(
     ${words.map(containing)}, ${words.filter(hasTrigram).map(containing)}, ${afterName}, ${afterId}, ${page.limit + 1})`;
-  return fetchPage(db.selectFrom(found.as('found')).select(customerColumns), page, byName);
+  return fetchPage(db.selectFrom(found.as('found')).select(customerColumns), page, { ...byName, hidesLimit: true });
 });

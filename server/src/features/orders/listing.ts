@@ -9,14 +9,19 @@ import {
   type routes,
 } from '@backoffice/core';
 import { sql } from 'kysely';
-import { inStores, opaque } from '../../db/filters';
+import { opaque } from '../../db/filters';
 import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
 
 type Filters = RouteInput<typeof routes.listOrders>;
 
-const newestFirst: Ordering = { by: { createdAt: 'timestamptz', number: 'bigint', id: 'uuid' }, descending: true };
+// With a limit that it can see, the planner takes any two dates for a narrow range, and sorts a store's whole history.
+const newestFirst: Ordering = {
+  by: { createdAt: 'timestamptz', number: 'bigint', id: 'uuid' },
+  descending: true,
+  hidesLimit: true,
+};
 
 const customerName = sql<string | null>`(select name from customers where customers.id = customer_id)`.as(
   'customerName',
@@ -36,25 +41,20 @@ function matching({ db, brand }: MemberContext, { status, from, to }: Filters) {
 export async function listOrders(context: MemberContext, filters: Filters): Promise<Page<Order>> {
   const { db, brand, member, storeIds } = context;
   const { customerId, storeId, channel } = filters;
-  const orders = matching(context, filters);
-
-  if (customerId) {
-    await checkIds(context, 'customers', { customerId });
-    const ofCustomer = orders
-      .select(customerName)
-      .where('customerId', '=', customerId)
-      .where(inStores(context, 'orders'));
-    return fetchPage(channel ? ofCustomer.where('channel', '=', channel) : ofCustomer, filters, newestFirst);
-  }
+  await checkIds(context, 'customers', { customerId });
 
   // Each place and channel is one range of an index, so a page never reads past orders that it does not want.
   const isWholeBrand = !storeId && reachOf(member.role, 'orders.manage') === 'brand';
   const [placeColumn, places] = isWholeBrand ? ['brandId', [brand.id]] : ['storeId', storeIds];
-  const range = orders.where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place and channel = wanted.way`);
-  const ranges = sql`(select place, way from unnest(${opaque(places, 'uuid[]')}) as place,
-    unnest(${opaque(channel ? [channel] : channels, 'text[]')}) as way)`;
-  // With a limit that it can see, the planner takes any two dates for a narrow range, and sorts a store's whole history.
-  const newest = limitToPage(range, filters, newestFirst).limit(opaque(filters.limit + 1, 'integer'));
+  let range = matching(context, filters).where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place`);
+  if (customerId) range = range.where('customerId', '=', customerId);
+  // A customer's index has no channel, so it is read once for both.
+  const ways = channel ? [channel] : customerId ? null : channels;
+  if (ways) range = range.where(sql<boolean>`channel = wanted.way`);
+  const ranges = sql`(select * from unnest(${opaque(places, 'uuid[]')}) as place
+    ${ways ? sql`, unnest(${opaque(ways, 'text[]')}) as way` : sql``})`;
+
+  const newest = limitToPage(range, filters, newestFirst);
   const merged = db.selectFrom(ranges.as('wanted')).crossJoinLateral(newest.as('newest')).selectAll('newest');
   return fetchPage(merged.select(customerName), { limit: filters.limit }, newestFirst);
 }
