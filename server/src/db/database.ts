@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Config } from '../config';
+import { QUERY_SETTINGS } from './settings';
 import './value-types';
 
 export interface Database {
@@ -12,8 +13,13 @@ export interface Database {
 /** How a server's connections appear in `pg_stat_activity`. */
 export const SERVER_APPLICATION_NAME = 'backoffice';
 
-// The timeout frees the locks of a server that froze or lost its network inside a transaction.
-const SESSION_SETTINGS = ['timezone=UTC', 'datestyle=ISO', 'jit=off', 'idle_in_transaction_session_timeout=60s'];
+const SESSION_SETTINGS = [
+  ...QUERY_SETTINGS,
+  'datestyle=ISO',
+  'jit=off',
+  // Frees the locks of a server that froze or lost its network inside a transaction.
+  'idle_in_transaction_session_timeout=60s',
+];
 
 const poolShapes = {
   server: { max: 10, application_name: SERVER_APPLICATION_NAME },
@@ -27,6 +33,7 @@ export function connectToPostgres(connectionString: string, user: User = 'server
     connectionString,
     ...poolShapes[user],
     min: 1,
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,

@@ -1,18 +1,25 @@
 import {
-  CamelCasePlugin,
   Kysely,
   PostgresAdapter,
   PostgresIntrospector,
-  PostgresQueryCompiler,
   type CompiledQuery,
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
 import type pg from 'pg';
+import { camelCaseRows, SnakeCaseCompiler } from './names';
 import type { DB } from './tables';
 
 /** Queries inside one open transaction. */
 export type Db = Kysely<DB>;
+
+/** Sends both statements without waiting between them, and answers as the second does. They run in this order. */
+export async function inOneTrip<Result>(first: Promise<unknown>, second: Promise<Result>): Promise<Result> {
+  // The second fails whenever the first does, and only the first says why.
+  second.catch(() => undefined);
+  await first;
+  return second;
+}
 
 const MOST_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map<string, string>();
@@ -24,9 +31,8 @@ function statementName(sql: string): string | undefined {
   return statementNames.get(sql);
 }
 
-const plugins = [new CamelCasePlugin()];
 const adapter = new PostgresAdapter();
-const compiler = new PostgresQueryCompiler();
+const compiler = new SnakeCaseCompiler();
 const done = () => Promise.resolve();
 const unsupported = () => {
   throw new Error('A request has exactly one transaction and no streams');
@@ -37,8 +43,13 @@ export function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       // After its transaction the connection is someone else's, with their scope.
       if (!isOpen()) throw new Error('This transaction has ended');
-      const result = await client.query({ name: statementName(sql), text: sql, values: [...parameters] });
-      return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
+      const result = await client.query({
+        name: statementName(sql),
+        text: sql,
+        values: [...parameters],
+        rowMode: 'array',
+      });
+      return { rows: camelCaseRows(result) as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
     },
     streamQuery: unsupported,
   };
@@ -52,7 +63,6 @@ export function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db
     rollbackTransaction: unsupported,
   };
   return new Kysely<DB>({
-    plugins,
     dialect: {
       createAdapter: () => adapter,
       createDriver: () => driver,

@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 import type { Database } from './database';
 import type { Db } from './query-builder';
-import { transact } from './transaction';
+import { transact, withoutTransaction } from './transaction';
 
 /** A transaction that sees every row. The linter lists the files that may use it. */
 export const asSystem = <Result>(database: Database, work: (db: Db) => Promise<Result>): Promise<Result> =>
   transact(database, 'begin', ({ db }) => work(db));
+
+/** Like `asSystem`, for reads that need no transaction. */
+export const lookUp = <Result>(database: Database, work: (db: Db) => Promise<Result>): Promise<Result> =>
+  withoutTransaction(database, ({ db }) => work(db));
 
 /** Waits out the brands' writes, in an order that cannot deadlock. Read memberships only afterwards. */
 export async function lockBrands(db: Db, brandIds: string[]): Promise<void> {

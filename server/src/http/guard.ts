@@ -1,8 +1,10 @@
 import { can, hasStore, Refusal, type Permission, type RecordKind, type Role, type Route } from '@backoffice/core';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { asSystem } from '../db/system';
-import { beginFor, transact, type LockMode } from '../db/transaction';
+import type { Db } from '../db/query-builder';
+import { lookUp } from '../db/system';
+import { read, transact, type Work } from '../db/transaction';
+import type { Services } from '../services';
 import type { MemberContext, MenuContext, SignedInVisit, Visit } from './context';
 
 export interface Target {
@@ -12,22 +14,28 @@ export interface Target {
   claimedBrandId?: string;
 }
 
-interface Entry {
-  user_id: string;
-  awaits_deletion: boolean;
-  member_id: string | null;
-  role: Role;
-  member_store_ids: string[];
-  brand_id: string;
-  currency: string;
-  timezone: string;
-  store_id: string | null;
-  covered_store_ids: string[];
+/** A request that takes no lock only reads. */
+type LockMode = 'none' | 'shared' | 'exclusive';
+
+interface Entry extends Pick<MemberContext, 'brand' | 'storeIds' | 'member' | 'userId'> {
+  awaitsDeletion: boolean;
+  memberId: string | null;
+  /** The store of the target, if it has one. */
+  storeId: string | null;
 }
 
-// Literals, so that beginning and entering share a round trip.
-const opening = (lock: LockMode, entrance: string, values: string[]) =>
-  `${beginFor(lock)}; select * from app.${entrance}(${[...values, lock].map(pg.escapeLiteral).join(', ')})`;
+type MenuEntry = Pick<MenuContext, 'brand' | 'storeId' | 'takesOrders'>;
+
+/** Opens a transaction through one of the database's entrances. With literals, the two share a round trip. */
+function enter<Found, Result>(
+  { database }: Services,
+  { entrance, values, lock }: { entrance: 'enter' | 'enter_menu'; values: string[]; lock: LockMode },
+  work: (db: Db, entry: Found | undefined) => Promise<Result>,
+): Promise<Result> {
+  const call = `select app.${entrance}(${[...values, lock].map(pg.escapeLiteral).join(', ')}) as entry`;
+  const inside: Work<{ entry: Found | null }, Result> = ({ db, opened }) => work(db, opened?.entry ?? undefined);
+  return lock === 'none' ? read(database, call, inside) : transact(database, `begin; ${call}`, inside);
+}
 
 export function demand(member: { role: Role }, permission: Permission): void {
   if (!can(member.role, permission)) throw new Refusal('forbidden');
@@ -39,33 +47,27 @@ export function asMember<Result>(
   { permission, target, lock }: { permission: Permission; target: Target; lock: LockMode },
   work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
-  return transact<Entry, Result>(
-    services.database,
-    opening(lock, 'enter', [caller.signInId, target.kind, target.id]),
-    ({ db, opened: entry }) => {
-      if (!entry) throw new Refusal('not_signed_in');
-      if (entry.awaits_deletion) throw new Refusal('deletion_pending');
-      if (!entry.member_id || (target.claimedBrandId ?? entry.brand_id) !== entry.brand_id)
-        throw new Refusal('not_found');
-      const member = { role: entry.role, storeIds: entry.member_store_ids };
-      demand(member, permission);
-      if (entry.store_id && !hasStore(member, entry.store_id)) throw new Refusal('store_forbidden');
-      return work({
-        db,
-        member,
-        language,
-        now: services.now(),
-        publicUrl: services.publicUrl(),
-        brand: { id: entry.brand_id, currency: entry.currency, timezone: entry.timezone },
-        storeIds: entry.covered_store_ids,
-        memberId: entry.member_id,
-        userId: entry.user_id,
-      });
-    },
-  );
+  const values = [caller.signInId, target.kind, target.id];
+  return enter<Entry, Result>(services, { entrance: 'enter', values, lock }, (db, entry) => {
+    if (!entry) throw new Refusal('not_signed_in');
+    if (entry.awaitsDeletion) throw new Refusal('deletion_pending');
+    const { brand, member, memberId, storeId, storeIds, userId } = entry;
+    if (!memberId || (target.claimedBrandId ?? brand.id) !== brand.id) throw new Refusal('not_found');
+    demand(member, permission);
+    if (storeId && !hasStore(member, storeId)) throw new Refusal('store_forbidden');
+    return work({
+      db,
+      brand,
+      member,
+      memberId,
+      storeIds,
+      userId,
+      language,
+      now: services.now(),
+      publicUrl: services.publicUrl(),
+    });
+  });
 }
-
-type MenuEntry = Pick<Entry, 'brand_id' | 'currency' | 'timezone'> & { store_id: string; takes_orders: boolean };
 
 /** Runs `work` under the scope of one public menu's store. */
 export function asMenuVisitor<Result>(
@@ -73,28 +75,16 @@ export function asMenuVisitor<Result>(
   { slug, lock }: { slug: string; lock: LockMode },
   work: (context: MenuContext) => Promise<Result>,
 ): Promise<Result> {
-  return transact<MenuEntry, Result>(
-    services.database,
-    opening(lock, 'enter_menu', [slug]),
-    ({ db, opened: entry }) => {
-      if (!entry) throw new Refusal('not_found');
-      return work({
-        db,
-        now: services.now(),
-        publicUrl: services.publicUrl(),
-        brand: { id: entry.brand_id, currency: entry.currency, timezone: entry.timezone },
-        storeId: entry.store_id,
-        storeIds: [entry.store_id],
-        memberId: null,
-        takesOrders: entry.takes_orders,
-      });
-    },
-  );
+  return enter<MenuEntry, Result>(services, { entrance: 'enter_menu', values: [slug], lock }, (db, entry) => {
+    if (!entry) throw new Refusal('not_found');
+    const [now, publicUrl] = [services.now(), services.publicUrl()];
+    return work({ ...entry, db, now, publicUrl, storeIds: [entry.storeId], memberId: null });
+  });
 }
 
 /** For routes that concern the account and no one brand. */
 export async function checkSignIn({ services, caller }: SignedInVisit, route: Route): Promise<void> {
-  const signIn = await asSystem(services.database, (db) =>
+  const signIn = await lookUp(services.database, (db) =>
     db
       .selectFrom('signIns')
       .innerJoin('users', 'users.id', 'signIns.userId')

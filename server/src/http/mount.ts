@@ -3,14 +3,15 @@ import {
   localeOf,
   permissions,
   Refusal,
-  roles,
   successStatus,
   visibleTo,
+  type Role,
   type Route,
 } from '@backoffice/core';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { readAccessToken, type Caller } from '../security/tokens';
+import { z } from 'zod';
+import { accessTokenReader, type Caller } from '../security/tokens';
 import type { Services } from '../services';
 import type { Handler } from './handlers';
 import { claimOf } from './idempotency';
@@ -36,17 +37,24 @@ export function requireDeclaredAccess(app: FastifyInstance): void {
 
 function authenticator(app: FastifyInstance, services: Services) {
   const limit = services.config.requestsPerMinute;
+  const readAccessToken = accessTokenReader(services);
   const count = app.createRateLimit({
     max: limit,
     timeWindow: 60_000,
     keyGenerator: (request) => request.caller?.userId ?? '',
   });
   return async (request: FastifyRequest) => {
-    request.caller = await readAccessToken(services, request.headers.authorization);
+    request.caller = await readAccessToken(request.headers.authorization);
     const usage = limit > 0 ? await count(request) : undefined;
     if (usage && !usage.isAllowed && usage.isExceeded)
       throw new Refusal('too_many_requests', { details: { limit, minutes: 1 } });
   };
+}
+
+/** Each role's reply schema is compiled when it is first needed, since most never are. */
+function outputSchemasOf({ output }: Route) {
+  const compiled: Partial<Record<Role, z.ZodType>> = {};
+  return (role: Role) => output && (compiled[role] ??= z.compile(visibleTo(role, output)));
 }
 
 export function mountHandlers(app: FastifyInstance, services: Services, handlers: Handler[]): void {
@@ -54,8 +62,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
   const authenticate = authenticator(app, services);
 
   for (const { route, answer } of handlers) {
-    const { output } = route;
-    const outputs = new Map(roles.map((role) => [role, output && visibleTo(role, output)]));
+    const outputFor = outputSchemasOf(route);
     app.route({
       method: route.method,
       url: route.path,
@@ -88,7 +95,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
         );
         if (route.serves) return reply.type(route.serves).send(body);
         // Without a membership the reply gets the fewest fields.
-        return reply.send(outputs.get(role ?? 'staff')?.parse(body));
+        return reply.send(outputFor(role ?? 'staff')?.parse(body));
       },
     });
   }

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import { Refusal, routes } from '@backoffice/core';
 import helmet from '@fastify/helmet';
-import type { FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import type { Config } from '../config';
 import { browserBuildFile } from '../paths';
 import { isLoopback } from './network';
@@ -58,9 +58,19 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     frameAncestors: ["'self'"],
     objectSrc: ["'none'"],
   };
-  await app.register(helmet, {
+  // The plugin works its headers out again for each request, so it is asked once, on an app of its own.
+  const sample = fastify();
+  await sample.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives },
     // The domain's other hosts are not this server's to decide for.
     strictTransportSecurity: { includeSubDomains: false },
+  });
+  const { headers } = await sample.get('/', (_, reply) => reply.status(204).send()).inject('/');
+  const security = Object.fromEntries(
+    Object.entries(headers).filter(([name]) => !['date', 'connection'].includes(name)),
+  );
+  app.addHook('onRequest', (_, reply, done) => {
+    void reply.headers(security);
+    done();
   });
 }

@@ -5,9 +5,15 @@ import type { Services } from '../services';
 import { isSameDigest, type Keys } from './keys';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
+const MOST_REMEMBERED_TOKENS = 20_000;
 
 const claims = z.object({ userId: z.uuid(), signInId: z.uuid() });
 export type Caller = z.output<typeof claims>;
+
+interface Verified {
+  caller: Caller;
+  expiresAt: number;
+}
 
 /** The role claim is a hint for the app. The server decides nothing by it. */
 export function signAccessToken(
@@ -24,18 +30,31 @@ export function signAccessToken(
     .sign(keys.accessTokens);
 }
 
-export async function readAccessToken({ keys, now }: Services, authorization: string | undefined): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+async function verify({ keys, now }: Services, authorization: string): Promise<Verified> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
   try {
     const { payload } = await jwtVerify(token, keys.accessTokens, {
       algorithms: ['HS256'],
-      requiredClaims: ['exp'],
       currentDate: new Date(now()),
     });
-    return claims.parse(payload);
+    return { caller: claims.parse(payload), expiresAt: z.number().parse(payload.exp) * 1000 };
   } catch {
     throw new Refusal('not_signed_in');
   }
+}
+
+/** Checks each token's signature once. A token only says who is calling: the guard reads the sign-in on every request. */
+export function accessTokenReader(services: Services): (authorization?: string) => Promise<Caller> {
+  const known = new Map<string, Verified>();
+  return async (authorization = '') => {
+    const remembered = known.get(authorization);
+    if (remembered && Date.parse(services.now()) < remembered.expiresAt) return remembered.caller;
+    const verified = await verify(services, authorization);
+    if (known.size >= MOST_REMEMBERED_TOKENS) known.clear();
+    // The header could be padded with spaces to fill the memory.
+    if (!authorization.includes('  ')) known.set(authorization, verified);
+    return verified.caller;
+  };
 }
 
 export const writeRefreshToken = (keys: Keys, signInId: string, generation: number): string =>

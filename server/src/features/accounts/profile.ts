@@ -1,7 +1,7 @@
 import { routes, type Me } from '@backoffice/core';
 import type { Db } from '../../db/query-builder';
 import { hasChanges } from '../../db/rows';
-import { asSystem } from '../../db/system';
+import { asSystem, lookUp } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
 import { memberSearchKey } from '../members/rows';
 import { lockUser, userColumns } from './users';
@@ -38,7 +38,7 @@ async function readMe(db: Db, userId: string, now: string): Promise<Me> {
 
 export const profileHandlers = [
   handleSignedIn(routes.getMe, ({ services, caller }) =>
-    asSystem(services.database, (db) => readMe(db, caller.userId, services.now())),
+    lookUp(services.database, (db) => readMe(db, caller.userId, services.now())),
   ),
 
   handleSignedIn(routes.updateMe, ({ services, caller }, changes) =>

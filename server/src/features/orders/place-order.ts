@@ -10,6 +10,7 @@ import {
   type FullOrder,
 } from '@backoffice/core';
 import { sql } from 'kysely';
+import { inOneTrip } from '../../db/query-builder';
 import type { BrandContext } from '../../http/context';
 import { moveStock } from '../stock/ledger';
 import { paymentEntries, saveWithEntries } from './entries';
@@ -75,6 +76,9 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
   const insertion = insertOrder(context.brand.id, order);
 
   const taken = priced.flatMap(({ stockPerUnit, qty }) => stockChangesFor(stockPerUnit, -qty));
-  await moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at });
-  return { ...order, number: await saveWithEntries(context, insertion, { payments, statuses, points, at }) };
+  const number = await inOneTrip(
+    moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at }),
+    saveWithEntries(context, insertion, { payments, statuses, points, at }),
+  );
+  return { ...order, number };
 }
