@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createBusiness, newEmail, PASSWORD, signUp as signUpByApi } from '../server/test/support/people';
-import { expectAccessible, fill, see, signIn, signUp, tabsOf, tap } from './app';
+import { enterStore, expectAccessible, fill, see, signIn, signUp, tabsOf, tap } from './app';
 import { openMember, openTeam, toggleStore } from './team';
 
 const CODE = /^\w{4}-\w{4}-\w{4}$/;
@@ -50,8 +50,7 @@ test('a manager can offer only staff in their own stores, and a refused form kee
   baseURL,
 }) => {
   const { manager, staff } = await createBusiness({ origin: baseURL });
-  await signIn(page, manager.email);
-  await tap(page, /Corner Café/);
+  await enterStore(page, manager);
   await tap(page, 'Team', 'tab');
   await openMember(page, 'Sofia Staff');
   await see(page, staff.email);

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createBusiness, join, newEmail, signUp as signUpByApi } from '../server/test/support/people';
 import { createProduct, createStock, sell } from '../server/test/support/sales';
-import { expectAccessible, fill, see, signIn, signUp, storageOf, tabsOf, tap } from './app';
+import { enterStore, expectAccessible, fill, see, signUp, storageOf, tabsOf, tap } from './app';
 import { changeGrant, openMember, openTeam } from './team';
 
 const MANAGER_TABS = ['Home', 'Orders', 'Inventory', 'Team', 'Settings'];
@@ -32,8 +32,7 @@ test('Acceptance 1: a new account starts empty', async ({ page }) => {
 test('Acceptance 5: staff see no Reports, Purchasing or cost fields', async ({ page, baseURL }) => {
   const business = await createBusiness({ origin: baseURL });
   await createStock(business, { name: 'Beans', avgUnitCostMinor: 777 });
-  await signIn(page, business.staff.email);
-  await tap(page, /Corner Café/);
+  await enterStore(page, business.staff);
   await see(page, 'Low stock');
   expect(await tabsOf(page)).toEqual(STAFF_TABS);
   await tap(page, 'Inventory', 'tab');
@@ -53,8 +52,7 @@ test('an owner demotes a manager who has Orders open: the screen and its data go
   const { itemId } = await createStock(business, { name: 'Beans', avgUnitCostMinor: 777 });
   const order = await sell(business, await createProduct(business, { itemId, priceMinor: 4321 }));
   const manager = await browser.newPage();
-  await signIn(manager, business.manager.email);
-  await tap(manager, /Corner Café/);
+  await enterStore(manager, business.manager);
   await tap(manager, 'Orders', 'tab');
   await tap(manager, /#1/);
   await see(manager, 'Mug');
@@ -82,8 +80,7 @@ test('promotion, a move and removal each reach an open app without a new sign-in
   const business = await createBusiness({ origin: baseURL });
   const { owner, staff, storeB } = business;
   await createStock(business, { name: 'Airport beans' });
-  await signIn(page, staff.email);
-  await tap(page, /Corner Café/);
+  await enterStore(page, staff);
   await see(page, 'Low stock');
 
   await owner.call('updateMembership', { id: staff.memberId, role: 'manager' });
@@ -111,8 +108,7 @@ test('one person gets the owner’s app in one brand and the staff’s in anothe
   const server = { origin: baseURL };
   const [own, other] = [await createBusiness(server), await createBusiness(server, { name: 'Night Bakery' })];
   await join(other.owner, own.owner, other.brandId, 'staff', [other.storeB.id]);
-  await signIn(page, own.owner.email);
-  await tap(page, /Corner Café/);
+  await enterStore(page, own.owner);
   await expectAccessible(page);
   await tap(page, /All stores/);
   await see(page, 'Sales today');
@@ -155,7 +151,7 @@ test('among 200 stores a district is chosen with a search and a tap', async ({ p
   await see(page, 'Stores (20)');
   await expectAccessible(page);
   await tap(page, 'Done');
-  await see(page, /^Shop 10, .* and 10 more$/);
+  await see(page, /^Shop 10, Shop 20, .* and 10 more$/);
   await see(page, 'Airport, and any future shifts there');
   await tap(page, 'Save');
   await see(page, 'Lost: Airport');

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import { root } from '../scripts/run.mjs';
 import { createBusiness, PASSWORD, signUp } from '../server/test/support/people';
-import { expectAccessible, fill, see, signIn, storageOf, tap } from './app';
+import { enterStore, expectAccessible, fill, see, signIn, storageOf, tap } from './app';
 
 const NEW_PASSWORD = 'a newer password';
 
@@ -33,8 +33,7 @@ test('a forgotten password is reset with the operator’s code while the server 
 test('a new password signs the other device out, and leaves nothing on it', async ({ page, browser, baseURL }) => {
   const { manager } = await createBusiness({ origin: baseURL });
   const lostPhone = await browser.newPage();
-  await signIn(lostPhone, manager.email);
-  await tap(lostPhone, /Corner Café/);
+  await enterStore(lostPhone, manager);
   await see(lostPhone, 'Sales today');
 
   await signIn(page, manager.email);

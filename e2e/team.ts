@@ -1,10 +1,8 @@
-import { see, signIn, tap } from './app';
+import { enterStore, see, tap } from './app';
 
 /** Signs an owner in to Corner Café and opens Team. */
 export async function openTeam(page, owner) {
-  await signIn(page, owner.email);
-  await tap(page, /Corner Café/);
-  await tap(page, /All stores/);
+  await enterStore(page, owner, 'All stores');
   await tap(page, 'Team', 'tab');
 }
 

@@ -26,11 +26,8 @@ const managersEverywhere = { owner: 'brand', manager: 'brand', staff: 'none' } a
 const allInTheirStores = { owner: 'brand', manager: 'stores', staff: 'stores' } as const;
 const staffForThemselves = { owner: 'brand', manager: 'stores', staff: 'self' } as const;
 
+// People read their rights in this order, so the weighty ones come first.
 const table = {
-  'brand.read': {
-    reach: allInTheirStores,
-    wording: { en: 'See the brand and its stores', es: 'Ver la marca y sus tiendas' },
-  },
   'brand.edit': {
     reach: ownerOnly,
     wording: { en: 'Edit the brand, its stores and their settings', es: 'Editar la marca, sus tiendas y sus ajustes' },
@@ -38,17 +35,6 @@ const table = {
   'paymentMethods.edit': {
     reach: ownerOnly,
     wording: { en: 'Edit payment methods', es: 'Editar los métodos de pago' },
-  },
-  'members.read': {
-    reach: staffForThemselves,
-    wording: { en: 'See members and invitations', es: 'Ver miembros e invitaciones' },
-    narrower: {
-      manager: {
-        en: 'See the owners and the people who share a store',
-        es: 'Ver a los propietarios y a quienes comparten tienda',
-      },
-      staff: { en: 'See own role and stores', es: 'Ver su propio rol y sus tiendas' },
-    },
   },
   'members.invite': {
     reach: managersInTheirStores,
@@ -60,16 +46,6 @@ const table = {
     wording: {
       en: 'Change roles, remove members, transfer ownership and read the access log',
       es: 'Cambiar roles, quitar miembros, transferir la propiedad y leer el registro de accesos',
-    },
-  },
-  'brand.leave': {
-    reach: { owner: 'self', manager: 'self', staff: 'self' },
-    wording: { en: 'Leave the brand', es: 'Salir de la marca' },
-    narrower: {
-      owner: {
-        en: 'Leave the brand, unless the last owner',
-        es: 'Salir de la marca, salvo si no queda otro propietario',
-      },
     },
   },
   'home.read': {
@@ -137,6 +113,31 @@ const table = {
     wording: { en: 'Add and edit customers, and adjust points', es: 'Añadir y editar clientes, y ajustar puntos' },
   },
   'customers.erase': { reach: ownerOnly, wording: { en: 'Erase customers', es: 'Borrar clientes' } },
+  'members.read': {
+    reach: staffForThemselves,
+    wording: { en: 'See members and invitations', es: 'Ver miembros e invitaciones' },
+    narrower: {
+      manager: {
+        en: 'See the owners and the people who share a store',
+        es: 'Ver a los propietarios y a quienes comparten tienda',
+      },
+      staff: { en: 'See own role and stores', es: 'Ver su propio rol y sus tiendas' },
+    },
+  },
+  'brand.read': {
+    reach: allInTheirStores,
+    wording: { en: 'See the brand and its stores', es: 'Ver la marca y sus tiendas' },
+  },
+  'brand.leave': {
+    reach: { owner: 'self', manager: 'self', staff: 'self' },
+    wording: { en: 'Leave the brand', es: 'Salir de la marca' },
+    narrower: {
+      owner: {
+        en: 'Leave the brand, unless the last owner',
+        es: 'Salir de la marca, salvo si no queda otro propietario',
+      },
+    },
+  },
 } satisfies Record<string, Right>;
 
 export type Permission = keyof typeof table;

@@ -3,6 +3,7 @@ import { defineStrings } from '@/i18n/strings';
 export const authStrings = defineStrings(
   {
     welcome: 'Welcome back',
+    youAreInvited: 'You’re invited',
     newAccount: 'Create your account',
     signIn: 'Sign in',
     signUp: 'Sign up',
@@ -36,6 +37,7 @@ export const authStrings = defineStrings(
   },
   {
     welcome: 'Te damos la bienvenida',
+    youAreInvited: 'Tienes una invitación',
     newAccount: 'Crea tu cuenta',
     signIn: 'Iniciar sesión',
     signUp: 'Registrarse',

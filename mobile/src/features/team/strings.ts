@@ -25,7 +25,7 @@ export const teamStrings = defineStrings(
     everyStore: 'Every store, future ones included',
     storeCount_one: '{{count}} store',
     storeCount_other: '{{count}} stores',
-    moreStores: '{{stores}} and {{count}} more',
+    moreStores: 'and {{count}} more',
     storesChosen: 'Stores ({{count}})',
     selectShown: 'Select all {{count}}',
     clearShown: 'Clear all {{count}}',
@@ -86,6 +86,7 @@ export const teamStrings = defineStrings(
     ended: 'You are no longer a member of {{brand}}.',
 
     history: 'History',
+    showStores: 'Show every store',
     wholeHistory: 'Show the whole history',
     roleChange: 'From {{before}} to {{after}}',
     storesGained: 'Gained: {{stores}}',
@@ -128,7 +129,7 @@ export const teamStrings = defineStrings(
     everyStore: 'Todas las tiendas, también las futuras',
     storeCount_one: '{{count}} tienda',
     storeCount_other: '{{count}} tiendas',
-    moreStores: '{{stores}} y {{count}} más',
+    moreStores: 'y {{count}} más',
     storesChosen: 'Tiendas ({{count}})',
     selectShown: 'Marcar las {{count}}',
     clearShown: 'Quitar las {{count}}',
@@ -191,6 +192,7 @@ export const teamStrings = defineStrings(
     ended: 'Ya no eres miembro de {{brand}}.',
 
     history: 'Historial',
+    showStores: 'Ver todas las tiendas',
     wholeHistory: 'Ver todo el historial',
     roleChange: 'De {{before}} a {{after}}',
     storesGained: 'Ganó: {{stores}}',

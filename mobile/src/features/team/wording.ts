@@ -11,7 +11,7 @@ export function useRoleName(): (role: Role) => string {
 }
 
 /** An empty list is an owner's, who has every store. */
-export function useStoreNames(most = MOST_STORES_NAMED): (storeIds: string[]) => string {
+export function useStoreNames(most = MOST_STORES_NAMED, separator = ', '): (storeIds: string[]) => string {
   const { t } = useTranslation(['team', 'common']);
   const { data: stores = [] } = useStores();
   return (storeIds) => {
@@ -23,14 +23,24 @@ export function useStoreNames(most = MOST_STORES_NAMED): (storeIds: string[]) =>
     // "And 1 more" is no shorter than the name.
     const named = storeIds.length > most + 1 ? names.slice(0, most) : names;
     const count = storeIds.length - named.length;
-    return count > 0 ? t('moreStores', { stores: named.join(', '), count }) : named.join(', ');
+    return [...named, ...(count > 0 ? [t('moreStores', { count })] : [])].join(separator);
   };
 }
 
-/** An entry of the access log in words: what happened, the role and stores it concerned, and who did it when. */
-export function useLogWording(): (entry: AccessLogEntry) => { title: string; changes: string[]; signature: string } {
+/** For a line that may be cut short, where a count says more than the first few names. */
+export function useStoreSummary(): (storeIds: string[]) => string {
   const { t } = useTranslation('team');
-  const [roleName, storeNames, format] = [useRoleName(), useStoreNames(Infinity), useFormat()];
+  const storeNames = useStoreNames();
+  return (storeIds) =>
+    storeIds.length > MOST_STORES_NAMED ? t('storeCount', { count: storeIds.length }) : storeNames(storeIds);
+}
+
+/** An entry of the access log in words: what happened, the role and stores it concerned, and who did it when. */
+export function useLogWording(
+  mostStores?: number,
+): (entry: AccessLogEntry) => { title: string; changes: string[]; signature: string } {
+  const { t } = useTranslation('team');
+  const [roleName, storeNames, format] = [useRoleName(), useStoreNames(mostStores), useFormat()];
   const storeIds = (useStores().data ?? []).map(({ id }) => id);
   const held = (grant: Grant) => `${roleName(grant.role)} · ${storeNames(grant.storeIds)}`;
 

@@ -61,6 +61,14 @@ test('each role lists its own stores', async () => {
   ]);
 });
 
+test('numbered stores are listed in the order of their numbers', async () => {
+  const chain = await createBusiness(server);
+  const names = ['Shop 2', 'shop 9 north', 'Shop 10', 'Shop 100'];
+  for (const name of names.toReversed()) await chain.owner.call('createStore', { brandId: chain.brandId, name });
+  const { items } = await chain.owner.call('listStores', { brandId: chain.brandId, q: 'shop' });
+  expect(items.map(({ name }) => name)).toEqual(names);
+});
+
 test('lists are paged by cursor', async () => {
   const first = await owner.call('listStores', { brandId, limit: 1 });
   expect(await owner.call('listStores', { brandId, limit: 1, cursor: first.nextCursor })).toMatchObject({

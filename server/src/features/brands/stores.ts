@@ -15,6 +15,10 @@ const stores = ({ db, publicUrl }: MemberContext) =>
     .selectAll()
     .select(sql<string>`${`${publicUrl}/menu/`} || public_slug`.as('menuUrl'));
 
+// Chains number their stores, and "Shop 2" belongs before "Shop 10".
+const paddedName = sql<string>`
+  regexp_replace(regexp_replace(name_key, '([0-9]+)', '00000\\1', 'g'), '0*([0-9]{6,})', '\\1', 'g')`;
+
 const readStore = (context: MemberContext, id: string): Promise<Store> =>
   stores(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
@@ -28,11 +32,15 @@ const slugFor = (name: string) =>
   ].join('-');
 
 export const storeHandlers = [
-  handle(routes.listStores, (context, input) =>
-    fetchPage(stores(context).where(isAnyOf('id', context.storeIds)).where(matches('nameKey', input.q)), input, {
-      by: { nameKey: 'text', id: 'uuid' },
-    }),
-  ),
+  handle(routes.listStores, (context, input) => {
+    const listed = stores(context)
+      .select(paddedName.as('paddedName'))
+      .where(isAnyOf('id', context.storeIds))
+      .where(matches('nameKey', input.q));
+    return fetchPage(context.db.selectFrom(listed.as('listed')).selectAll(), input, {
+      by: { paddedName: 'text', id: 'uuid' },
+    });
+  }),
 
   handle(routes.getStore, (context, { id }) => readStore(context, id)),
 

@@ -1,15 +1,17 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormText, SaveBar } from '@/components/form';
+import { Button } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useOpen } from '@/navigation/useOpen';
-import { WelcomePage } from '../components/WelcomePage';
-import { Button } from '@/components/ui';
+import { useSession } from '@/services/auth/session';
 import { beginSession } from '@/services/auth/sign-in';
+import { WelcomePage } from '../components/WelcomePage';
 
 export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { open } = useOpen();
+  const { invite } = useSession();
   const form = useSaveForm({
     schema: routes.signIn.input,
     values: { email: '', password: '' },
@@ -17,7 +19,7 @@ export function SignInScreen() {
     failureTitle: t('signInFailed'),
   });
   return (
-    <WelcomePage title={t('welcome')}>
+    <WelcomePage title={t(invite ? 'youAreInvited' : 'welcome')}>
       <FormText
         form={form}
         name="email"

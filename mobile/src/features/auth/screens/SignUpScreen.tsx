@@ -1,11 +1,11 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormText, SaveBar } from '@/components/form';
+import { Button } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useOpen } from '@/navigation/useOpen';
-import { WelcomePage } from '../components/WelcomePage';
-import { Button } from '@/components/ui';
 import { beginSession } from '@/services/auth/sign-in';
+import { WelcomePage } from '../components/WelcomePage';
 
 export function SignUpScreen() {
   const { t } = useTranslation(['auth', 'common']);

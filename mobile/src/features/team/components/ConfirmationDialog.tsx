@@ -31,6 +31,8 @@ export function ConfirmationDialog({ confirmLabel, asksPassword, act, remedy, ..
   return (
     <Dialog
       {...dialog}
+      // On a small phone the reason and its remedy need the room.
+      detail={failure && remedy ? undefined : dialog.detail}
       buttons={
         <>
           <Button kind="outline" label={t('common:cancel')} onPress={dialog.onClose} className="flex-1" />

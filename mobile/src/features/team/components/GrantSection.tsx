@@ -6,7 +6,7 @@ import { Button, Section, Text } from '@/components/ui';
 import { useRoleName, useStoreNames } from '../wording';
 import { Rights } from './Rights';
 
-const MOST_STORES_NAMED = 10;
+const MOST_STORES_NAMED = 4;
 
 /** A role and its stores, which opens out to every store and right. */
 export function GrantSection({
@@ -20,7 +20,7 @@ export function GrantSection({
 }) {
   const { t } = useTranslation('team');
   const [isOpen, setIsOpen] = useState(startsOpen);
-  const [roleName, storeNames] = [useRoleName(), useStoreNames(isOpen ? Infinity : MOST_STORES_NAMED)];
+  const [roleName, storeNames] = [useRoleName(), useStoreNames(isOpen ? Infinity : MOST_STORES_NAMED, '\n')];
   const { role, storeIds } = grant;
   return (
     <Section title={roleName(role)} detail={t(`roleHints.${role}`)}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PickerBox } from '@/components/form';
 import { Button, ChoiceSheet } from '@/components/ui';
 import { useStores } from '@/hooks/useStores';
-import { useStoreNames } from '../wording';
+import { useStoreSummary } from '../wording';
 
 interface Choice {
   storeIds: string[];
@@ -54,9 +54,9 @@ function StoresSheet({ storeIds, onChange, onClose }: Choice & { onClose: () => 
 /** Several stores. A search and one tap choose a whole district. */
 export function StoresField({ error, ...choice }: Choice & { error?: string }) {
   const { t } = useTranslation('team');
-  const storeNames = useStoreNames();
+  const summaryOf = useStoreSummary();
   const [isPicking, setIsPicking] = useState(false);
-  const shown = choice.storeIds.length > 0 ? storeNames(choice.storeIds) : undefined;
+  const shown = choice.storeIds.length > 0 ? summaryOf(choice.storeIds) : undefined;
   return (
     <>
       <PickerBox label={t('stores')} error={error} shown={shown} onPress={() => setIsPicking(true)} />

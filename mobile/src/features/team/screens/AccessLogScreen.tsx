@@ -1,6 +1,7 @@
 import { routes, type AccessLogEntry } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { IconCircle, ListScreen, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
@@ -9,29 +10,49 @@ import { useParams } from '@/navigation/useOpen';
 import { actionMarks, nameOf } from '../members';
 import { useLogWording } from '../wording';
 
+/** A long list of stores opens out on a tap. */
+function LogCard({ entry }: { entry: AccessLogEntry }) {
+  const { t } = useTranslation('team');
+  const format = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const { title, changes, signature } = useLogWording()(entry);
+  const inFull = useLogWording(Infinity)(entry).changes.join('\n');
+  const { icon, tone } = actionMarks[entry.action];
+  const isCut = !isOpen && inFull !== changes.join('\n');
+  return (
+    <View className="flex-row gap-3 rounded-2xl border border-line bg-card p-4">
+      <IconCircle name={icon} tone={tone} size="small" />
+      <View className="flex-1 gap-0.5">
+        <Text kind="strong">{`${title}: ${format.person(nameOf(entry))}`}</Text>
+        <Text kind="small" tone="ink">
+          {isCut ? changes.join('\n') : inFull}
+        </Text>
+        <Text kind="caption">{signature}</Text>
+        {isCut && (
+          <Pressable
+            role="button"
+            onPress={() => setIsOpen(true)}
+            className="-mb-3 min-h-11 justify-center active:opacity-60"
+          >
+            <Text kind="label" tone="red">
+              {t('showStores')}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
 export function AccessLogScreen() {
   const { t } = useTranslation('team');
-  const [wordingOf, format] = [useLogWording(), useFormat()];
   const log = useList(routes.listAccessLog, { id: useScope().brandId, ...useParams<'AccessLog'>() });
-
-  function card(entry: AccessLogEntry) {
-    const { title, changes, signature } = wordingOf(entry);
-    const { icon, tone } = actionMarks[entry.action];
-    return (
-      <View className="flex-row gap-3 rounded-2xl border border-line bg-card p-4">
-        <IconCircle name={icon} tone={tone} size="small" />
-        <View className="flex-1 gap-0.5">
-          <Text kind="strong">{`${title}: ${format.person(nameOf(entry))}`}</Text>
-          <Text kind="small" tone="ink">
-            {changes.join('\n')}
-          </Text>
-          <Text kind="caption">{signature}</Text>
-        </View>
-      </View>
-    );
-  }
-
   return (
-    <ListScreen title={t('log')} list={log} empty={{ icon: 'document-text-outline', title: t('empty') }} row={card} />
+    <ListScreen
+      title={t('log')}
+      list={log}
+      empty={{ icon: 'document-text-outline', title: t('empty') }}
+      row={(entry) => <LogCard entry={entry} />}
+    />
   );
 }

@@ -11,7 +11,7 @@ import { useOpen } from '@/navigation/useOpen';
 import { MemberPills } from '../components/MemberPills';
 import { TeamLinks } from '../components/TeamLinks';
 import { nameOf } from '../members';
-import { useRoleName, useStoreNames } from '../wording';
+import { useRoleName, useStoreSummary } from '../wording';
 
 const statuses = ['invited', 'removed'] as const;
 type Group = Role | (typeof statuses)[number];
@@ -19,7 +19,7 @@ type Group = Role | (typeof statuses)[number];
 export function TeamScreen() {
   const { t } = useTranslation(['team', 'common']);
   const { open } = useOpen();
-  const [roleName, storeNames, format] = [useRoleName(), useStoreNames(), useFormat()];
+  const [roleName, summaryOf, format] = [useRoleName(), useStoreSummary(), useFormat()];
   const { data: stores = [] } = useStores();
   const search = useSearch();
   const [group, setGroup] = useState<Group>();
@@ -43,7 +43,7 @@ export function TeamScreen() {
       <RowCard
         lead={<Initial of={name} />}
         title={name}
-        detail={storeNames(member.storeIds)}
+        detail={summaryOf(member.storeIds)}
         pills={<MemberPills member={member} />}
         onPress={() => open('Member', { id: member.id })}
       />
@@ -65,7 +65,7 @@ export function TeamScreen() {
           {stores.length > 1 && (
             <Chip
               icon="storefront-outline"
-              label={storeId ? storeNames([storeId]) : t('common:store')}
+              label={storeId ? summaryOf([storeId]) : t('common:store')}
               selected={Boolean(storeId)}
               onPress={() => setIsPicking(true)}
             />
