@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, useErrorMark } from '@/components/ui';
+import { Icon, IconButton, Text, useErrorMark, type IconAction } from '@/components/ui';
 
 export interface FieldText {
   label: string;
@@ -30,6 +30,18 @@ export function Field({ label, hint, error, children }: FieldText & { children: 
       </Text>
       {children}
       {hint && !error ? <Text kind="caption">{hint}</Text> : <FieldError error={error} />}
+    </View>
+  );
+}
+
+/** Fields, with a round button beside the first one's box. */
+export function FieldWithAction({ children, ...action }: IconAction & { children: ReactNode }) {
+  return (
+    <View className="-mr-2 flex-row gap-1">
+      <View className="flex-1">{children}</View>
+      <View className="pt-7">
+        <IconButton {...action} />
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 export * from './ChoiceBox';
-export { Field, FieldError } from './Field';
+export { Field, FieldError, FieldWithAction } from './Field';
 export * from './FormFields';
 export * from './FormNumber';
 export * from './FormScreen';

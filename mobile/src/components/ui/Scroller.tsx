@@ -1,5 +1,5 @@
-import { createContext, useContext, useEffect, useRef, useState, type RefObject } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 /** Leaves room above an error for its field and label. */
 const ROOM_ABOVE = 110;
@@ -24,7 +24,12 @@ export interface ScrollerProps {
   submitCount?: number;
 }
 
-export function Scroller({ submitCount, ...props }: ScrollerProps & ScrollViewProps) {
+export function Scroller({
+  submitCount,
+  contentContainerClassName,
+  children,
+  ...props
+}: ScrollerProps & ScrollViewProps) {
   const [shown] = useState(() => new Set<View>());
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -42,12 +47,11 @@ export function Scroller({ submitCount, ...props }: ScrollerProps & ScrollViewPr
   }, [submitCount, shown]);
   return (
     <ShownErrors value={shown}>
-      <ScrollView
-        ref={scroller}
-        innerViewRef={content as RefObject<View>}
-        keyboardShouldPersistTaps="handled"
-        {...props}
-      />
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...props}>
+        <View ref={content} collapsable={false} className={contentContainerClassName}>
+          {children}
+        </View>
+      </ScrollView>
     </ShownErrors>
   );
 }
