@@ -181,7 +181,8 @@ footer .error:empty {
 .choice span:first-of-type {
   flex: 1;
 }
-.choices {
+.choices,
+.sheet > .row h2 {
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;
@@ -316,6 +317,11 @@ fieldset > .hint {
   z-index: 1;
   padding: 12px 0 8px;
   background: var(--card);
+}
+/* A large amount drops under the words beside it, which would otherwise break letter by letter. */
+.main.row {
+  flex-wrap: wrap;
+  gap: 0 12px;
 }
 .main > span:first-child {
   text-align: left;
