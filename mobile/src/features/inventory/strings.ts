@@ -4,7 +4,6 @@ export const inventoryStrings = defineStrings(
   {
     addItem: 'Add item',
     editItem: 'Edit item',
-    item: 'Stock item',
     filter: 'Stock level',
     lowStock: 'Low stock',
     low: 'Low',
@@ -23,6 +22,7 @@ export const inventoryStrings = defineStrings(
     averageCost: 'Average cost per {{unit}}',
     sharedItem: 'The brand already keeps this item in {{unit}}.',
     movements: 'Stock movements',
+    history: 'History',
     noMovements: 'No movements yet',
     noMovementsDetail: 'Counts, sales and deliveries of this item appear here.',
     onlineOrder: 'Online order',
@@ -53,7 +53,6 @@ export const inventoryStrings = defineStrings(
   {
     addItem: 'Añadir artículo',
     editItem: 'Editar artículo',
-    item: 'Artículo',
     filter: 'Nivel de stock',
     lowStock: 'Stock bajo',
     low: 'Bajo',
@@ -71,7 +70,8 @@ export const inventoryStrings = defineStrings(
     reorderAt: 'Reponer con {{quantity}}',
     averageCost: 'Costo promedio por {{unit}}',
     sharedItem: 'La marca ya lleva este artículo en {{unit}}',
-    movements: 'Movimientos de stock',
+    movements: 'Movimientos',
+    history: 'Historial',
     noMovements: 'Aún no hay movimientos',
     noMovementsDetail: 'Aquí aparecen los conteos, las ventas y las entregas de este artículo.',
     onlineOrder: 'Pedido en línea',

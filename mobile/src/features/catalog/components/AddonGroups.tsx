@@ -1,11 +1,10 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormNumber, FormText } from '@/components/form';
+import { FieldWithAction, FormNumber, FormText } from '@/components/form';
 import { Button, Section } from '@/components/ui';
 import type { ProductFormProps } from '../productForm';
 import { ItemFields } from './ItemFields';
-import { Removable } from './Removable';
 
 const blankOption = { name: '', priceDeltaMinor: 0, itemId: null, qty: null };
 
@@ -15,9 +14,9 @@ function AddonGroup({ form, index, onRemove }: ProductFormProps & { index: numbe
   const { fields, append, remove } = useFieldArray({ control: form.control, name: `${group}.options` });
   return (
     <View className="gap-3 border-t border-line pt-4">
-      <Removable label={t('removeGroup')} onRemove={onRemove}>
+      <FieldWithAction label={t('removeGroup')} icon="trash-outline" onPress={onRemove}>
         <FormText form={form} name={`${group}.name`} label={t('groupName')} />
-      </Removable>
+      </FieldWithAction>
       <View className="flex-row gap-3">
         {(['minChoices', 'maxChoices'] as const).map((bound) => (
           <View key={bound} className="flex-1">
@@ -27,18 +26,19 @@ function AddonGroup({ form, index, onRemove }: ProductFormProps & { index: numbe
       </View>
       {fields.map(({ id }, place) => (
         <View key={id} className="gap-3 rounded-2xl border border-line p-3">
-          <Removable label={t('removeOption')} onRemove={() => remove(place)}>
+          <FieldWithAction label={t('removeOption')} icon="trash-outline" onPress={() => remove(place)}>
             <FormText form={form} name={`${group}.options.${place}.name`} label={t('optionName')} />
-          </Removable>
-          <FormNumber
-            form={form}
-            name={`${group}.options.${place}.priceDeltaMinor`}
-            kind="money"
-            signed
-            whenEmpty={0}
-            label={t('priceDelta')}
-          />
-          <ItemFields form={form} at={`${group}.options.${place}`} label={t('usesItem')} optional />
+          </FieldWithAction>
+          <ItemFields form={form} at={`${group}.options.${place}`} label={t('usesItem')} optional>
+            <FormNumber
+              form={form}
+              name={`${group}.options.${place}.priceDeltaMinor`}
+              kind="money"
+              signed
+              whenEmpty={0}
+              label={t('priceDelta')}
+            />
+          </ItemFields>
         </View>
       ))}
       <Button

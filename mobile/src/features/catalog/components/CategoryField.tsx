@@ -1,37 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FormChoice } from '@/components/form';
-import { Button } from '@/components/ui';
+import { ChoiceBox, FieldWithAction, PickerBox, useField } from '@/components/form';
 import type { ProductFormProps } from '../productForm';
 import { useCategories } from '../useCatalog';
 import { CategorySheet } from './CategorySheet';
 
 export function CategoryField({ form }: ProductFormProps) {
   const { t } = useTranslation('catalog');
-  const { data: categories = [] } = useCategories();
+  const { data: categories } = useCategories();
+  const { value, onChange, error } = useField({ form, name: 'categoryId' });
   const [isAdding, setIsAdding] = useState(false);
+  const add = () => setIsAdding(true);
+  const field = { label: t('category'), error };
+  const options = (categories ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <View>
-      <FormChoice
-        form={form}
-        name="categoryId"
-        label={t('category')}
-        options={categories.map(({ id, name }) => ({ value: id, label: name }))}
-      />
-      <Button
-        kind="link"
-        icon="add"
-        label={t('addCategory')}
-        onPress={() => setIsAdding(true)}
-        className="self-start"
-      />
-      {isAdding && (
-        <CategorySheet
-          onSaved={({ id }) => form.setValue('categoryId', id, { shouldDirty: true, shouldValidate: true })}
-          onClose={() => setIsAdding(false)}
-        />
+    <FieldWithAction icon="add-circle-outline" label={t('addCategory')} onPress={add}>
+      {categories?.length === 0 ? (
+        <PickerBox {...field} shown={undefined} onPress={add} />
+      ) : (
+        <ChoiceBox {...field} options={options} value={value} onChange={onChange} />
       )}
-    </View>
+      {isAdding && <CategorySheet onSaved={({ id }) => onChange(id)} onClose={() => setIsAdding(false)} />}
+    </FieldWithAction>
   );
 }

@@ -41,7 +41,7 @@ export function CategorySheet({ category, onSaved, onClose }: Props) {
 
   return (
     <FormSheet form={form} title={t(category ? 'renameCategory' : 'addCategory')} onClose={onClose}>
-      <FormText form={form} name="name" label={t('common:name')} onSubmitEditing={form.submit} />
+      <FormText form={form} name="name" label={t('common:name')} autoFocus={!category} onSubmitEditing={form.submit} />
       {category && (
         <Button
           kind="danger"

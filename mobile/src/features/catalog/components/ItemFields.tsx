@@ -1,5 +1,5 @@
 import { routes, type Item } from '@backoffice/core';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormNumber, PickerBox, useField } from '@/components/form';
@@ -47,9 +47,11 @@ interface Props extends ProductFormProps {
   label: string;
   hint?: string;
   optional?: boolean;
+  /** A field that shares the row, ahead of the item. */
+  children?: ReactNode;
 }
 
-export function ItemFields({ form, at, optional, ...text }: Props) {
+export function ItemFields({ form, at, optional, children, ...text }: Props) {
   const { t } = useTranslation(['catalog', 'common']);
   const { unitName } = useUnits();
   const { value, onChange, error } = useField({ form, name: at ? `${at}.itemId` : 'itemId' });
@@ -66,11 +68,12 @@ export function ItemFields({ form, at, optional, ...text }: Props) {
   const unnamed = value ? '…' : optional ? t('common:none') : undefined;
   return (
     <View className="flex-row flex-wrap gap-3">
-      <View className="shrink grow-[3] basis-32">
+      {children ? <View className="shrink grow basis-32">{children}</View> : null}
+      <View className="shrink grow basis-32">
         <PickerBox {...text} shown={item?.name ?? unnamed} error={error} onPress={() => setIsPicking(true)} />
       </View>
       {at && (value || !optional) ? (
-        <View className="shrink grow basis-28">
+        <View className="shrink grow basis-24">
           <FormNumber
             form={form}
             name={`${at}.qty`}

@@ -1,9 +1,9 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldWithAction } from '@/components/form';
 import { Button, Section } from '@/components/ui';
 import type { ProductFormProps } from '../productForm';
 import { ItemFields } from './ItemFields';
-import { Removable } from './Removable';
 
 export function RecipeSection({ form }: ProductFormProps) {
   const { t } = useTranslation('catalog');
@@ -11,9 +11,9 @@ export function RecipeSection({ form }: ProductFormProps) {
   return (
     <Section title={t('recipe')} detail={t('recipeDetail')}>
       {fields.map(({ id }, index) => (
-        <Removable key={id} label={t('removeIngredient')} onRemove={() => remove(index)}>
+        <FieldWithAction key={id} label={t('removeIngredient')} icon="trash-outline" onPress={() => remove(index)}>
           <ItemFields form={form} at={`recipe.${index}`} label={t('ingredient')} />
-        </Removable>
+        </FieldWithAction>
       ))}
       <Button
         kind="outline"

@@ -11,6 +11,18 @@ export function CustomerSummary({ customer }: { customer: FullCustomer }) {
   const { points, visitCount, totalSpendMinor, latestAdjustments = [] } = customer;
   return (
     <>
+      <Section title={customer.name}>
+        {(['phone', 'email'] as const).map((field) => (
+          <Fact key={field} label={t(`common:${field}`)} value={customer[field] ?? '–'} />
+        ))}
+        <Fact label={t('marketingConsent')} value={t(customer.marketingConsent ? 'yes' : 'no')} />
+        {customer.notes ? (
+          <View className="gap-1">
+            <Text kind="small">{t('common:notes')}</Text>
+            <Text selectable>{customer.notes}</Text>
+          </View>
+        ) : null}
+      </Section>
       <Figures>
         <Figure icon="star" tone="amber" label={t('points')} value={number(points)} />
         {visitCount !== undefined && (
@@ -20,12 +32,6 @@ export function CustomerSummary({ customer }: { customer: FullCustomer }) {
           <Figure icon="cash" tone="green" label={t('totalSpend')} value={money(totalSpendMinor)} />
         )}
       </Figures>
-      <Section title={t('details')}>
-        {(['phone', 'email', 'notes'] as const).map((field) => (
-          <Fact key={field} label={t(`common:${field}`)} value={customer[field] ?? '–'} />
-        ))}
-        <Fact label={t('marketingConsent')} value={t(customer.marketingConsent ? 'yes' : 'no')} />
-      </Section>
       {latestAdjustments.length > 0 && (
         <Section title={t('latestAdjustments')}>
           {latestAdjustments.map(({ id, delta, note, userName, at }) => (

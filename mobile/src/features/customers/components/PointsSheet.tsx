@@ -17,7 +17,15 @@ export function PointsSheet({ customer, onClose }: { customer: Customer; onClose
   return (
     <FormSheet form={form} title={t('adjustPoints')} onClose={onClose}>
       <Fact label={t('balance')} value={number(customer.points)} strong />
-      <FormNumber form={form} name="delta" kind="whole" signed label={t('pointsChange')} hint={t('pointsChangeHint')} />
+      <FormNumber
+        form={form}
+        name="delta"
+        kind="whole"
+        signed
+        autoFocus
+        label={t('pointsChange')}
+        hint={t('pointsChangeHint')}
+      />
       <FormText form={form} name="note" label={t('common:note')} />
     </FormSheet>
   );

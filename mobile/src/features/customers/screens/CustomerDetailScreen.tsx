@@ -12,6 +12,7 @@ import { useOpen, useParams } from '@/navigation/useOpen';
 import { CustomerSheet } from '../components/CustomerSheet';
 import { CustomerSummary } from '../components/CustomerSummary';
 import { PointsSheet } from '../components/PointsSheet';
+import { forgetCustomer } from '../forgetCustomer';
 
 export function CustomerDetailScreen() {
   const { t } = useTranslation(['customers', 'common']);
@@ -20,8 +21,13 @@ export function CustomerDetailScreen() {
   const { back } = useOpen();
   const { run } = useAction();
   const storeName = useStoreName();
-  const reading = useRead(routes.getCustomer, { id });
-  const orders = useList(routes.listOrders, { brandId, customerId: id }, { enabled: can('customers.history') });
+  const [isErased, setIsErased] = useState(false);
+  const reading = useRead(routes.getCustomer, { id }, { enabled: !isErased });
+  const orders = useList(
+    routes.listOrders,
+    { brandId, customerId: id },
+    { enabled: !isErased && can('customers.history') },
+  );
   const [sheet, setSheet] = useState<'edit' | 'points'>();
   const customer = reading.data;
   const close = () => setSheet(undefined);
@@ -33,12 +39,18 @@ export function CustomerDetailScreen() {
       detail: t('eraseDetail'),
       confirmLabel: t('erase'),
     });
-    if (isConfirmed && (await run((send) => send(routes.eraseCustomer, { id }), t('erased')))) back();
+    if (!isConfirmed) return;
+    await run(async (send) => {
+      await send(routes.eraseCustomer, { id });
+      setIsErased(true);
+      forgetCustomer(id);
+      back();
+    }, t('erased'));
   }
 
   const mayEdit = customer && can('customers.edit');
   const frame: FrameProps = {
-    title: customer?.name ?? t('customer'),
+    title: t('customer'),
     actions: [
       mayEdit && { icon: 'create-outline', label: t('editCustomer'), onPress: () => setSheet('edit') },
       customer &&

@@ -29,7 +29,7 @@ export function CustomersScreen() {
         <RowCard
           lead={<Initial of={name} />}
           title={name}
-          detail={[phone, email].filter(Boolean).join(' · ')}
+          detail={[phone, email].filter(Boolean).join('\n')}
           figure={t('pointsShort', { points: number(points) })}
           onPress={() => open('CustomerDetail', { id })}
         />

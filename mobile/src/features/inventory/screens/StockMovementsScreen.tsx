@@ -18,7 +18,7 @@ function Level({ item }: { item: StockItem }) {
   const { money } = useFormat();
   const { quantity, costUnit } = useUnits();
   return (
-    <Section>
+    <Section title={item.name}>
       <View className="gap-1">
         <Text kind="small">{t('onHand')}</Text>
         <Text kind="display">{quantity(item.onHand, item.unit)}</Text>
@@ -44,13 +44,13 @@ export function StockMovementsScreen() {
   const item = reading.data;
   if (!item)
     return (
-      <Screen title={t('item')}>
+      <Screen title={t('movements')}>
         <Loaded reading={reading}>{() => null}</Loaded>
       </Screen>
     );
   return (
     <ListScreen
-      title={item.name}
+      title={t('movements')}
       subtitle={storeName(item.storeId)}
       actions={[
         mayEdit && { icon: 'create-outline', label: t('editItem'), onPress: () => open('StockItemForm', { id }) },
@@ -74,7 +74,7 @@ export function StockMovementsScreen() {
             </View>
           )}
           <Text kind="heading" role="heading" aria-level={2} className="mt-2">
-            {t('movements')}
+            {t('history')}
           </Text>
         </View>
       }

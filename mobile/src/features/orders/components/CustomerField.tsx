@@ -1,7 +1,7 @@
 import { routes, type Customer } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerBox, useField } from '@/components/form';
+import { FieldWithAction, PickerBox, useField } from '@/components/form';
 import { Button, LookupSheet } from '@/components/ui';
 import { CustomerSheet } from '@/features/customers/components/CustomerSheet';
 import { useList } from '@/hooks/useRead';
@@ -24,7 +24,7 @@ export function CustomerField({ form }: { form: SaleForm }) {
     search.setText('');
   }
   return (
-    <>
+    <FieldWithAction icon="person-add-outline" label={t('customers:addCustomer')} onPress={() => setIsAdding(true)}>
       <PickerBox
         label={t('customer')}
         shown={customer?.name ?? t('noCustomer')}
@@ -40,23 +40,10 @@ export function CustomerField({ form }: { form: SaleForm }) {
           describe={({ name, phone, email }) => ({ label: name, detail: phone ?? email ?? undefined })}
           onPick={pick}
           onClose={() => setIsPicking(false)}
-          footer={
-            <>
-              {customer ? (
-                <Button kind="outline" label={t('noCustomer')} onPress={pick} />
-              ) : (
-                <Button
-                  kind="outline"
-                  icon="add"
-                  label={t('customers:addCustomer')}
-                  onPress={() => setIsAdding(true)}
-                />
-              )}
-              {isAdding && <CustomerSheet onSaved={pick} onClose={() => setIsAdding(false)} />}
-            </>
-          }
+          footer={customer && <Button kind="outline" label={t('noCustomer')} onPress={pick} />}
         />
       )}
-    </>
+      {isAdding && <CustomerSheet onSaved={pick} onClose={() => setIsAdding(false)} />}
+    </FieldWithAction>
   );
 }

@@ -14,7 +14,7 @@ export function OrderRow({ order, about }: { order: Order; about: (string | null
     <RowCard
       title={t('numbered', { number: order.number })}
       figure={money(order.totalMinor)}
-      detail={[dateTime(order.createdAt), ...about].filter(Boolean).join(' · ')}
+      detail={`${dateTime(order.createdAt)}\n${about.filter(Boolean).join(' · ')}`.trim()}
       pills={<OrderPills order={order} />}
       onPress={() => open('OrderDetail', { id: order.id })}
     />

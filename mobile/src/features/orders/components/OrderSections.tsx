@@ -12,7 +12,7 @@ import { Totals } from './Totals';
 const cancelledStep = { icon: 'close', tone: 'red' } as const;
 
 export function OrderSections({ order, onRefund }: { order: FullOrder; onRefund: () => void }) {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation('orders');
   const { money, dateTime, person } = useFormat();
   const statusName = useStatusName();
   const store = useStores().data?.find(({ id }) => id === order.storeId);
@@ -25,7 +25,6 @@ export function OrderSections({ order, onRefund }: { order: FullOrder; onRefund:
           <OrderPills order={order} />
         </View>
         <View className="gap-1">
-          {store && <Fact label={t('common:store')} value={store.name} />}
           <Fact label={t('employee')} value={order.employeeName ? person(order.employeeName) : t('unassigned')} />
           {order.externalPaymentRef ? <Fact label={t('paymentRef')} value={order.externalPaymentRef} /> : null}
         </View>
@@ -34,7 +33,6 @@ export function OrderSections({ order, onRefund }: { order: FullOrder; onRefund:
             icon="person-outline"
             tone="green"
             label={customerName}
-            detail={t('customer')}
             onPress={() => open('CustomerDetail', { id: customerId })}
           />
         ) : null}

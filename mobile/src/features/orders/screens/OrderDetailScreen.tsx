@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen } from '@/components/ui';
 import { useRead } from '@/hooks/useRead';
+import { useStoreName } from '@/hooks/useStores';
 import { useParams } from '@/navigation/useOpen';
 import { CancelButton } from '../components/CancelButton';
 import { hasNextAction, OrderActions } from '../components/OrderActions';
@@ -14,12 +15,14 @@ export function OrderDetailScreen() {
   const { t } = useTranslation('orders');
   const { id } = useParams<'OrderDetail'>();
   const reading = useRead(routes.getOrder, { id }, { live: true });
+  const storeName = useStoreName();
   const [sheet, setSheet] = useState<'payment' | 'refund'>();
   const close = () => setSheet(undefined);
   const { data } = reading;
   return (
     <Screen
       title={t('detailTitle')}
+      subtitle={data && storeName(data.storeId)}
       onRefresh={reading.refetch}
       footer={data && hasNextAction(data) && <OrderActions order={data} onPay={() => setSheet('payment')} />}
     >
