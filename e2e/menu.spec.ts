@@ -1,9 +1,9 @@
 import { expect, test as base } from '@playwright/test';
 import { createBusiness } from '../server/test/support/people';
 import { expectAccessible } from './app';
+import { pricedOptions } from './shop';
 
 const EVERY_IMPACT = ['minor', 'moderate', 'serious', 'critical'];
-const options = (deltas) => Object.entries(deltas).map(([name, priceDeltaMinor]) => ({ name, priceDeltaMinor }));
 
 /** A café whose menu is open in the page. */
 const test = base.extend({
@@ -17,8 +17,13 @@ const test = base.extend({
       priceMinor: 400,
       taxRatePct: 10,
       addonGroups: [
-        { name: 'Size', minChoices: 1, maxChoices: 1, options: options({ Small: -50, Large: 100 }) },
-        { name: 'Extras', minChoices: 0, maxChoices: 2, options: options({ Oat: 50, Shot: 80, '<b>Syrup</b>': 60 }) },
+        { name: 'Size', minChoices: 1, maxChoices: 1, options: pricedOptions({ Small: -50, Large: 100 }) },
+        {
+          name: 'Extras',
+          minChoices: 0,
+          maxChoices: 2,
+          options: pricedOptions({ Oat: 50, Shot: 80, '<b>Syrup</b>': 60 }),
+        },
       ],
     });
     await page.goto(`/menu/${storeA.publicSlug}`);
