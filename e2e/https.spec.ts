@@ -8,6 +8,7 @@ import { expect, test as base } from '@playwright/test';
 import { freePort } from '../scripts/postgres.mjs';
 import { root } from '../scripts/run.mjs';
 import { PASSWORD } from '../server/test/support/people';
+import { see, signUp, tabsOf, tap } from './app';
 
 /** The built server with the TLS settings of docs/operations.md. */
 const test = base.extend({
@@ -32,9 +33,13 @@ const test = base.extend({
 });
 
 // The certificate is self-signed. The test checks it once, against itself.
-test.use({ ignoreHTTPSErrors: true, viewport: { width: 390, height: 844 } });
+test.use({ ignoreHTTPSErrors: true, viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true });
 
-test('over HTTPS, a staff member accepts an invitation', async ({ shop, page, request }) => {
+test('over HTTPS, a staff member follows an invitation’s link and accepts it on a phone', async ({
+  shop,
+  page,
+  request,
+}) => {
   test.slow();
   const [health] = await once(get(`${shop.origin}/health`, { ca: shop.certificate }), 'response');
   expect(health.resume().headers['strict-transport-security']).toContain('max-age=');
@@ -51,11 +56,24 @@ test('over HTTPS, a staff member accepts an invitation', async ({ shop, page, re
   const invitation = await post('/invites', { brandId, email, role: 'staff', storeIds: [store.id] }, owner);
   expect(invitation.link).toContain(`${shop.origin}/app/`);
 
-  await page.goto(store.menuUrl);
+  const blocked = [];
+  page.on(
+    'console',
+    (message) => /Content Security Policy|Mixed Content/i.test(message.text()) && blocked.push(message.text()),
+  );
+  const policyOf = async (url) => (await page.goto(url)).headers()['content-security-policy'];
+  expect(await policyOf(store.menuUrl)).toMatch(/default-src '(self|none)'/);
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
   expect(await page.evaluate('isSecureContext && location.protocol')).toBe('https:');
 
-  const staff = await post('/auth/signup', { name: 'Sofia', email, password: PASSWORD });
-  const membership = await post(`/invites/${invitation.id}/accept`, { code: invitation.code }, staff);
-  expect(membership).toMatchObject({ role: 'staff', status: 'active', storeIds: [store.id] });
+  expect(await policyOf(invitation.link)).toContain("default-src 'self'");
+  await signUp(page, 'Sofia', email);
+  await tap(page, 'Accept');
+  await see(page, 'Airport · Corner Café');
+  expect(await tabsOf(page)).toEqual(['Home', 'Shifts', 'Inventory', 'Customers', 'Settings']);
+  expect(blocked).toEqual([]);
+
+  const staff = await post('/auth/signin', { email, password: PASSWORD });
+  const me = await request.get(`${shop.origin}/me`, { headers: { authorization: `Bearer ${staff.accessToken}` } });
+  expect((await me.json()).memberships).toMatchObject([{ brandId, role: 'staff', storeIds: [store.id] }]);
 });
