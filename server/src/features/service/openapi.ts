@@ -8,11 +8,13 @@ const jsonSchema = (schema: z.ZodType, io: 'input' | 'output') => ({
 });
 const json = (schema: object) => ({ 'application/json': { schema } });
 
+const meanings = Object.entries(errorTable).map(([code, { status, en }]) => `- \`${code}\` (${status}): ${en}`);
 const errorBody = z.object({
   error: z.object({
-    code: z.enum(Object.keys(errorTable)),
+    code: z.enum(Object.keys(errorTable)).describe(meanings.join('\n')),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
   }),
 });
 const upload = {
