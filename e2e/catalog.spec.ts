@@ -98,6 +98,37 @@ test('a first product gets a new category, add-ons and a stocked item, and shows
   await expect(menu.getByText('Orange juice')).toBeHidden();
 });
 
+test('a recipe is edited line by line, starting from a colleague’s latest change', async ({ page, business }) => {
+  const [beans, milk, cups] = await Promise.all(
+    ['Beans', 'Milk', 'Cups'].map((name) => createStock(business, { name })),
+  );
+  const line = ({ itemId }, qty) => ({ itemId, qty });
+  const { id } = await createProduct(business, { name: 'Latte', recipe: [line(beans, 18)] });
+  await page.clock.install();
+  await editProduct(page, business, 'Latte');
+  await expect(rows(page, /^Ingredient:/)).toHaveText([/Beans/]);
+  await tap(page, 'Back');
+  await business.owner.call('updateProduct', { id, priceMinor: 450, recipe: [line(cups, 1), line(beans, 20)] });
+  await page.clock.fastForward(5000);
+  await tap(page, /Latte/);
+  await expect(rows(page, /^Ingredient:/)).toHaveText([/Cups/, /Beans/]);
+
+  await tap(page, 'Add ingredient');
+  await choose(page, /^Ingredient:/, 'Beans');
+  await page.getByLabel('Quantity').last().fill('0,25');
+  await tap(page, 'Save');
+  await see(page, 'This ingredient is already in the recipe');
+  await choose(page, /^Ingredient:/, 'Milk');
+  await rows(page, 'Remove ingredient').first().click();
+  await expect(rows(page, /^Ingredient:/)).toHaveText([/Beans/, /Milk/]);
+  await tap(page, 'Save');
+  await see(page, 'Saved');
+  expect(await business.owner.call('getProduct', { id })).toMatchObject({
+    priceMinor: 450,
+    recipe: [line(beans, 20), line(milk, 0.25)],
+  });
+});
+
 test('categories filter the catalog, are renamed, and are deleted only when empty', async ({ page, business }) => {
   const { id: categoryId } = await business.owner.call('createCategory', { brandId: business.brandId, name: 'Coffee' });
   await createProduct(business, { name: 'Latte', categoryId });

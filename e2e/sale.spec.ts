@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createBusiness } from '../server/test/support/people';
-import { fill, see, signIn, tap } from './app';
+import { enterStore, fill, see, tap } from './app';
 
 test('a manager adds stock and a product, and its sale reaches Orders, Home and the staff count', async ({
   page,
@@ -8,8 +8,8 @@ test('a manager adds stock and a product, and its sale reaches Orders, Home and 
   baseURL,
 }) => {
   const { owner, manager, staff, brandId } = await createBusiness({ origin: baseURL });
-  await signIn(page, manager.email);
-  await tap(page, /Corner Café/);
+  await owner.call('createCategory', { brandId, name: 'Coffee' });
+  await enterStore(page, manager);
 
   await tap(page, 'Inventory', 'tab');
   await tap(page, 'Add item');
@@ -21,8 +21,7 @@ test('a manager adds stock and a product, and its sale reaches Orders, Home and 
   await tap(page, 'Save');
   await see(page, '100 g');
 
-  await page.reload();
-  await owner.call('createCategory', { brandId, name: 'Coffee' });
+  await tap(page, 'Home', 'tab');
   await tap(page, 'Catalog');
   await tap(page, 'Add product');
   await fill(page, 'Name', 'Latte');
@@ -45,12 +44,12 @@ test('a manager adds stock and a product, and its sale reaches Orders, Home and 
   await tap(page, 'Cash', 'radio');
   await tap(page, /^Record sale/);
   await see(page, 'Order #1');
-  await page.reload();
+  await tap(page, 'Back');
+  await tap(page, 'Home', 'tab');
   await expect(page.getByLabel('Sales today: $4.20')).toBeVisible();
 
   const counter = await browser.newPage();
-  await signIn(counter, staff.email);
-  await tap(counter, /Corner Café/);
+  await enterStore(counter, staff);
   await tap(counter, 'Inventory', 'tab');
   await tap(counter, /Beans.*82 g/);
   await tap(counter, /^Count/);

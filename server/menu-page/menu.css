@@ -177,8 +177,7 @@ footer .error:empty {
   background: var(--page);
 }
 .product div,
-.line div,
-.choice span:first-of-type {
+.line div {
   flex: 1;
 }
 .choices,
@@ -254,9 +253,15 @@ legend {
   font-weight: 700;
 }
 .choice {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  row-gap: 0;
   min-height: 48px;
   padding: 4px 0;
   border-bottom: 1px solid var(--border);
+}
+.choice span:first-of-type {
+  flex: 1 1 8rem;
 }
 .choice input {
   flex: none;
