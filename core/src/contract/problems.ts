@@ -7,6 +7,7 @@ export const problem = (wording: Wording, field?: string) => ({ params: { wordin
 const wordings = {
   required: { en: 'This is required', es: 'Este dato es obligatorio' },
   invalid: { en: 'This is not a valid value', es: 'Este valor no es válido' },
+  number: { en: 'Enter a number', es: 'Escribe un número' },
   whole: { en: 'Use a whole number', es: 'Usa un número entero' },
   email: { en: 'Enter an email address, like ana@example.com', es: 'Escribe un correo, como ana@example.com' },
   date: { en: 'Use a date written as YYYY-MM-DD', es: 'Usa una fecha escrita como AAAA-MM-DD' },
@@ -28,6 +29,7 @@ const formats: Record<string, Wording> = { email: wordings.email, date: wordings
 function wordingOf(issue: z.core.$ZodRawIssue): [Wording, WordingValues?] {
   if (issue.code === 'custom') return [(issue.params?.wording as Wording | undefined) ?? wordings.invalid];
   if (issue.input === undefined || issue.input === null || issue.input === '') return [wordings.required];
+  if (Number.isNaN(issue.input)) return [wordings.number];
   switch (issue.code) {
     case 'invalid_type':
       return [issue.expected === 'int' ? wordings.whole : wordings.invalid];
