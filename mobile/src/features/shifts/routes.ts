@@ -4,7 +4,8 @@ import { EditShiftScreen, NewShiftScreen } from './screens/ShiftFormScreens';
 import { ShiftsScreen } from './screens/ShiftsScreen';
 
 export interface ShiftsParams {
-  Shifts: undefined;
+  /** Shows the week of this day, or else of today. */
+  Shifts: { day: string } | undefined;
   NewShift: { day: string };
   EditShift: { shift: Shift };
 }

@@ -1,4 +1,5 @@
 import { dayOf, field, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const { t: common } = useTranslation();
   const { brandId, storeId: chosenStoreId, timezone } = useScope();
   const { back } = useOpen();
+  const navigation = useNavigation();
   const format = useFormat();
   const hoursText = useHoursText();
   const storeName = useStoreName();
@@ -48,9 +50,10 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
       const isMoved = day !== saved?.day || start !== saved.start || end !== saved.end;
       return send(routes.updateShift, { id: shift.id, ...rest, ...(isMoved && times) });
     },
-    onSaved() {
+    onSaved({ start }) {
       toast({ title: common('saved') });
-      back();
+      // The shift may be in another week than the one that the form was opened from.
+      navigation.dispatch(StackActions.popTo('Shifts', { day: dayOf(start, timezone) }));
     },
   });
   const [storeId, chosenDay, start, end] = useWatch({

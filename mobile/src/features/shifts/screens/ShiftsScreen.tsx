@@ -1,12 +1,12 @@
 import { addDays, dayOf, reachOf, routes, weekOf, type Shift } from '@backoffice/core';
-import { useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen, useParams } from '@/navigation/useOpen';
 import { DayHeading } from '../components/DayHeading';
 import { ShiftCard } from '../components/ShiftCard';
 import { WeekPicker } from '../components/WeekPicker';
@@ -29,7 +29,8 @@ export function ShiftsScreen() {
   const storeName = useStoreName();
   const hoursText = useHoursText();
   const today = useFormat().today();
-  const [monday, setMonday] = useState(weekOf(today));
+  const navigation = useNavigation();
+  const monday = weekOf(useParams<'Shifts'>()?.day ?? today);
   const isOwn = reachOf(role, 'shifts.read') === 'self';
   // Someone who works in several stores would otherwise read "No shifts" on a day they are due in another.
   const stores = isOwn ? { brandId } : storeFilter;
@@ -52,7 +53,7 @@ export function ShiftsScreen() {
         <WeekPicker
           monday={monday}
           detail={shifts && isWhole ? t('scheduled', { hours: hoursText(shifts) }) : undefined}
-          onChange={setMonday}
+          onChange={(day) => navigation.dispatch(CommonActions.setParams({ day }))}
         />
       }
       row={(row) =>
