@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/components/ui';
+import { LowStockAlerts } from '@/features/alerts/components/LowStockAlerts';
 import { AccessNews } from '@/features/team/components/AccessNews';
 import { RootStack } from '@/navigation/RootStack';
 import { queryClient } from '@/services/api/cache';
@@ -30,7 +31,11 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={isSignedIn ? 'light' : 'dark'} />
-          {isReady && <RootStack />}
+          {isReady && (
+            <RootStack>
+              <LowStockAlerts />
+            </RootStack>
+          )}
           <AccessNews />
           <Overlays />
         </QueryClientProvider>

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountStrings } from '@/features/account/strings';
+import { alertsStrings } from '@/features/alerts/strings';
 import { authStrings } from '@/features/auth/strings';
 import { brandsStrings } from '@/features/brands/strings';
 import { cashStrings } from '@/features/cash/strings';
@@ -31,6 +32,7 @@ const errorsIn = (language: Language) =>
 export const stringsIn = (language: Language) => ({
   common: commonStrings[language],
   errors: errorsIn(language),
+  alerts: alertsStrings[language],
   auth: authStrings[language],
   brands: brandsStrings[language],
   home: homeStrings[language],

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScopeContext, scopeOf } from '@/hooks/useScope';
 import { currentMembership, useSession } from '@/services/auth/session';
 import { palette } from '@/theme';
@@ -12,7 +12,8 @@ import { LayoutContext, navigator } from './useOpen';
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page, primary: palette.brand } };
 
-export function RootStack() {
+/** `children` outlive the screens, and can use the scope and open screens. */
+export function RootStack({ children }: { children: ReactNode }) {
   const session = useSession();
   const layout = useMemo(() => layoutFor(session), [session]);
   const membership = currentMembership(session);
@@ -34,6 +35,7 @@ export function RootStack() {
             ))}
           </Stack.Navigator>
         </NavigationContainer>
+        {children}
       </LayoutContext>
     </ScopeContext>
   );

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { useServerAddress } from '@/config/server-address';
+import { watchAlerts } from '@/features/alerts/state';
 import { openCache } from './api/cache';
 import { watchConnection } from './api/connection';
 import { watchInviteLinks } from './auth/invite-links';
@@ -13,8 +14,8 @@ export async function startUp(): Promise<() => void> {
   await Promise.all([useServerAddress.persist.rehydrate(), useSession.persist.rehydrate()]);
   const { me, invite } = useSession.getState();
   // A keychain outlives an uninstall, and a restored backup has no keychain, so either half may be missing.
-  if (me && (await hasRefreshToken())) await i18next.changeLanguage(me.user.locale);
+  if (me && (await hasRefreshToken().catch(() => false))) await i18next.changeLanguage(me.user.locale);
   else await forgetSession({ invite });
-  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), watchAccess()];
+  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), await watchAlerts(), watchAccess()];
   return () => stops.forEach((stop) => stop());
 }

@@ -2,7 +2,8 @@ import type { Route } from '@backoffice/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, hydrate, QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { useSession } from '@/services/auth/session';
+import Constants from 'expo-constants';
+import { rightsKey, useSession } from '@/services/auth/session';
 import { deviceStorage } from '@/storage/device';
 import { Unreachable } from './failures';
 
@@ -56,15 +57,20 @@ function serialize(stored: PersistedClient): string {
         state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
       };
     })
-    .filter((query) => (room -= JSON.stringify(query).length) > 0);
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
   return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
 
 const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'cache', serialize });
 
-/** What is on disk opens only for the person and the rights that it was fetched under. */
+/** What is on disk opens only for the person, the rights and the version of the app that fetched it. */
 const holder = () =>
-  JSON.stringify(useSession.getState().me?.memberships.map(({ id, role, storeIds }) => [id, role, storeIds]) ?? []);
+  JSON.stringify([Constants.expoConfig?.version, useSession.getState().me?.memberships.map(rightsKey)]);
 
 const isCurrent = ({ state }: { state: { dataUpdatedAt: number } }) => Date.now() - state.dataUpdatedAt < CACHE_LIFE_MS;
 

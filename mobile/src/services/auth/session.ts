@@ -30,6 +30,9 @@ export const currentMembership = ({ me, brandId } = useSession.getState()): MyMe
 export const isAccepted = (inviteId: string, me: Me | undefined): boolean =>
   me?.memberships.some(({ id }) => id === inviteId) ?? false;
 
+/** Names a person's rights in a brand. What the device remembers under one key is never shown under another. */
+export const rightsKey = ({ id, role, storeIds }: MyMembership): string => [id, role, ...[...storeIds].sort()].join();
+
 /** Someone with a single store has nothing to pick. */
 export const onlyStoreOf = ({ storeIds }: MyMembership): string | undefined =>
   storeIds.length === 1 ? storeIds[0] : undefined;

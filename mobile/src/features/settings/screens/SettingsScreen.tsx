@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, LinkRow, Screen, Section } from '@/components/ui';
+import { AlertsSwitch } from '@/features/alerts/components/AlertsSwitch';
 import { useScope } from '@/hooks/useScope';
 import { useOpen } from '@/navigation/useOpen';
 import { signOut } from '@/services/auth/sign-in';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
           onPress={() => open('Profile')}
         />
         <LinkRow icon="key-outline" tone="amber" label={t('team:myAccess')} onPress={() => open('MyAccess')} />
+        <AlertsSwitch />
       </Section>
       {(canOpen('CashDrawer') || canOpen('BrandDetails')) && (
         <Section title={t('business')}>
