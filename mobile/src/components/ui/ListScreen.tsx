@@ -2,15 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import type { Search } from '@/hooks/useSearch';
+import { useIsOnline } from '@/services/api/connection';
 import { IconButton } from './Button';
 import { ChipRow } from './Chips';
+import { Notice } from './Notice';
 import { Loaded, Placeholder, Spinner, type PlaceholderText, type Reading } from './Placeholder';
 import { Frame, usePullToRefresh, type FrameProps } from './Screen';
 import { SearchBox } from './SearchBox';
 
 interface Props<Item> extends FrameProps {
   /** From `useList` or `useAll`. */
-  list: Reading<Item[]> & { loadMore?: () => void; isFetchingNextPage?: boolean };
+  list: Reading<Item[]> & { loadMore?: () => void; hasNextPage?: boolean; isFetchingNextPage?: boolean };
   row: (item: Item, index: number) => ReactElement;
   /** Needed where rows have no `id`. */
   keyOf?: (item: Item) => string;
@@ -41,6 +43,7 @@ export function ListScreen<Item>({
   ...frame
 }: Props<Item>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(list.refetch);
   const addAction = add && { icon: 'add' as const, ...add };
   const noMatches = { icon: 'search' as const, title: t('noMatches'), detail: t('noMatchesDetail') };
@@ -76,7 +79,13 @@ export function ListScreen<Item>({
             <Loaded reading={list}>{() => <Placeholder {...(search?.q || isFiltered ? noMatches : empty)} />}</Loaded>
           </View>
         }
-        ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
+        ListFooterComponent={
+          list.hasNextPage && !isOnline ? (
+            <Notice title={t('moreOnline')} />
+          ) : list.isFetchingNextPage ? (
+            <Spinner />
+          ) : null
+        }
       />
       {children}
     </Frame>
