@@ -5,14 +5,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/CrashBoundary';
 import { Overlays } from '@/components/ui';
 import { LowStockAlerts } from '@/features/alerts/components/LowStockAlerts';
 import { AccessNews } from '@/features/team/components/AccessNews';
 import { RootStack } from '@/navigation/RootStack';
 import { queryClient } from '@/services/api/cache';
 import { useSession } from '@/services/auth/session';
+import { startCrashReports } from '@/services/crash-reports';
 import { startUp } from '@/services/start-up';
 
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN as string | undefined);
 void Splash.preventAutoHideAsync();
 
 export function App() {
@@ -31,13 +34,15 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={isSignedIn ? 'light' : 'dark'} />
-          {isReady && (
-            <RootStack>
-              <LowStockAlerts />
-            </RootStack>
-          )}
-          <AccessNews />
-          <Overlays />
+          <CrashBoundary>
+            {isReady && (
+              <RootStack>
+                <LowStockAlerts />
+              </RootStack>
+            )}
+            <AccessNews />
+            <Overlays />
+          </CrashBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

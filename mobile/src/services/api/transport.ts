@@ -1,7 +1,8 @@
 import { requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
 import i18next from 'i18next';
 import { serverAddress } from '@/config/server-address';
-import { useConnection } from './connection';
+import { reportFailedCall } from '@/services/crash-reports';
+import { isOnline, useConnection } from './connection';
 import { Refused, Unreachable } from './failures';
 
 export type CallArguments<R extends Route> = RouteArguments<R> &
@@ -44,8 +45,19 @@ export async function request<R extends Route>(
   headers: Record<string, string> = {},
 ): Promise<RouteOutput<R>> {
   const answer = await exchange(route, values as object, headers).catch(() => undefined);
-  useConnection.setState({ reachesServer: answer !== undefined });
-  if (!answer) throw new Unreachable();
-  if (answer.reason) throw new Refused(answer.status, answer.reason);
+  if (!answer) {
+    // Once for an outage, not for each retry.
+    if (isOnline()) reportFailedCall(route, 'no answer', 'warning');
+    useConnection.setState({ reachesServer: false });
+    throw new Unreachable();
+  }
+  // An answer proves a network, even if the news of its return was missed.
+  useConnection.setState({ hasNetwork: true, reachesServer: true });
+  const { status, reason } = answer;
+  if (reason) {
+    const isTokenLapse = status === 401 && route.access !== 'public';
+    if (!isTokenLapse) reportFailedCall(route, `${status} ${reason.code}`, status < 500 ? 'warning' : 'error');
+    throw new Refused(status, reason);
+  }
   return answer.reply as RouteOutput<R>;
 }
