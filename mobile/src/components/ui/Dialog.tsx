@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { IconCircle, type IconName } from './Icon';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 
 export function Dialog({ icon, title, detail, onClose, children, buttons }: Props) {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-center bg-ink/50 px-5">
         <View className="max-h-[85%] w-full max-w-sm gap-4 rounded-3xl bg-card p-5">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3" tabIndex={0}>
@@ -34,6 +35,6 @@ export function Dialog({ icon, title, detail, onClose, children, buttons }: Prop
           <View className="flex-row gap-3">{buttons}</View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }

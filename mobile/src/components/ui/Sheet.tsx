@@ -1,8 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Overlays, useIsCovered } from './Overlays';
 import { Scroller, type ScrollerProps } from './Scroller';
 import { Text } from './Text';
@@ -24,15 +25,7 @@ export function Sheet({ title, onClose, children, footer, holdsList, submitCount
   const id = useId();
   const isCovered = useIsCovered(id);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      aria-label={title}
-      aria-hidden={isCovered}
-    >
+    <Layer label={title} onClose={onClose} isCovered={isCovered}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-ink/50">
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
         <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: bottom }}>
@@ -53,6 +46,6 @@ export function Sheet({ title, onClose, children, footer, holdsList, submitCount
         </View>
       </KeyboardAvoidingView>
       <Overlays id={id} />
-    </Modal>
+    </Layer>
   );
 }
