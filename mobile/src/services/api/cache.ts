@@ -102,10 +102,12 @@ export async function openCache(): Promise<() => void> {
   const stored = await Promise.resolve(persister.restoreClient()).catch(() => undefined);
   if (stored?.buster === holder()) hydrate(queryClient, stored.clientState);
   else await persister.removeClient();
-  dropExpired();
-  return queryClient.getQueryCache().subscribe((event) => {
+  const stop = queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) saveSoon();
   });
+  // After subscribing, so that it leaves the disk too.
+  dropExpired();
+  return stop;
 }
 
 /** Drops one brand's data, or everything, from memory and from disk. */
