@@ -32,7 +32,11 @@ function ToastView() {
     // Unless it leads somewhere, taps go through to the header beneath.
     <View className="absolute inset-x-4" style={{ top: top + 8, pointerEvents: onPress ? 'auto' : 'none' }}>
       {onPress ? (
-        <Pressable role="button" onPress={() => [hideToast(), onPress()]}>
+        <Pressable
+          role="button"
+          aria-label={[toast.title, toast.detail].filter(Boolean).join('. ')}
+          onPress={() => [hideToast(), onPress()]}
+        >
           {notice}
         </Pressable>
       ) : (
