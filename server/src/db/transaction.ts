@@ -1,6 +1,5 @@
-import { Socket } from 'node:net';
-import { Refusal } from '@backoffice/core';
 import type pg from 'pg';
+import { endRead, releaseAfterRead, takeConnection, unavailable } from './connections';
 import type { Database } from './database';
 import { isDeadlock } from './errors';
 import { queryBuilderOn, type Db } from './query-builder';
@@ -14,28 +13,6 @@ interface Transaction<Row> {
 export type Work<Row, Result> = (transaction: Transaction<Row>) => Promise<Result>;
 
 const DEADLOCK_RETRIES = 3;
-const LONGEST_HOLD_MS = 5;
-
-// The embedded database has no socket.
-const socketOf = ({ connection: { stream } }: pg.PoolClient) => (stream instanceof Socket ? stream : undefined);
-const releaseTimers = new WeakMap<Socket, NodeJS.Timeout>();
-
-/**
- * A read has nothing to commit, so nobody waits for its end. That is queued ahead of the connection's next statement,
- * and held for a moment so that on a busy server the two share a packet.
- */
-function endRead(client: pg.PoolClient): void {
-  const socket = socketOf(client);
-  if (socket) {
-    socket.cork();
-    releaseTimers.set(
-      socket,
-      releaseTimers.get(socket)?.refresh() ?? setTimeout(() => socket.uncork(), LONGEST_HOLD_MS),
-    );
-  }
-  // It fails only with its connection, which the pool then drops.
-  client.query('commit', () => undefined);
-}
 
 async function commit(client: pg.PoolClient): Promise<void> {
   const { command } = await client.query('commit');
@@ -43,33 +20,30 @@ async function commit(client: pg.PoolClient): Promise<void> {
 }
 
 async function attempt<Row, Result>(
-  database: Database,
-  opening: string | null,
+  { pool }: Database,
+  { opening, isRead = false }: { opening?: string; isRead?: boolean },
   work: Work<Row, Result>,
-  end: (client: pg.PoolClient) => Promise<void> | void,
 ): Promise<Result> {
-  const client = await database.pool.connect().catch((cause: unknown) => {
-    throw Object.assign(new Refusal('database_unavailable'), { cause });
-  });
+  const { client, isInRead } = await takeConnection(pool);
   let open = true;
-  let lost = false;
   try {
-    const begun = opening === null ? undefined : client.query(opening);
-    socketOf(client)?.uncork();
-    const opened = [await begun].flat().at(-1)?.rows[0] as Row | undefined;
+    if (isInRead && !opening) endRead(client);
+    const begun = opening ? await client.query(isInRead ? `commit; ${opening}` : opening) : [];
+    const opened = [begun].flat().at(-1)?.rows[0] as Row | undefined;
     const result = await work({ db: queryBuilderOn(client, () => open), client, opened });
     open = false;
-    await end(client);
+    if (opening && !isRead) await commit(client);
+    if (isRead) releaseAfterRead(pool, client);
+    else client.release();
     return result;
   } catch (error) {
     open = false;
-    lost = await client.query('rollback').then(
+    const lost = await client.query('rollback').then(
       () => false,
       () => true,
     );
-    throw lost ? Object.assign(new Refusal('database_unavailable'), { cause: error }) : error;
-  } finally {
     client.release(lost);
+    throw lost ? unavailable(error) : error;
   }
 }
 
@@ -81,7 +55,7 @@ export async function transact<Row, Result>(
 ): Promise<Result> {
   for (let retries = 0; ; retries++) {
     try {
-      return await attempt(database, opening, work, commit);
+      return await attempt(database, { opening }, work);
     } catch (error) {
       if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
     }
@@ -90,8 +64,8 @@ export async function transact<Row, Result>(
 
 /** Runs `work` in a transaction that only reads, and reads one consistent moment. `first` goes with its beginning. */
 export const read = <Row, Result>(database: Database, first: string, work: Work<Row, Result>): Promise<Result> =>
-  attempt(database, `begin isolation level repeatable read, read only; ${first}`, work, endRead);
+  attempt(database, { opening: `begin isolation level repeatable read, read only; ${first}`, isRead: true }, work);
 
 /** Runs each of `work`'s statements by itself, which saves the two round trips of a transaction. */
 export const withoutTransaction = <Result>(database: Database, work: Work<never, Result>): Promise<Result> =>
-  attempt(database, null, work, () => undefined);
+  attempt(database, {}, work);
