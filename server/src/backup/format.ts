@@ -14,11 +14,13 @@ export const header = z.object({
 });
 export type BackupPreamble = z.output<typeof header>;
 
-const batch = z.object({
-  table: z.string(),
-  columns: z.array(z.string()),
-  rows: z.array(z.array(z.string().nullable())),
-});
+const batch = z
+  .object({
+    table: z.string(),
+    columns: z.array(z.string()),
+    rows: z.array(z.array(z.string().nullable())),
+  })
+  .refine(({ columns, rows }) => rows.every((row) => row.length === columns.length));
 export type Batch = z.output<typeof batch>;
 
 export const entry = z.union([batch, z.object({ totalRows: z.int() })]);

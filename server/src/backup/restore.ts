@@ -23,11 +23,15 @@ async function insertBatch(client: pg.ClientBase, tables: Table[], { table, colu
     return `(fields ->> ${index})::${type}`;
   });
   if (!known) throw new Error(`The backup has a table that its release does not: ${table}`);
-  await client.query(
-    `insert into ${table} (${columns.join()}) overriding system value
+  await client
+    .query(
+      `insert into ${table} (${columns.join()}) overriding system value
      select ${values.join()} from jsonb_array_elements($1) as fields`,
-    [JSON.stringify(rows)],
-  );
+      [JSON.stringify(rows)],
+    )
+    .catch((error: Error) => {
+      throw new Error(`The backup's ${table} cannot be loaded (${error.message}). Nothing was changed.`);
+    });
 }
 
 /**
@@ -57,6 +61,8 @@ export async function restore(database: Database, backup: Backup, { replace }: {
   await transact(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
     await clearDatabase(client, replace);
     await applyMigrations(client, ofBackup);
+    // Only a year can come first, so that no date is guessed at.
+    await client.query(`set local datestyle = 'ISO, YMD'`);
     // The backup has the rows that migrations make, and the totals that triggers keep.
     await loadInBulk(client, async (tables) => {
       for (const { name } of tables) await client.query(`delete from ${name}`);

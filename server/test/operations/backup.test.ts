@@ -101,7 +101,12 @@ test('data is replaced only when asked, and never by a damaged or foreign file',
 
   const bytes = readFileSync(file);
   const lines = gunzipSync(bytes).toString().split('\n');
+  const edited = (pattern, replacement) => gzipSync(lines.join('\n').replace(pattern, replacement));
   const bad = [
+    ['', 'not a back office backup'],
+    [Buffer.concat([bytes, bytes]), 'damaged'],
+    [edited(/"\d{4}-\d\d-\d\d /, '"06/01/2027 '), 'cannot be loaded (date/time field value out of range'],
+    [edited(',null]', ']'), 'damaged'],
     [bytes.subarray(0, -4), 'damaged'],
     [gzipSync(`${lines.slice(0, -2).join('\n')}\n`), 'damaged or cut short'],
     [gzipSync('{"rows": []}\n'), 'not a back office backup'],
