@@ -36,7 +36,7 @@ export async function startPostgres(roles = READY_ROLES) {
 
   const port = await freePort();
   const start = () => control('-o', `-p ${port} -c listen_addresses=127.0.0.1 -k ${folder}`, 'start');
-  const stop = () => control('-m', 'fast', 'stop');
+  const stop = (mode = 'fast') => control('-m', mode, 'stop');
   tool('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
   const administer = (statement) => tool('psql', '-h', folder, '-p', String(port), '-U', 'postgres', '-c', statement);

@@ -51,13 +51,20 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     });
   });
 
-  test('while the database restarts requests get 503, and then recover', async () => {
+  test('while the database restarts requests get 503, the one in flight too, and then recover', async () => {
     const { cluster, settings } = await privatePostgres();
     const server = await release.start(settings);
     const { manager, sale } = await openShop(server);
 
-    cluster.stop();
     const unavailable = refused(503, 'database_unavailable');
+    await withSql(settings, async (query) => {
+      // The lock keeps a sale inside its transaction until the database goes down.
+      await query('begin; lock table payments');
+      const inFlight = manager.attempt('createOrder', sale);
+      await vi.waitUntil(async () => (await query('select from pg_locks where not granted')).length > 0, 30_000);
+      cluster.stop('immediate');
+      expect(await inFlight).toMatchObject(unavailable);
+    });
     expect(await manager.attempt('createOrder', sale)).toMatchObject(unavailable);
     expect(await manager.attempt('getMe', {})).toMatchObject(unavailable);
     expect(await manager.attempt('getHealth', {})).toMatchObject(unavailable);
