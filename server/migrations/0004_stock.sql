@@ -25,13 +25,14 @@ create table stock_items (
   reorder_level numeric(15, 4) not null default 0,
   avg_unit_cost_minor bigint not null default 0,
   counted_at timestamptz(3),
-  -- Not indexed, so that a sale changes no index of this table.
   low boolean not null generated always as (on_hand <= reorder_level) stored,
   unique (brand_id, store_id, id),
   constraint stock_items_item_key unique (item_id, store_id),
   foreign key (brand_id, store_id) references stores (brand_id, id),
   foreign key (brand_id, item_id) references items (brand_id, id)
 ) with (fillfactor = 50);
+-- Every phone polls the low levels. No index has on_hand, so a sale changes none unless a level becomes low.
+create index on stock_items (brand_id, store_id) where low;
 call app.protect_by_store('stock_items', 'select, insert, update');
 
 -- Whether a store that the caller lacks has a level of the item.

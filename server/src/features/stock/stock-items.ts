@@ -1,4 +1,5 @@
 import { Refusal, routes, type StockItem } from '@backoffice/core';
+import { sql } from 'kysely';
 import { refuseOn } from '../../db/errors';
 import { inStores, matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
@@ -24,7 +25,8 @@ export const stockItemHandlers = [
       .where(inStores(context, 'stockItems'))
       .where('items.brandId', '=', context.brand.id)
       .where(matches('nameKey', q));
-    return fetchPage(low === undefined ? found : found.where('low', '=', low), page, {
+    // A literal, which a prepared statement needs to use the index of low levels.
+    return fetchPage(low === undefined ? found : found.where('low', '=', sql.lit(low)), page, {
       by: { nameKey: 'text', 'stockItems.id': 'uuid' },
     });
   }),
