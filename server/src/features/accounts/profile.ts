@@ -1,4 +1,6 @@
 import { routes, type Me } from '@backoffice/core';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/query-builder';
 import { hasChanges } from '../../db/rows';
 import { asSystem, lookUp } from '../../db/system';
@@ -7,8 +9,7 @@ import { memberSearchKey } from '../members/rows';
 import { lockUser, userColumns } from './users';
 
 async function readMe(db: Db, userId: string, now: string): Promise<Me> {
-  const user = await db.selectFrom('users').select(userColumns).where('id', '=', userId).executeTakeFirstOrThrow();
-  const places = await db
+  const ofUser = db
     .selectFrom('memberships as m')
     .innerJoin('brands as b', 'b.id', 'm.brandId')
     .select([
@@ -22,17 +23,24 @@ async function readMe(db: Db, userId: string, now: string): Promise<Me> {
       'm.status',
       'm.expiresAt',
     ])
-    .where('m.email', '=', user.email)
+    .whereRef('m.email', '=', sql.ref('users.email'))
     .where('m.status', '!=', 'removed')
     .orderBy('b.name')
-    .orderBy('b.id')
-    .execute();
+    .orderBy('b.id');
+  // One query, since every phone polls this.
+  const { places, ...user } = await db
+    .selectFrom('users')
+    .select(userColumns)
+    .select(jsonArrayFrom(ofUser).as('places'))
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   return {
     user,
     memberships: places.filter((place) => place.status === 'active'),
-    invites: places.flatMap(({ expiresAt, ...place }) =>
-      expiresAt && expiresAt > now ? [{ ...place, expiresAt }] : [],
-    ),
+    invites: places.flatMap((place) => {
+      const expiresAt = place.expiresAt && new Date(place.expiresAt).toISOString();
+      return expiresAt && expiresAt > now ? [{ ...place, expiresAt }] : [];
+    }),
   };
 }
 
