@@ -1,4 +1,5 @@
 export * from './ChoiceBox';
+export * from './DeleteButton';
 export { Field, FieldError, FieldWithAction } from './Field';
 export * from './FormFields';
 export * from './FormNumber';

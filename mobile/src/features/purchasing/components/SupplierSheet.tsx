@@ -1,8 +1,7 @@
 import { routes, type Supplier } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, FormText } from '@/components/form';
-import { Button, confirm, toast } from '@/components/ui';
-import { useAction } from '@/hooks/useSave';
+import { DeleteButton, FormSheet, FormText } from '@/components/form';
+import { toast } from '@/components/ui';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 
@@ -16,7 +15,6 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
   const { t } = useTranslation('purchasing');
   const { t: common } = useTranslation();
   const { brandId } = useScope();
-  const { run, isSaving } = useAction();
   const form = useSaveForm({
     schema: routes.createSupplier.input.omit({ brandId: true }),
     values: {
@@ -35,15 +33,6 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
       onClose();
     },
   });
-  async function remove({ id, name }: Supplier) {
-    const isSure = await confirm({
-      icon: 'trash-outline',
-      title: t('deleteSupplierTitle', { name }),
-      detail: t('deleteSupplierDetail'),
-      confirmLabel: common('delete'),
-    });
-    if (isSure && (await run((send) => send(routes.deleteSupplier, { id }), t('supplierDeleted')))) onClose();
-  }
   return (
     <FormSheet form={form} title={t(supplier ? 'editSupplier' : 'addSupplier')} onClose={onClose}>
       <FormText form={form} name="name" kind="name" label={common('name')} />
@@ -51,12 +40,12 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
       <FormText form={form} name="email" kind="email" label={common('email')} />
       <FormText form={form} name="notes" kind="notes" label={common('notes')} />
       {supplier && (
-        <Button
-          kind="danger"
-          icon="trash-outline"
+        <DeleteButton
           label={t('deleteSupplier')}
-          busy={isSaving}
-          onPress={() => remove(supplier)}
+          question={{ title: t('deleteSupplierTitle', { name: supplier.name }), detail: t('deleteSupplierDetail') }}
+          remove={(send) => send(routes.deleteSupplier, { id: supplier.id })}
+          done={t('supplierDeleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>

@@ -4,11 +4,10 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormChoice, FormMoment, FormScreen, FormText, StoreField } from '@/components/form';
-import { Button, confirm, Fact, Loaded, Section, toast } from '@/components/ui';
+import { DeleteButton, FormChoice, FormMoment, FormScreen, FormText, StoreField } from '@/components/form';
+import { Fact, Loaded, Section, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useAll } from '@/hooks/useRead';
-import { useAction } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useScope } from '@/hooks/useScope';
 import { useStoreName } from '@/hooks/useStores';
@@ -34,7 +33,6 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const format = useFormat();
   const hoursText = useHoursText();
   const storeName = useStoreName();
-  const { run, isSaving: isDeleting } = useAction();
   const [isDeleted, setIsDeleted] = useState(false);
   const saved = shift && clockValues(shift, timezone);
 
@@ -72,15 +70,6 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   if (shift && !memberOptions.some(({ value }) => value === shift.memberId))
     memberOptions.push({ value: shift.memberId, label: format.person(shift.memberName), detail: undefined });
 
-  async function remove({ id, memberName, start }: Shift) {
-    const isConfirmed = await confirm({
-      icon: 'trash-outline',
-      title: t('deleteTitle'),
-      detail: t('deleteDetail', { name: format.person(memberName), day: format.date(start) }),
-      confirmLabel: common('delete'),
-    });
-    if (isConfirmed) setIsDeleted(await run((send) => send(routes.deleteShift, { id }), t('deleted')));
-  }
   // Leaves after the render in which the form stops guarding what was typed.
   useEffect(() => {
     if (isDeleted) back();
@@ -123,12 +112,15 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
         <FormText form={form} name="note" kind="notes" label={common('note')} />
       </Section>
       {shift && (
-        <Button
-          kind="danger"
-          icon="trash-outline"
+        <DeleteButton
           label={t('deleteShift')}
-          busy={isDeleting}
-          onPress={() => remove(shift)}
+          question={{
+            title: t('deleteTitle'),
+            detail: t('deleteDetail', { name: format.person(shift.memberName), day: format.date(shift.start) }),
+          }}
+          remove={(send) => send(routes.deleteShift, { id: shift.id })}
+          done={t('deleted')}
+          onDeleted={() => setIsDeleted(true)}
         />
       )}
     </FormScreen>

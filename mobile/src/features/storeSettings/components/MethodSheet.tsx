@@ -1,8 +1,8 @@
 import { paymentMethodTypes, routes, type PaymentMethod } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormChips, FormSheet, FormText } from '@/components/form';
-import { Button, confirm, Fact, Text, toast } from '@/components/ui';
+import { DeleteButton, FormChips, FormSheet, FormText } from '@/components/form';
+import { Button, Fact, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useSave';
 import { useSaveForm } from '@/hooks/useSaveForm';
 
@@ -19,15 +19,6 @@ function MethodActions({ method: { id, name, enabled, used }, onToggled, onDelet
     if (await run((send) => send(routes.updatePaymentMethod, { id, enabled: !enabled }), t('common:saved')))
       onToggled();
   }
-  async function remove() {
-    const isSure = await confirm({
-      icon: 'trash-outline',
-      title: t('deleteMethod', { name }),
-      detail: t('deleteDetail'),
-      confirmLabel: t('common:delete'),
-    });
-    if (isSure && (await run((send) => send(routes.deletePaymentMethod, { id }), t('methodDeleted')))) onDeleted();
-  }
   return (
     <View className="gap-2">
       <View className="flex-row gap-3">
@@ -39,7 +30,14 @@ function MethodActions({ method: { id, name, enabled, used }, onToggled, onDelet
           onPress={toggle}
         />
         {!used && (
-          <Button kind="danger" className="flex-1" label={t('common:delete')} disabled={isSaving} onPress={remove} />
+          <DeleteButton
+            className="flex-1"
+            label={t('common:delete')}
+            question={{ title: t('deleteMethod', { name }), detail: t('deleteDetail') }}
+            remove={(send) => send(routes.deletePaymentMethod, { id })}
+            done={t('methodDeleted')}
+            onDeleted={onDeleted}
+          />
         )}
       </View>
       {used && <Text kind="caption">{t('usedHint')}</Text>}
