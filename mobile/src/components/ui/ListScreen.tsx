@@ -65,15 +65,16 @@ export function ListScreen<Item>({
       <FlatList
         data={list.data}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => row(item, index)}
+        // Not a gap: the list loses its place when the view starts between two rows, and mounts them all.
+        renderItem={({ item, index }) => <View className="pb-3">{row(item, index)}</View>}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
         windowSize={7}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerClassName="gap-3 p-4"
-        ListHeaderComponent={lead}
+        contentContainerClassName="px-4 pb-1 pt-4"
+        ListHeaderComponent={lead && <View className="pb-3">{lead}</View>}
         ListEmptyComponent={
           <View>
             <Loaded reading={list}>{() => <Placeholder {...(search?.q || isFiltered ? noMatches : empty)} />}</Loaded>
