@@ -1,4 +1,4 @@
-import { routes } from '@backoffice/core';
+import { limits, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, IconCircle, ListScreen, RowCard } from '@/components/ui';
@@ -21,7 +21,8 @@ export function InventoryScreen() {
   const [onlyLow, setOnlyLow] = useState(false);
   const list = useList(
     routes.listStockItems,
-    { ...storeFilter, q: search.q, low: onlyLow || undefined },
+    // A long first page, since it is what there will be offline.
+    { ...storeFilter, q: search.q, low: onlyLow || undefined, limit: limits.pageSize },
     { live: true },
   );
   const add = can('stock.edit') && { label: t('addItem'), onPress: () => open('StockItemForm') };
