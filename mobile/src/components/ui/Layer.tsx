@@ -19,7 +19,7 @@ export const Layer = ({ label, onClose, isCovered, children }: LayerProps) => (
     animationType={Platform.OS === 'web' ? 'none' : 'fade'}
     onRequestClose={onClose}
     aria-label={label}
-    aria-hidden={isCovered}
+    aria-hidden={Platform.OS === 'web' && isCovered}
   >
     {children}
   </Modal>

@@ -1,0 +1,122 @@
+import androidDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Modal, Platform } from 'react-native';
+import { navigator } from '@/navigation/useOpen';
+import { createBusiness } from '../../../server/test/support/people';
+import { createProduct, createStock, sell } from '../../../server/test/support/sales';
+import { enterAs, fill, see, seeHeading, server, settle, tap } from '../setup/app';
+
+let business;
+let product;
+
+beforeAll(async () => {
+  business = await createBusiness(server);
+  product = await createProduct(business, { name: 'Mug', priceMinor: 123_450 });
+  await sell(business, product);
+});
+
+async function openAsManager(name, params = undefined) {
+  await enterAs(business.manager);
+  act(() => navigator.navigate(name, params));
+  await settle();
+}
+
+test('photos are asked for only on adding one, and a refusal is explained with a link to settings', async () => {
+  await openAsManager('ProductEdit', { id: product.id });
+  await screen.findByRole('button', { name: 'Add photo' });
+  expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  await tap('Add photo');
+  await see('No access to your photos');
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('an allowed photo is cropped square, shrunk to a JPEG and saved with the product', async () => {
+  const saveAsync = jest.fn(async () => ({ uri: `${__dirname}/../../assets/icon.png` }));
+  const editor = {
+    resize: jest.fn(() => editor),
+    renderAsync: async () => ({ saveAsync, release() {} }),
+    release() {},
+  };
+  ImageManipulator.manipulate.mockReturnValue(editor);
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a.heic', width: 4000, mimeType: 'image/heic' }],
+  });
+
+  await openAsManager('ProductEdit', { id: product.id });
+  await tap('Add photo');
+  await screen.findByRole('button', { name: 'Change photo' });
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsEditing: true, aspect: [1, 1] }),
+  );
+  expect(editor.resize).toHaveBeenCalledWith({ width: 640 });
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  await tap('Save');
+  await waitFor(async () =>
+    expect((await business.owner.call('getProduct', { id: product.id })).photoUrl).toBeTruthy(),
+  );
+});
+
+test('Export PDF prints the totals on screen and hands the file to the share sheet', async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
+  await openAsManager('Reports');
+  await see('$1,234.50');
+  await tap('Export PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(printToFileAsync.mock.calls[0][0].html).toContain('$1,234.50');
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^file:.*\.pdf$/),
+    expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+  );
+
+  printToFileAsync.mockRejectedValue(new Error('No space left'));
+  await tap('Export PDF');
+  await screen.findByRole('button', { name: 'Export PDF', busy: false });
+  await see(/Couldn.t .*PDF/);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('going back asks before a sheet or a form loses what was typed', async () => {
+  const leaveLayer = () =>
+    Platform.OS === 'android'
+      ? fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose')
+      : fireEvent(screen.getAllByRole('heading').at(-1), 'accessibilityEscape');
+  const { id } = await createStock(business, { name: 'Beans' });
+  await openAsManager('StockMovements', { id });
+  await tap(/^Count/);
+  await fill('Counted quantity', '46');
+  leaveLayer();
+  await seeHeading('Discard your changes?');
+  leaveLayer();
+  expect(await screen.findByLabelText('Counted quantity')).toHaveDisplayValue('46');
+  leaveLayer();
+  await tap('Discard');
+  await waitFor(() => expect(screen.queryByLabelText('Counted quantity')).toBeNull());
+
+  await tap('Edit item');
+  await fill('Name', 'Decaf');
+  // What Android's back button does.
+  act(() => navigator.goBack());
+  await tap('Keep editing');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Decaf');
+});
+
+test('the date picker gives the day that was picked', async () => {
+  const timestamp = new Date(2031, 2, 9, 12).getTime();
+  androidDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
+  await openAsManager('NewShift', { day: '2031-03-01' });
+  await tap(/Mar 1, 2031/);
+  if (Platform.OS === 'ios') {
+    act(() => screen.UNSAFE_getByType('RNDateTimePicker').props.onChange({ nativeEvent: { timestamp } }));
+    await tap('Done');
+  }
+  await screen.findByRole('button', { name: /Mar 9, 2031/ });
+});

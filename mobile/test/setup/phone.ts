@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** What the phone holds and how its owner answers. The mocks of native modules read and write this. */
+export const phone = {
+  keychain: new Map(),
+  region: 'US',
+  allowsNotifications: true,
+  notifications: [],
+  useLastTap: create(() => ({ response: null })),
+};
