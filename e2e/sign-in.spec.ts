@@ -11,6 +11,10 @@ test('a forgotten password is reset with the operator’s code while the server 
   await signIn(page, email, 'a guess');
   await see(page, 'The email or password is wrong');
   await expectAccessible(page);
+  await tap(page, 'Sign up');
+  await see(page, 'Create your account');
+  await expectAccessible(page);
+  await tap(page, 'Sign in');
   await tap(page, 'Forgot password');
   await fill(page, 'Email', email);
   await tap(page, 'Mail me a code');
