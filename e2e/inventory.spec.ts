@@ -44,6 +44,11 @@ test('waste and a correction move the level, flag it, and say who and why', asyn
   await tap(page, 'Low stock', 'radio');
   await expect(rows(page, /Reorder at/)).toHaveText([/Whole milk.*-1\.7 l.*Negative/]);
   await expectAccessible(page);
+
+  await tap(page, 'All', 'radio');
+  await tap(page, 'Home', 'tab');
+  await tap(page, 'Low stock: 1');
+  await expect(page.getByRole('radio', { name: 'Low stock' })).toBeChecked();
 });
 
 test('an owner in All stores stocks a second store with an item that the brand has', async ({ page, business }) => {

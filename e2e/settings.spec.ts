@@ -186,7 +186,7 @@ test('each role sees only its own settings', async ({ browser, baseURL }) => {
       .poll(() =>
         page.getByRole('button').evaluateAll((buttons) => buttons.map(({ ariaLabel }) => ariaLabel.split(',')[0])),
       )
-      .toEqual(['Profile', 'Language', 'My access', ...links, 'Sign out']);
+      .toEqual(['Profile', 'Language', 'My access', ...links, 'Sign out', 'Request data deletion']);
     await expectAccessible(page);
     await page.close();
   }

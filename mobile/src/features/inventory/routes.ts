@@ -4,7 +4,7 @@ import { StockItemFormScreen } from './screens/StockItemFormScreen';
 import { StockMovementsScreen } from './screens/StockMovementsScreen';
 
 export interface InventoryParams {
-  Inventory: undefined;
+  Inventory: { onlyLow: boolean } | undefined;
   StockItemForm: { id: string } | undefined;
   StockMovements: { id: string };
 }

@@ -13,7 +13,9 @@ export function Greeting() {
   const { membership, role, storeId } = useScope();
   const name = useSession().me?.user.name ?? '';
   const [roleName, storeName] = [useRoleName(), useStoreName()];
-  const place = `${storeId ? (storeName(storeId) ?? '') : t('common:allStores')} · ${membership.brandName}`;
+  const place = [storeId ? storeName(storeId) : t('common:allStores'), membership.brandName]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -4,19 +4,22 @@ import { View } from 'react-native';
 import { Figure, Figures } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpen } from '@/navigation/useOpen';
+import { isOnline } from '@/services/api/connection';
 
 /** The server leaves out the figures that the person may not see. */
 export function Tiles({ summary }: { summary: Summary }) {
   const { t } = useTranslation('home');
   const { open } = useOpen();
   const { money, number } = useFormat();
+  // Only the whole list is fetched ahead for offline use.
+  const openLowStock = () => open('Inventory', { onlyLow: Boolean(summary.lowStockCount) && isOnline() });
   const amounts = [
     ['sales', summary.salesTotalMinor, 'trending-up', 'green', () => open('Reports', { period: 'today' })],
     ['cash', summary.cashInDrawerMinor, 'cash-outline', 'teal', () => open('CashDrawer')],
   ] as const;
   const counts = [
     ['orders', summary.orderCount, 'receipt-outline', 'blue', () => open('Orders')],
-    ['low', summary.lowStockCount, 'warning-outline', 'amber', () => open('Inventory')],
+    ['low', summary.lowStockCount, 'warning-outline', 'amber', openLowStock],
     ['purchases', summary.openPurchaseOrders, 'cart-outline', 'violet', () => open('Purchasing')],
   ] as const;
   function row(tiles: typeof amounts | typeof counts, write: (value: number) => string) {

@@ -1,12 +1,11 @@
 import { limits, routes } from '@backoffice/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, IconCircle, ListScreen, RowCard } from '@/components/ui';
 import { useList } from '@/hooks/useRead';
 import { useScope } from '@/hooks/useScope';
 import { useSearch } from '@/hooks/useSearch';
 import { useStoreName } from '@/hooks/useStores';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen, useParams } from '@/navigation/useOpen';
 import { LevelPill, needsAttention } from '../components/LevelPill';
 import { useUnits } from '../useUnits';
 
@@ -18,7 +17,7 @@ export function InventoryScreen() {
   const { quantity } = useUnits();
   const storeName = useStoreName();
   const search = useSearch();
-  const [onlyLow, setOnlyLow] = useState(false);
+  const { onlyLow = false } = useParams<'Inventory'>() ?? {};
   const list = useList(
     routes.listStockItems,
     // A long first page, since it is what there will be offline.
@@ -48,7 +47,7 @@ export function InventoryScreen() {
             { value: true, label: t('lowStock') },
           ]}
           value={onlyLow}
-          onChange={setOnlyLow}
+          onChange={(chosen) => open('Inventory', { onlyLow: chosen })}
         />
       }
       isFiltered={onlyLow}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, LinkRow, Screen, Section } from '@/components/ui';
+import { DeletionButton } from '@/features/account/components/DeletionButton';
 import { AlertsSwitch } from '@/features/alerts/components/AlertsSwitch';
 import { useScope } from '@/hooks/useScope';
 import { useOpen } from '@/navigation/useOpen';
@@ -43,7 +44,8 @@ export function SettingsScreen() {
         </Section>
       )}
       {canOpen('StoreForm') && <StoreSection />}
-      <Button kind="danger" icon="log-out-outline" label={t('account:signOut')} onPress={signOut} />
+      <Button kind="outline" icon="log-out-outline" label={t('account:signOut')} onPress={signOut} />
+      <DeletionButton />
     </Screen>
   );
 }
