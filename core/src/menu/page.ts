@@ -37,6 +37,8 @@ export const menuWordings = {
     en: 'Check the address, or ask the shop for its link.',
     es: 'Revisa la dirección o pide el enlace a la tienda.',
   },
+  unavailable: { en: 'The menu can’t be shown right now', es: 'No se puede mostrar el menú ahora' },
+  unavailableHint: { en: 'Try again in a moment.', es: 'Inténtalo en un momento.' },
   closedHint: { en: 'Please order in the store, or come back later.', es: 'Pide en la tienda o vuelve más tarde.' },
   emptyMenu: { en: 'Nothing on the menu yet', es: 'Aún no hay nada en el menú' },
   emptyMenuHint: { en: 'Please come back later.', es: 'Vuelve más tarde.' },

@@ -68,6 +68,10 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     expect(await manager.attempt('createOrder', sale)).toMatchObject(unavailable);
     expect(await manager.attempt('getMe', {})).toMatchObject(unavailable);
     expect(await manager.attempt('getHealth', {})).toMatchObject(unavailable);
+    expect(await manager.attempt('getMenu', { slug: 'airport' })).toMatchObject({
+      status: 503,
+      body: expect.stringContaining('<h1>The menu can’t be shown right now'),
+    });
     expect(await release.run(settings)).toEqual(failedWith('DATABASE_URL cannot be opened'));
     cluster.start();
     await vi.waitFor(() => manager.call('getHealth', {}), 30_000);

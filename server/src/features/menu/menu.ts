@@ -1,7 +1,7 @@
-import { Refusal, routes } from '@backoffice/core';
+import { errorTable, Refusal, routes } from '@backoffice/core';
 import { asMenuVisitor } from '../../http/guard';
 import { handlePublic } from '../../http/handlers';
-import { menuPage, unknownMenuPage } from './page';
+import { menuPage, noticePage } from './page';
 import { readMenu } from './read-menu';
 
 const CONTENT_POLICY = [
@@ -22,8 +22,9 @@ export const menuHandler = handlePublic(routes.getMenu, async (visit, { slug }) 
   try {
     return menuPage(await asMenuVisitor(visit, { slug, lock: 'none' }, readMenu), { slug, language, locale });
   } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
-    visit.setStatus(404);
-    return unknownMenuPage(language);
+    // A customer gets a page, not the API's JSON.
+    if (!(error instanceof Refusal)) throw error;
+    visit.setStatus(errorTable[error.code].status);
+    return noticePage(error.code === 'not_found' ? 'unknownMenu' : 'unavailable', language);
   }
 });

@@ -94,12 +94,12 @@ export const menuPage = (menu: Menu, reader: Reader): string =>
       ${contentOf(menu, reader)}`,
   );
 
-export const unknownMenuPage = (language: Language): string =>
+export const noticePage = (notice: 'unknownMenu' | 'unavailable', language: Language): string =>
   page(
     language,
-    say(words.unknownMenu, language),
+    say(words[notice], language),
     html`<main class="notice">
-      <h1>${say(words.unknownMenu, language)}</h1>
-      <p>${say(words.unknownMenuHint, language)}</p>
+      <h1>${say(words[notice], language)}</h1>
+      <p>${say(words[`${notice}Hint`], language)}</p>
     </main>`,
   );
