@@ -7,6 +7,8 @@ export interface LayerProps {
   onClose: () => void;
   /** Hides it from a browser's screen reader. A phone's reads only the top layer anyway. */
   isCovered?: boolean;
+  /** Needed to open the share sheet or the photo picker from it: iOS would show them behind an ordinary layer. */
+  opensSystemSheet?: boolean;
   children: ReactNode;
 }
 

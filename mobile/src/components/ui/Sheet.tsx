@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Layer } from './Layer';
+import { Layer, type LayerProps } from './Layer';
 import { Overlays, useIsCovered } from './Overlays';
 import { Scroller, type ScrollerProps } from './Scroller';
 import { Text } from './Text';
 
-export interface SheetProps {
+export interface SheetProps extends Pick<LayerProps, 'opensSystemSheet'> {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -19,13 +19,21 @@ export interface SheetProps {
 }
 
 /** A bottom sheet. Render it only while it is open. */
-export function Sheet({ title, onClose, children, footer, holdsList, submitCount }: SheetProps & ScrollerProps) {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  holdsList,
+  opensSystemSheet,
+  submitCount,
+}: SheetProps & ScrollerProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const id = useId();
   const isCovered = useIsCovered(id);
   return (
-    <Layer label={title} onClose={onClose} isCovered={isCovered}>
+    <Layer label={title} onClose={onClose} isCovered={isCovered} opensSystemSheet={opensSystemSheet}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-ink/50">
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
         <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: bottom }}>
