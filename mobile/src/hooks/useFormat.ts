@@ -11,8 +11,10 @@ const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const { currency = 'XXX', timezone = 'local' } = useContext(ScopeContext) ?? {};
-  const locale = localeFor(i18n.language);
+  const { language } = i18n;
   return useMemo(() => {
+    // A blocking native call, too slow for each drawing of each row.
+    const locale = localeFor(language);
     const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: limits.quantityDecimals });
     /** Takes an ISO time, or a YYYY-MM-DD day. */
     const moment = (iso: string, style: Intl.DateTimeFormatOptions) =>
@@ -29,5 +31,5 @@ export function useFormat() {
       today: () => dayOf(new Date().toISOString(), timezone),
       person: (name: string) => (name === DELETED_USER_NAME ? t('deletedUser') : name),
     };
-  }, [locale, currency, timezone, t]);
+  }, [language, currency, timezone, t]);
 }

@@ -44,7 +44,8 @@ function OrderFlow({ title, store }: StorePageProps) {
         data={steps}
         keyExtractor={(step) => step}
         onDragEnd={({ data, from, to }) => void (from !== to && change(data))}
-        activationDistance={8}
+        // Well past the 8 to 10 points at which a phone starts to scroll, or the drag would take those swipes too.
+        activationDistance={20}
         containerStyle={{ flex: 1 }}
         contentContainerStyle={{ padding: 16 }}
         ListHeaderComponent={
