@@ -4,11 +4,15 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { Linking, Modal, Platform } from 'react-native';
 import { navigator } from '@/navigation/useOpen';
+import { signOut } from '@/services/auth/sign-in';
 import { createBusiness } from '../../../server/test/support/people';
 import { createProduct, createStock, sell } from '../../../server/test/support/sales';
 import { enterAs, fill, see, seeHeading, server, settle, tap } from '../setup/app';
+import { phone } from '../setup/phone';
 
 let business;
 let product;
@@ -65,15 +69,29 @@ test('an allowed photo is cropped square, shrunk to a JPEG and saved with the pr
   );
 });
 
-test('Export PDF prints the totals on screen and hands the file to the share sheet', async () => {
-  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
-  await openAsManager('Reports');
+const cachedPdfs = () => readdirSync(phone.cacheFolder, { recursive: true }).filter((name) => name.endsWith('.pdf'));
+
+/** Returns the shared file's address. */
+async function exportPdf() {
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const uri = `${phone.cacheFolder}/random.pdf`;
+    writeFileSync(uri, html);
+    return { uri };
+  });
   await see('$1,234.50');
+  shareAsync.mockClear();
   await tap('Export PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  expect(printToFileAsync.mock.calls[0][0].html).toContain('$1,234.50');
+  return shareAsync.mock.calls[0][0];
+}
+
+test('Export PDF prints the totals on screen and hands the file to the share sheet', async () => {
+  await openAsManager('Reports');
+  const shared = await exportPdf();
+  expect(readFileSync(shared, 'utf8')).toContain('$1,234.50');
+  expect(basename(shared)).toMatch(/^Report \d{4}-\d\d-\d\d to \d{4}-\d\d-\d\d\.pdf$/);
   expect(shareAsync).toHaveBeenCalledWith(
-    expect.stringMatching(/^file:.*\.pdf$/),
+    shared,
     expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
   );
 
@@ -82,6 +100,32 @@ test('Export PDF prints the totals on screen and hands the file to the share she
   await screen.findByRole('button', { name: 'Export PDF', busy: false });
   await see(/Couldn.t .*PDF/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a PDF is on the paper of the phone’s region, and only the last is kept, until sign-out', async () => {
+  await openAsManager('Reports');
+  await exportPdf();
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 612, height: 792 }));
+
+  const region = jest.replaceProperty(phone, 'region', 'ZW');
+  await exportPdf();
+  region.restore();
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(cachedPdfs()).toHaveLength(1);
+
+  await act(() => signOut());
+  expect(cachedPdfs()).toEqual([]);
+});
+
+test('the menu preview offers another try when its page fails or the phone ends it', async () => {
+  const page = () => screen.findByLabelText('Online menu');
+  await openAsManager('MenuPreview');
+  fireEvent(await page(), 'httpError', { nativeEvent: { statusCode: 404 } });
+  for (const event of ['error', 'httpError', 'contentProcessDidTerminate', 'renderProcessGone']) {
+    fireEvent(await page(), event, { nativeEvent: { statusCode: 502 } });
+    await tap('Try again');
+  }
+  expect((await page()).props.source.uri).toContain(`${server.origin}/menu/`);
 });
 
 test('going back asks before a sheet or a form loses what was typed', async () => {

@@ -49,13 +49,32 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-jest.mock('expo-file-system', () => ({
-  File: class extends Blob {
-    constructor(path) {
-      super([require('node:fs').readFileSync(path)]);
-    }
-  },
-}));
+// Real files, in a temporary folder. As on a phone, creating what exists or deleting what does not is an error.
+jest.mock('expo-file-system', () => {
+  const fs = require('node:fs');
+  const pathOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+  return {
+    Paths: { cache: require('./phone').phone.cacheFolder },
+    Directory: class {
+      constructor(...parts) {
+        this.uri = pathOf(parts);
+      }
+      get exists() {
+        return fs.existsSync(this.uri);
+      }
+      create = () => fs.mkdirSync(this.uri);
+      delete = () => fs.rmSync(this.uri, { recursive: true });
+    },
+    File: class extends Blob {
+      constructor(...parts) {
+        const uri = pathOf(parts);
+        super(fs.existsSync(uri) ? [fs.readFileSync(uri)] : []);
+        this.uri = uri;
+      }
+      move = async (target) => fs.renameSync(this.uri, target.uri);
+    },
+  };
+});
 
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({ open: jest.fn() }));

@@ -1,5 +1,6 @@
 const { fork } = require('node:child_process');
-const { readFileSync } = require('node:fs');
+const { mkdtempSync, readFileSync } = require('node:fs');
+const { tmpdir } = require('node:os');
 
 // PGlite crashes inside Jest, so the server has a process of its own.
 const startServer = () =>
@@ -23,5 +24,9 @@ async function compileStyles() {
 
 module.exports = async () => {
   const [origin, styles] = await Promise.all([startServer(), compileStyles()]);
-  Object.assign(process.env, { TEST_SERVER_ORIGIN: origin, TEST_STYLES: JSON.stringify(styles) });
+  Object.assign(process.env, {
+    TEST_SERVER_ORIGIN: origin,
+    TEST_STYLES: JSON.stringify(styles),
+    TEST_FOLDER: mkdtempSync(`${tmpdir()}/phone-`),
+  });
 };

@@ -1,1 +1,6 @@
-module.exports = () => globalThis.testServer.disconnect();
+const { rmSync } = require('node:fs');
+
+module.exports = () => {
+  globalThis.testServer.disconnect();
+  rmSync(process.env.TEST_FOLDER, { recursive: true });
+};

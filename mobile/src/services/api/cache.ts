@@ -5,6 +5,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { rightsKey, useSession } from '@/services/auth/session';
 import { deviceStorage } from '@/storage/device';
+import { eraseExports } from '@/storage/exports';
 import { Unreachable } from './failures';
 
 export const POLL_MS = 15_000;
@@ -110,8 +111,9 @@ export async function openCache(): Promise<() => void> {
   return stop;
 }
 
-/** Drops one brand's data, or everything, from memory and from disk. */
+/** Drops one brand's data, or everything, from memory and from disk. An exported report goes either way. */
 export async function eraseCache(brandId?: string): Promise<void> {
   queryClient.removeQueries(brandId ? { queryKey: [brandId] } : {});
   await persister.removeClient();
+  eraseExports();
 }

@@ -15,5 +15,18 @@ export function WebPage({ url, title }: { url: string; title: string }) {
         action={{ label: t('tryAgain'), onPress: () => setHasFailed(false) }}
       />
     );
-  return <WebView source={{ uri: url }} aria-label={title} startInLoadingState onError={() => setHasFailed(true)} />;
+  const fail = () => setHasFailed(true);
+  return (
+    <WebView
+      source={{ uri: url }}
+      aria-label={title}
+      startInLoadingState
+      onError={fail}
+      // Below 500 the server's own page says what is wrong.
+      onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && fail()}
+      // A phone short of memory ends the page's process, which leaves the view blank.
+      onContentProcessDidTerminate={fail}
+      onRenderProcessGone={fail}
+    />
+  );
 }

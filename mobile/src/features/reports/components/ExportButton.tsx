@@ -21,6 +21,7 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
 
   async function exportPdf() {
     const title = `${t('title')} – ${membership.brandName}`;
+    const { from, to } = filter.range;
     const totals = [
       { label: t('sales'), value: format.money(report.salesTotalMinor), strong: true },
       { label: t('orders'), value: format.number(report.orderCount) },
@@ -41,7 +42,7 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
     });
     setIsExporting(true);
     try {
-      await sharePdf(html, title);
+      await sharePdf(html, title, t(from === to ? 'dayFileName' : 'rangeFileName', { from, to }));
     } catch {
       toast({ tone: 'red', title: t('exportFailed') });
     } finally {

@@ -1,10 +1,17 @@
+import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { keepExport } from '@/storage/exports';
 
 // In points. iOS takes the page's margins from this option, and Android from the document's @page rule.
 const margins = { top: 40, right: 40, bottom: 40, left: 40 };
+const LETTER = { width: 612, height: 792 };
+const A4 = { width: 595, height: 842 };
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-export async function sharePdf(html: string, title: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, margins });
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
+export async function sharePdf(html: string, title: string, fileName: string): Promise<void> {
+  const paper = LETTER_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? LETTER : A4;
+  const { uri } = await printToFileAsync({ html, margins, ...paper });
+  const named = await keepExport(uri, `${fileName}.pdf`);
+  await shareAsync(named, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
 }
