@@ -6,10 +6,10 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { Linking, Modal, Platform } from 'react-native';
+import { Linking, Modal, Platform, Share } from 'react-native';
 import { navigator } from '@/navigation/useOpen';
 import { signOut } from '@/services/auth/sign-in';
-import { createBusiness } from '../../../server/test/support/people';
+import { createBusiness, signUp } from '../../../server/test/support/people';
 import { createProduct, createStock, sell } from '../../../server/test/support/sales';
 import { enterAs, fill, see, seeHeading, server, settle, tap } from '../setup/app';
 import { phone } from '../setup/phone';
@@ -163,4 +163,17 @@ test('the date picker gives the day that was picked', async () => {
     await tap('Done');
   }
   await screen.findByRole('button', { name: /Mar 9, 2031/ });
+});
+
+test('an invitation goes to the share sheet with a link and a code that work', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const [{ manager }, person] = await Promise.all([createBusiness(server), signUp(server)]);
+  await enterAs(manager);
+  await tap('Team', 'tab');
+  await tap('Invite');
+  await fill('Email', person.email);
+  await tap('Invite');
+  await tap('Share');
+  const [, id, code] = /#invite=(\S+)&code=(\S+)/.exec(share.mock.calls[0][0].message);
+  expect(await person.call('acceptInvite', { id, code })).toMatchObject({ role: 'staff', status: 'active' });
 });

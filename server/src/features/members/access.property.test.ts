@@ -121,14 +121,15 @@ const byId = (seats) =>
   Object.fromEntries(seats.map(({ id, status, role, storeIds }) => [id, { status, role, storeIds }]));
 
 function replay(log) {
-  const seats = {};
+  const seats = new Map();
   for (const { membershipId, action, before, after } of log.toReversed()) {
-    if (before) expect(seats[membershipId], `before "${action}"`).toMatchObject(before);
-    const status = { invited: 'invited', accepted: 'active', created: 'active' }[action] ?? seats[membershipId].status;
-    if (after) seats[membershipId] = { ...after, status };
-    else delete seats[membershipId];
+    if (before) expect(seats.get(membershipId), `before "${action}"`).toMatchObject(before);
+    const status =
+      { invited: 'invited', accepted: 'active', created: 'active' }[action] ?? seats.get(membershipId).status;
+    if (after) seats.set(membershipId, { ...after, status });
+    else seats.delete(membershipId);
   }
-  return seats;
+  return Object.fromEntries(seats);
 }
 
 async function checkBrand({ people, brandId }) {

@@ -15,6 +15,7 @@ export function InvitationSheet({ invitation, onClose }: { invitation: Invitatio
   return (
     <Sheet
       title={t('code')}
+      opensSystemSheet
       onClose={onClose}
       footer={code && <Button icon="share-outline" label={t('share')} onPress={share} />}
     >

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { permissions, permissionTable, reachOf, roles } from '@backoffice/core';
 import { expect, test } from 'vitest';
-import { permissions, permissionTable, reachOf, roles } from './permissions';
 
 const words = { brand: 'yes', stores: 'own stores', self: 'self', none: 'no' };
 
@@ -9,7 +9,7 @@ const cell = (role, permission) => {
   return words[reachOf(role, permission)] + (narrower ? ` (${narrower})` : '');
 };
 
-// After a change to the table: npx vitest run core/src/access --update
+// After a change to the table: npx vitest run sweep/docs --update
 test('docs/access.md holds the permission table', async () => {
   const rows = permissions.map((permission) => [
     permissionTable[permission].wording.en,
