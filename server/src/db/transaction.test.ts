@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../test/support/server';
+import { openInMemory } from './embedded';
 import { inOneTrip } from './query-builder';
 import { asSystem, lookUp } from './system';
 import { read } from './transaction';
@@ -31,6 +32,13 @@ test('a read ends though no request follows it', async () => {
   const dropped = await (other ?? database.pool).query(`set lock_timeout = '20s'; drop table watched`);
   other?.release();
   expect(dropped.at(-1).command).toBe('DROP');
+});
+
+test('the embedded database closes straight after a read', async () => {
+  const embedded = await openInMemory();
+  await read(embedded, 'select', () => Promise.resolve());
+  await embedded.close();
+  expect(embedded.pool.ended).toBe(true);
 });
 
 test('statements sent in one trip run in order, and fail with the first one’s error', async () => {
