@@ -31,8 +31,6 @@ create table stock_items (
   foreign key (brand_id, store_id) references stores (brand_id, id),
   foreign key (brand_id, item_id) references items (brand_id, id)
 ) with (fillfactor = 50);
--- Every phone polls the low levels. No index has on_hand, so a sale changes none unless a level becomes low.
-create index on stock_items (brand_id, store_id) where low;
 call app.protect_by_store('stock_items', 'select, insert, update');
 
 -- Whether a store that the caller lacks has a level of the item.

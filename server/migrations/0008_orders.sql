@@ -40,9 +40,7 @@ create index on orders (store_id, channel, created_at, number, id);
 create index on orders (brand_id, channel, created_at, number, id);
 create index on orders (store_id, status, channel, created_at, number, id);
 create index on orders (brand_id, status, channel, created_at, number, id);
--- Holds all that a customer's spend needs, and lets their list skip other stores' orders without reading them.
-create index on orders (customer_id, created_at, number, id, store_id) include (brand_id, sales_minor, sale_count)
-  where customer_id is not null;
+create index on orders (customer_id, created_at) where customer_id is not null;
 create index on orders (store_id, created_at) where status not in ('completed', 'cancelled');
 call app.protect_by_store('orders', 'select, insert, update');
 

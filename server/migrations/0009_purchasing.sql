@@ -26,7 +26,6 @@ create table purchase_orders (
 create index on purchase_orders (store_id, seq);
 create index on purchase_orders (brand_id, seq);
 create index on purchase_orders (store_id, status, seq);
-create index on purchase_orders (brand_id, status, seq);
 create index on purchase_orders (supplier_id);
 call app.protect_by_store('purchase_orders', 'select, insert, update');
 
