@@ -6,9 +6,10 @@ import { hasChanges, notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 
-// Not EXISTS, which the planner may answer by hashing every payment ever made.
-const isUsed = sql<boolean>`
-  (select method_id from payments where method_id = payment_methods.id order by method_id limit 1) is not null`;
+// A range in order needs the index. Given EXISTS or =, the planner may read every payment for an unused method.
+const isUsed = sql<boolean>`(
+  select method_id from payments where method_id between payment_methods.id and payment_methods.id
+  order by method_id limit 1) is not null`;
 
 const methods = (context: MemberContext) =>
   context.db
