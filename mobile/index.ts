@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 import './src/theme/global.css';
-import { App } from './src/App';
+import { App } from './src/app';
 
 registerRootComponent(App);

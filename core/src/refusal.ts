@@ -11,7 +11,7 @@ import { menuErrors } from './menu/errors';
 import { purchasingErrors } from './purchasing/errors';
 import { shiftsErrors } from './shifts/errors';
 import { reportsErrors } from './reports/errors';
-import { say, type Language, type WordingValues } from './text/language';
+import { fillWording, type Language, type WordingValues } from './text/language';
 
 const table = {
   ...generalErrors,
@@ -51,12 +51,12 @@ export class Refusal extends Error {
     readonly code: ErrorCode,
     readonly about: RefusalAbout = {},
   ) {
-    super(say(errorTable[code], 'en', about.details));
+    super(fillWording(errorTable[code], 'en', about.details));
   }
 
   bodyIn(language: Language): ErrorBody {
     const { field, fields, details } = this.about;
-    const message = say(errorTable[this.code], language, details);
+    const message = fillWording(errorTable[this.code], language, details);
     return { error: { code: this.code, message, fields: field ? { [field]: message } : fields, details } };
   }
 }

@@ -4,7 +4,7 @@ import { can, type Permission, type Role } from './permissions';
 const protectedBy = new WeakMap<z.core.$ZodType, Permission>();
 
 /** Marks a reply field that is absent for roles without the permission. */
-export function needs<Field extends z.ZodType>(permission: Permission, field: Field): z.ZodOptional<Field> {
+export function protectedField<Field extends z.ZodType>(permission: Permission, field: Field): z.ZodOptional<Field> {
   const optional = field.optional();
   protectedBy.set(optional, permission);
   return optional;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { needs } from '../access/protected-fields';
+import { protectedField } from '../access/protected-fields';
 import { resource } from '../contract/crud';
 import { id, name, note, percentage, searchText } from '../contract/fields';
 import { brandList, pageOf, paging } from '../contract/lists';
@@ -49,7 +49,7 @@ const store = z.object({
   menuUrl: z.string(),
   orderFlow: z.array(z.string()),
   receiptFooter: z.string(),
-  defaultTaxRatePct: needs('catalog.edit', z.number()),
+  defaultTaxRatePct: protectedField('catalog.edit', z.number()),
 });
 export type Store = z.output<typeof store>;
 

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { say, type Language, type Wording, type WordingValues } from '../text/language';
+import { fillWording, type Language, type Wording, type WordingValues } from '../text/language';
 
 /** The options of a `refine` that fails with this sentence, beside `field` if given. */
 export const problem = (wording: Wording, field?: string) => ({ params: { wording }, path: field ? [field] : [] });
@@ -61,7 +61,7 @@ export const problemsIn =
   (language: Language) =>
   (issue: z.core.$ZodRawIssue): string => {
     const [wording, values] = wordingOf(issue);
-    return say(wording, language, values);
+    return fillWording(wording, language, values);
   };
 
 const MOST_FIELDS_NAMED = 50;

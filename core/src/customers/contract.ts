@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { needs } from '../access/protected-fields';
+import { protectedField } from '../access/protected-fields';
 import { resource } from '../contract/crud';
 import { clearable, email, id, name, note, phone, searchText } from '../contract/fields';
 import { brandList, pageOf } from '../contract/lists';
@@ -25,9 +25,9 @@ const pointAdjustment = z.object({
   at: z.string(),
 });
 const fullCustomer = customer.extend({
-  totalSpendMinor: needs('customers.history', z.number()),
-  visitCount: needs('customers.history', z.number()),
-  latestAdjustments: needs('customers.edit', z.array(pointAdjustment)),
+  totalSpendMinor: protectedField('customers.history', z.number()),
+  visitCount: protectedField('customers.history', z.number()),
+  latestAdjustments: protectedField('customers.edit', z.array(pointAdjustment)),
 });
 export type FullCustomer = z.output<typeof fullCustomer>;
 

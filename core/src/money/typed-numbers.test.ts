@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readTypedMoney, readTypedNumber, say, writeTypedNumber } from '..';
+import { readTypedMoney, readTypedNumber, fillWording, writeTypedNumber } from '..';
 
 test.each([
   ['2,69', 'EUR', 269],
@@ -34,7 +34,7 @@ test.each(['', 'abc', '1,2,3', '1 2', '1e5', '5k', '1.2.3,4', '--1', '2.6999'])(
 
 test('a number that reads two ways names both', () => {
   const { problem, values } = readTypedNumber('1,250', 4);
-  expect(say(problem, 'en', values)).toBe('This could be 1250, or 1,250 with decimals. Type 1250 or 1,25');
+  expect(fillWording(problem, 'en', values)).toBe('This could be 1250, or 1,250 with decimals. Type 1250 or 1,25');
 });
 
 test('whatever is written for editing reads back unchanged', () => {

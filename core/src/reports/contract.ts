@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { needs } from '../access/protected-fields';
+import { protectedField } from '../access/protected-fields';
 import { day, nothing } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { pageOf, storeList, storeQuery } from '../contract/lists';
@@ -10,12 +10,12 @@ import type { Wording } from '../text/language';
 import { isWithinReportLimit, type DayRange } from './ranges';
 
 const summary = z.object({
-  salesTotalMinor: needs('reports.read', z.number()),
-  orderCount: needs('reports.read', z.number()),
-  cashInDrawerMinor: needs('cash.manage', z.number()),
+  salesTotalMinor: protectedField('reports.read', z.number()),
+  orderCount: protectedField('reports.read', z.number()),
+  cashInDrawerMinor: protectedField('cash.manage', z.number()),
   lowStockCount: z.number(),
-  openPurchaseOrders: needs('purchasing.manage', z.number()),
-  unfinishedOrderCount: needs('orders.manage', z.number()),
+  openPurchaseOrders: protectedField('purchasing.manage', z.number()),
+  unfinishedOrderCount: protectedField('orders.manage', z.number()),
   nextShift: shiftEntity.nullable(),
 });
 export type Summary = z.output<typeof summary>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { needs } from '../access/protected-fields';
+import { protectedField } from '../access/protected-fields';
 import { resource } from '../contract/crud';
 import { amount, flag, id, name, note, quantity, searchText, signedQuantity } from '../contract/fields';
 import { brandList, pageOf, paging, storeList } from '../contract/lists';
@@ -23,8 +23,8 @@ const stockItem = z.object({
   onHand: z.number(),
   reorderLevel: z.number(),
   low: z.boolean(),
-  avgUnitCostMinor: needs('costs.read', z.number()),
-  costPer: needs('costs.read', z.number()),
+  avgUnitCostMinor: protectedField('costs.read', z.number()),
+  costPer: protectedField('costs.read', z.number()),
 });
 export type StockItem = z.output<typeof stockItem>;
 const stockItemFields = z.strictObject({

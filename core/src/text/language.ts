@@ -5,7 +5,7 @@ export type Language = (typeof languages)[number];
 export type Wording = Record<Language, string>;
 export type WordingValues = Record<string, string | number>;
 
-export function say(wording: Wording, language: Language, values: WordingValues = {}): string {
+export function fillWording(wording: Wording, language: Language, values: WordingValues = {}): string {
   return wording[language].replace(/\{\{(\w+)\}\}/g, (_, key: string) => String(values[key] ?? ''));
 }
 

@@ -5,22 +5,22 @@ import { errorTable, languageOf, languages, type ErrorCode, type Language } from
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { accountStrings } from '@/features/account/strings';
+import { accountsStrings } from '@/features/accounts/strings';
 import { alertsStrings } from '@/features/alerts/strings';
 import { authStrings } from '@/features/auth/strings';
 import { brandsStrings } from '@/features/brands/strings';
-import { cashStrings } from '@/features/cash/strings';
+import { paymentsStrings } from '@/features/payments/strings';
 import { catalogStrings } from '@/features/catalog/strings';
 import { customersStrings } from '@/features/customers/strings';
 import { homeStrings } from '@/features/home/strings';
-import { inventoryStrings } from '@/features/inventory/strings';
+import { stockStrings } from '@/features/stock/strings';
 import { ordersStrings } from '@/features/orders/strings';
 import { purchasingStrings } from '@/features/purchasing/strings';
 import { reportsStrings } from '@/features/reports/strings';
 import { settingsStrings } from '@/features/settings/strings';
 import { shiftsStrings } from '@/features/shifts/strings';
-import { storeSettingsStrings } from '@/features/storeSettings/strings';
-import { teamStrings } from '@/features/team/strings';
+import { storeSettingsStrings } from '@/features/store-settings/strings';
+import { membersStrings } from '@/features/members/strings';
 import { commonStrings } from './common';
 
 const errorsIn = (language: Language) =>
@@ -36,17 +36,17 @@ export const stringsIn = (language: Language) => ({
   auth: authStrings[language],
   brands: brandsStrings[language],
   home: homeStrings[language],
-  team: teamStrings[language],
-  account: accountStrings[language],
+  members: membersStrings[language],
+  accounts: accountsStrings[language],
   settings: settingsStrings[language],
   catalog: catalogStrings[language],
   orders: ordersStrings[language],
-  inventory: inventoryStrings[language],
+  stock: stockStrings[language],
   purchasing: purchasingStrings[language],
   shifts: shiftsStrings[language],
   reports: reportsStrings[language],
   customers: customersStrings[language],
-  cash: cashStrings[language],
+  payments: paymentsStrings[language],
   storeSettings: storeSettingsStrings[language],
 });
 

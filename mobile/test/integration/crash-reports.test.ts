@@ -3,7 +3,7 @@ import { routes } from '@backoffice/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { navigator } from '@/navigation/useOpen';
+import { navigator } from '@/navigation/use-open';
 import { call } from '@/services/api/client';
 import { startCrashReports } from '@/services/crash-reports';
 import { createBusiness, PASSWORD } from '../../../server/test/support/people';

@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { Linking, Modal, Platform, Share } from 'react-native';
-import { navigator } from '@/navigation/useOpen';
+import { navigator } from '@/navigation/use-open';
 import { signOut } from '@/services/auth/sign-in';
 import { createBusiness, signUp } from '../../../server/test/support/people';
 import { createProduct, createStock, sell } from '../../../server/test/support/sales';

@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { layoutFor } from '@/navigation/layout';
 import { screens } from '@/navigation/screens';
-import { navigator } from '@/navigation/useOpen';
+import { navigator } from '@/navigation/use-open';
 import { useSession } from '@/services/auth/session';
 import { createBusiness, signUp } from '../../../server/test/support/people';
 import { createStockedProduct, sell } from '../../../server/test/support/sales';

@@ -4,7 +4,7 @@ import { format } from 'node:util';
 import { AppState } from 'react-native';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
-import { App } from '@/App';
+import { App } from '@/app';
 import { useServerAddress } from '@/config/server-address';
 import { useAlerts } from '@/features/alerts/state';
 import { queryClient } from '@/services/api/cache';

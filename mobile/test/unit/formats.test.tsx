@@ -1,8 +1,8 @@
 import '@/i18n';
 import { renderHook } from '@testing-library/react-native';
 import i18next from 'i18next';
-import { useFormat } from '@/hooks/useFormat';
-import { ScopeContext, scopeOf } from '@/hooks/useScope';
+import { useFormat } from '@/hooks/use-format';
+import { ScopeContext, scopeOf } from '@/hooks/use-scope';
 import { phone } from '../setup/phone';
 
 const SALE_TIME = '2026-03-11T01:30:00Z';

@@ -26,5 +26,7 @@ export function matches(column: string, search: string | undefined): Expression<
 }
 
 /** A value that the planner cannot see. It plans a statement anew on every run while a list's length or a null helps. */
-export const opaque = <Value>(value: Value, type: 'integer' | 'uuid' | 'uuid[]' | 'text[]'): Expression<Value> =>
-  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
+export const hiddenFromPlanner = <Value>(
+  value: Value,
+  type: 'integer' | 'uuid' | 'uuid[]' | 'text[]',
+): Expression<Value> => sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;

@@ -1,7 +1,7 @@
 import { field, Refusal, type Page } from '@backoffice/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { opaque } from './filters';
+import { hiddenFromPlanner } from './filters';
 
 const keyTypes = {
   text: z.string().refine(field.isStorable),
@@ -38,7 +38,7 @@ export function limitToPage<Tables, From extends keyof Tables, Row>(
 ): SelectQueryBuilder<Tables, From, Row> {
   const columns = Object.keys(by).map((column) => sql.ref(column));
   const types = Object.values(by);
-  let page = query.limit(hidesLimit ? opaque(limit + 1, 'integer') : limit + 1);
+  let page = query.limit(hidesLimit ? hiddenFromPlanner(limit + 1, 'integer') : limit + 1);
   for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
   if (cursor !== undefined) {
     const values = decodeCursor(cursor, types);

@@ -8,7 +8,7 @@ export const asSystem = <Result>(database: Database, work: (db: Db) => Promise<R
   transact(database, 'begin', ({ db }) => work(db));
 
 /** Like `asSystem`, for reads that need no transaction. */
-export const lookUp = <Result>(database: Database, work: (db: Db) => Promise<Result>): Promise<Result> =>
+export const readAsSystem = <Result>(database: Database, work: (db: Db) => Promise<Result>): Promise<Result> =>
   withoutTransaction(database, ({ db }) => work(db));
 
 /** Waits out the brands' writes, in an order that cannot deadlock. Read memberships only afterwards. */

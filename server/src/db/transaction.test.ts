@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startTestServer } from '../../test/support/server';
 import { openInMemory } from './embedded';
 import { inOneTrip } from './query-builder';
-import { asSystem, lookUp } from './system';
+import { asSystem, readAsSystem } from './system';
 import { read } from './transaction';
 
 const server = await startTestServer();
@@ -15,7 +15,7 @@ const readNarrowed = () =>
 
 test.each([
   ['a bare query', () => server.query(STATE)],
-  ['a look-up', async () => (await lookUp(database, (db) => sql.raw(STATE).execute(db))).rows],
+  ['a look-up', async () => (await readAsSystem(database, (db) => sql.raw(STATE).execute(db))).rows],
   ['a transaction', async () => (await asSystem(database, (db) => sql.raw(STATE).execute(db))).rows],
 ])('%s straight after a read has none of its scope', async (_, next) => {
   for (let round = 0; round < 20; round++) {

@@ -2,23 +2,23 @@ import type { Grant, Language } from '@backoffice/core';
 import type { Db } from '../db/query-builder';
 import type { Caller } from '../security/tokens';
 import type { Services } from '../services';
-import type { Claim } from './idempotency';
+import type { KeyedWrite } from './idempotency';
 
 /** A request before any transaction is open. */
-export interface Visit {
+export interface IncomingRequest {
   services: Services;
   language: Language;
   /** The language with the client's region, for writing money. */
   locale: string;
   /** The client's network address, for limits. */
   address: string;
-  claim: Claim | undefined;
+  keyedWrite: KeyedWrite | undefined;
   setHeader: (name: string, value: string) => void;
   /** For a page, which says what went wrong itself. */
   setStatus: (status: number) => void;
 }
 
-export interface SignedInVisit extends Visit {
+export interface SignedInRequest extends IncomingRequest {
   caller: Caller;
   /** The bytes of an upload. */
   file?: Buffer;

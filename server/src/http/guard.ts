@@ -2,10 +2,10 @@ import { can, hasStore, Refusal, type Permission, type RecordKind, type Role, ty
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Db } from '../db/query-builder';
-import { lookUp } from '../db/system';
+import { readAsSystem } from '../db/system';
 import { read, transact, type Work } from '../db/transaction';
 import type { Services } from '../services';
-import type { MemberContext, MenuContext, SignedInVisit, Visit } from './context';
+import type { MemberContext, MenuContext, SignedInRequest, IncomingRequest } from './context';
 
 export interface Target {
   kind: RecordKind;
@@ -37,13 +37,13 @@ function enter<Found, Result>(
   return lock === 'none' ? read(database, call, inside) : transact(database, `begin; ${call}`, inside);
 }
 
-export function demand(member: { role: Role }, permission: Permission): void {
+export function requireRight(member: { role: Role }, permission: Permission): void {
   if (!can(member.role, permission)) throw new Refusal('forbidden');
 }
 
 /** Reads the sign-in and the membership afresh, checks the right and the store, and runs `work` under that scope. */
 export function asMember<Result>(
-  { services, caller, language }: SignedInVisit,
+  { services, caller, language }: SignedInRequest,
   { permission, target, lock }: { permission: Permission; target: Target; lock: LockMode },
   work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
@@ -53,7 +53,7 @@ export function asMember<Result>(
     if (entry.awaitsDeletion) throw new Refusal('deletion_pending');
     const { brand, member, memberId, storeId, storeIds, userId } = entry;
     if (!memberId || (target.claimedBrandId ?? brand.id) !== brand.id) throw new Refusal('not_found');
-    demand(member, permission);
+    requireRight(member, permission);
     if (storeId && !hasStore(member, storeId)) throw new Refusal('store_forbidden');
     return work({
       db,
@@ -71,7 +71,7 @@ export function asMember<Result>(
 
 /** Runs `work` under the scope of one public menu's store. */
 export function asMenuVisitor<Result>(
-  { services }: Visit,
+  { services }: IncomingRequest,
   { slug, lock }: { slug: string; lock: LockMode },
   work: (context: MenuContext) => Promise<Result>,
 ): Promise<Result> {
@@ -83,8 +83,8 @@ export function asMenuVisitor<Result>(
 }
 
 /** For routes that concern the account and no one brand. */
-export async function checkSignIn({ services, caller }: SignedInVisit, route: Route): Promise<void> {
-  const signIn = await lookUp(services.database, (db) =>
+export async function checkSignIn({ services, caller }: SignedInRequest, route: Route): Promise<void> {
+  const signIn = await readAsSystem(services.database, (db) =>
     db
       .selectFrom('signIns')
       .innerJoin('users', 'users.id', 'signIns.userId')

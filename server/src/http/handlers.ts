@@ -1,12 +1,15 @@
 import type { Permission, Role, Route, RouteInput, RouteOutput } from '@backoffice/core';
-import type { MemberContext, SignedInVisit, Visit } from './context';
+import type { MemberContext, SignedInRequest, IncomingRequest } from './context';
 import { asMember, checkSignIn, type Target } from './guard';
-import { once } from './idempotency';
+import { runOncePerKey } from './idempotency';
 
 /** A route with its guard and its work. `role` picks the fields that the reply keeps. */
 export interface Handler {
   route: Route;
-  answer: (visit: Visit & Partial<SignedInVisit>, input: object) => Promise<{ body: unknown; role?: Role }>;
+  answer: (
+    request: IncomingRequest & Partial<SignedInRequest>,
+    input: object,
+  ) => Promise<{ body: unknown; role?: Role }>;
 }
 
 type Reply<R extends Route> = R extends { serves: string } ? string | Buffer : RouteOutput<R>;
@@ -22,12 +25,12 @@ type Replay<R extends Route> = (context: MemberContext, recordId: string) => Pro
 
 interface Steps<R extends Route, Prepared> {
   /** Slow work such as hashing or resizing: after a first guard check, before the transaction. */
-  prepare?: (visit: SignedInVisit, input: RouteInput<R>) => Promise<Prepared>;
+  prepare?: (request: SignedInRequest, input: RouteInput<R>) => Promise<Prepared>;
   run: Run<R, Prepared>;
   /** Reads the record afresh, for a repeat under an idempotency key. */
   replay?: Replay<R>;
   /** Slow work such as mail, after the commit. */
-  finish?: (visit: SignedInVisit, result: Result<R>) => Promise<RouteOutput<R>>;
+  finish?: (request: SignedInRequest, result: Result<R>) => Promise<RouteOutput<R>>;
 }
 
 type Work<R extends Route, Prepared> =
@@ -49,39 +52,39 @@ export function handle<R extends Route & { access: Permission }, Prepared = unde
   const lock = route.method === 'GET' ? 'none' : route.changesAccess ? 'exclusive' : 'shared';
   return {
     route,
-    async answer(anyVisit, anyInput) {
-      const [visit, input] = [anyVisit as SignedInVisit, anyInput as RouteInput<R>];
+    async answer(anyRequest, anyInput) {
+      const [request, input] = [anyRequest as SignedInRequest, anyInput as RouteInput<R>];
       const guard = { permission: route.access, target: targetOf(route, anyInput) };
-      if (steps.prepare) await asMember(visit, { ...guard, lock: 'none' }, () => Promise.resolve());
-      const prepared = (await steps.prepare?.(visit, input)) as Prepared;
-      const { result, role } = await asMember(visit, { ...guard, lock }, async (context) => ({
+      if (steps.prepare) await asMember(request, { ...guard, lock: 'none' }, () => Promise.resolve());
+      const prepared = (await steps.prepare?.(request, input)) as Prepared;
+      const { result, role } = await asMember(request, { ...guard, lock }, async (context) => ({
         role: context.member.role,
-        result: (await once(context, context.userId, visit.claim, {
+        result: (await runOncePerKey(context, context.userId, request.keyedWrite, {
           run: () => steps.run(context, input, prepared) as Promise<{ id: string }>,
           replay: (recordId) => steps.replay?.(context, recordId) as Promise<{ id: string }>,
         })) as Result<R>,
       }));
-      return { body: steps.finish ? await steps.finish(visit, result) : result, role };
+      return { body: steps.finish ? await steps.finish(request, result) : result, role };
     },
   };
 }
 
 export function handleSignedIn<R extends Route & { access: 'signedIn' }>(
   route: R,
-  work: (visit: SignedInVisit, input: RouteInput<R>) => Promise<Reply<R>>,
+  work: (request: SignedInRequest, input: RouteInput<R>) => Promise<Reply<R>>,
 ): Handler {
   return {
     route,
-    async answer(visit, input) {
-      await checkSignIn(visit as SignedInVisit, route);
-      return { body: await work(visit as SignedInVisit, input as RouteInput<R>) };
+    async answer(request, input) {
+      await checkSignIn(request as SignedInRequest, route);
+      return { body: await work(request as SignedInRequest, input as RouteInput<R>) };
     },
   };
 }
 
 export function handlePublic<R extends Route & { access: 'public' }>(
   route: R,
-  work: (visit: Visit, input: RouteInput<R>) => Promise<Reply<R>>,
+  work: (request: IncomingRequest, input: RouteInput<R>) => Promise<Reply<R>>,
 ): Handler {
-  return { route, answer: async (visit, input) => ({ body: await work(visit, input as RouteInput<R>) }) };
+  return { route, answer: async (request, input) => ({ body: await work(request, input as RouteInput<R>) }) };
 }

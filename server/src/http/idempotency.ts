@@ -4,19 +4,19 @@ import type { Keys } from '../security/keys';
 
 export const IDEMPOTENCY_DAYS = 7;
 
-export interface Claim {
+export interface KeyedWrite {
   route: string;
   key: string;
   digest: string;
 }
 
-export function claimOf(
+export function keyedWriteOf(
   keys: Keys,
   route: Route,
   header: unknown,
   input: object,
   file: Buffer | undefined,
-): Claim | undefined {
+): KeyedWrite | undefined {
   if (route.method !== 'POST' || header === undefined) return undefined;
   if (typeof header !== 'string' || !/^[ -~]{1,255}$/.test(header))
     throw new Refusal('invalid_input', { field: 'Idempotency-Key' });
@@ -30,17 +30,17 @@ export function claimOf(
 }
 
 /** Runs a write unless its key has been used, in the write's own transaction. A simultaneous repeat waits for the first. */
-export async function once<Result extends { id: string } | void>(
+export async function runOncePerKey<Result extends { id: string } | void>(
   { db, now }: { db: Db; now: string },
   callerId: string,
-  claim: Claim | undefined,
+  keyedWrite: KeyedWrite | undefined,
   write: { run: () => Promise<Result>; replay: (recordId: string) => Promise<Result> },
 ): Promise<Result> {
-  if (!claim) return write.run();
-  const key = { callerId, route: claim.route, key: claim.key };
+  if (!keyedWrite) return write.run();
+  const key = { callerId, route: keyedWrite.route, key: keyedWrite.key };
   const isFirst = await db
     .insertInto('idempotencyKeys')
-    .values({ ...key, digest: claim.digest, createdAt: now })
+    .values({ ...key, digest: keyedWrite.digest, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('key')
     .executeTakeFirst();
@@ -59,6 +59,6 @@ export async function once<Result extends { id: string } | void>(
     .select(['digest', 'recordId'])
     .where((where) => where.and(key))
     .executeTakeFirstOrThrow();
-  if (first.digest !== claim.digest) throw new Refusal('idempotency_mismatch');
+  if (first.digest !== keyedWrite.digest) throw new Refusal('idempotency_mismatch');
   return first.recordId === null ? (undefined as Result) : write.replay(first.recordId);
 }

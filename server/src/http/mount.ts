@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { accessTokenReader, type Caller } from '../security/tokens';
 import type { Services } from '../services';
 import type { Handler } from './handlers';
-import { claimOf } from './idempotency';
+import { keyedWriteOf } from './idempotency';
 import { readInput, readUpload } from './input';
 
 declare module 'fastify' {
@@ -73,7 +73,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
         const locale = localeOf(request.headers['accept-language']);
         const input = readInput(route, request, language);
         const file = route.upload && (await readUpload(request));
-        const claim = claimOf(services.keys, route, request.headers['idempotency-key'], input, file);
+        const keyedWrite = keyedWriteOf(services.keys, route, request.headers['idempotency-key'], input, file);
         const setHeader = (name: string, value: string) => void reply.header(name, value);
         const setStatus = (status: number) => void reply.status(status);
         setHeader('cache-control', 'no-store');
@@ -86,7 +86,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
             locale,
             address: normalizeIP(request.ip),
             caller: request.caller,
-            claim,
+            keyedWrite,
             file,
             setHeader,
             setStatus,

@@ -2,7 +2,7 @@ import { errorTable, routes } from '@backoffice/core';
 import { expect, test } from 'vitest';
 import { signUp, visitor } from '../support/people';
 import { startTestServer } from '../support/server';
-import { memberCases } from '../sweep/member-cases';
+import { memberCases } from '../sweep/cases';
 import { publicCases, signedInCases } from '../sweep/open-cases';
 import { createWorld, fresh, newName } from '../sweep/world';
 import { fieldsOfRoute, valueAt } from './fields';

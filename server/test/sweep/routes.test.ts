@@ -2,7 +2,8 @@ import { routes, successStatus } from '@backoffice/core';
 import { describe, expect, test } from 'vitest';
 import { refused, signUp } from '../support/people';
 import { startTestServer } from '../support/server';
-import { memberCases } from './member-cases';
+import { memberCases } from './cases';
+import { rightsOfRole } from './rights';
 import { publicCases, signedInCases } from './open-cases';
 import { createWorld, fresh } from './world';
 
@@ -53,10 +54,10 @@ async function ask(person, name, input) {
 }
 
 function expectedStatus(name, who, where) {
-  const { allowed, isBrandWide } = memberCases[name];
+  const { right, isBrandWide } = memberCases[name];
   if (who === 'nobody') return 401;
   if (where === 'otherBrand' || ['stranger', 'invited', 'removed'].includes(who)) return 404;
-  if (!allowed.includes(who)) return 403;
+  if (!rightsOfRole[who].includes(right)) return 403;
   if (where === 'otherStore' && !isBrandWide && who !== 'owner') return 403;
   return successStatus(routes[name]);
 }

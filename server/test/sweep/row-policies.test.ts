@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { transact } from '../../src/db/transaction';
 import { startTestServer } from '../support/server';
+import { furnishEveryTable } from './cases';
 import { createWorld } from './world';
 
 const server = await startTestServer();
-const { people, ownStore, otherStore } = await createWorld(server);
+const { people, ownStore, otherStore, otherBrand } = await createWorld(server);
+for (const place of [ownStore, otherStore, otherBrand]) await furnishEveryTable(place);
 
 const tables = await server.query(`
   select c.relname as name, c.relrowsecurity as protected,

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { IconName } from './Icon';
+import type { IconName } from './icon';
 
 export interface Question {
   icon: IconName;

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { NoticeText } from './Notice';
+import type { NoticeText } from './notice';
 
 export interface Toast extends NoticeText {
   onPress?: () => void;

@@ -1,8 +1,8 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { SignInScreen } from './screens/SignInScreen';
-import { SignUpScreen } from './screens/SignUpScreen';
-import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
-import { AcceptInviteScreen } from './screens/AcceptInviteScreen';
+import { SignInScreen } from './screens/sign-in-screen';
+import { SignUpScreen } from './screens/sign-up-screen';
+import { ResetPasswordScreen } from './screens/reset-password-screen';
+import { AcceptInviteScreen } from './screens/accept-invite-screen';
 
 export interface AuthParams {
   SignIn: undefined;

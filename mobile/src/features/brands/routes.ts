@@ -1,9 +1,9 @@
 import type { Store } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
-import { BrandPickerScreen } from './screens/BrandPickerScreen';
-import { NewBrandScreen } from './screens/NewBrandScreen';
-import { StorePickerScreen } from './screens/StorePickerScreen';
-import { StoreFormScreen } from './screens/StoreFormScreen';
+import { BrandPickerScreen } from './screens/brand-picker-screen';
+import { NewBrandScreen } from './screens/new-brand-screen';
+import { StorePickerScreen } from './screens/store-picker-screen';
+import { StoreFormScreen } from './screens/store-form-screen';
 
 export interface BrandsParams {
   BrandPicker: undefined;

@@ -1,8 +1,8 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { CatalogScreen } from './screens/CatalogScreen';
-import { CategoriesScreen } from './screens/CategoriesScreen';
-import { MenuPreviewScreen } from './screens/MenuPreviewScreen';
-import { ProductEditScreen } from './screens/ProductEditScreen';
+import { CatalogScreen } from './screens/catalog-screen';
+import { CategoriesScreen } from './screens/categories-screen';
+import { MenuPreviewScreen } from './screens/menu-preview-screen';
+import { ProductEditScreen } from './screens/product-edit-screen';
 
 export interface CatalogParams {
   Catalog: undefined;

@@ -1,6 +1,6 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
-import { CustomersScreen } from './screens/CustomersScreen';
+import { CustomerDetailScreen } from './screens/customer-detail-screen';
+import { CustomersScreen } from './screens/customers-screen';
 
 export interface CustomersParams {
   Customers: undefined;

@@ -1,5 +1,5 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { HomeScreen } from './screens/HomeScreen';
+import { HomeScreen } from './screens/home-screen';
 
 export interface HomeParams {
   Home: undefined;

@@ -1,7 +1,7 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { OrderDetailScreen } from './screens/OrderDetailScreen';
-import { OrdersScreen } from './screens/OrdersScreen';
-import { RecordSaleScreen } from './screens/RecordSaleScreen';
+import { OrderDetailScreen } from './screens/order-detail-screen';
+import { OrdersScreen } from './screens/orders-screen';
+import { RecordSaleScreen } from './screens/record-sale-screen';
 
 export interface OrdersParams {
   Orders: undefined;

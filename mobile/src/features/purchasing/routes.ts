@@ -1,10 +1,10 @@
 import type { PurchaseOrder } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
-import { PurchaseOrderFormScreen } from './screens/PurchaseOrderFormScreen';
-import { PurchaseOrderScreen } from './screens/PurchaseOrderScreen';
-import { PurchaseReceiptScreen } from './screens/PurchaseReceiptScreen';
-import { PurchasingScreen } from './screens/PurchasingScreen';
-import { SuppliersScreen } from './screens/SuppliersScreen';
+import { PurchaseOrderFormScreen } from './screens/purchase-order-form-screen';
+import { PurchaseOrderScreen } from './screens/purchase-order-screen';
+import { PurchaseReceiptScreen } from './screens/purchase-receipt-screen';
+import { PurchasingScreen } from './screens/purchasing-screen';
+import { SuppliersScreen } from './screens/suppliers-screen';
 
 // The forms take the order as it was on screen, so that a reread cannot shift the lines being typed in.
 export interface PurchasingParams {

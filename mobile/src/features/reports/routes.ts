@@ -1,7 +1,7 @@
 import type { QuickRange } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
-import { PerformanceScreen } from './screens/PerformanceScreen';
-import { ReportsScreen } from './screens/ReportsScreen';
+import { PerformanceScreen } from './screens/performance-screen';
+import { ReportsScreen } from './screens/reports-screen';
 
 export interface ReportsParams {
   Reports: { period: QuickRange } | undefined;

@@ -1,5 +1,5 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import { SettingsScreen } from './screens/SettingsScreen';
+import { SettingsScreen } from './screens/settings-screen';
 
 export interface SettingsParams {
   Settings: undefined;

@@ -1,7 +1,7 @@
 import type { Shift } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
-import { EditShiftScreen, NewShiftScreen } from './screens/ShiftFormScreens';
-import { ShiftsScreen } from './screens/ShiftsScreen';
+import { EditShiftScreen, NewShiftScreen } from './screens/shift-form-screens';
+import { ShiftsScreen } from './screens/shifts-screen';
 
 export interface ShiftsParams {
   /** Shows the week of this day, or else of today. */

@@ -2,7 +2,7 @@ import { Refusal, routes } from '@backoffice/core';
 import type { Db } from '../../db/query-builder';
 import { asSystem, lockBrands } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
-import { hasOwner, settleBrand } from '../members/changes';
+import { hasOwner, followLossOfRights } from '../members/changes';
 import { lockUser } from './users';
 
 /** The person's active memberships, read once their brands are locked. */
@@ -59,7 +59,7 @@ export const deletionHandlers = [
         ];
         throw new Refusal('sole_owner', { details: { brands, brandIds } });
       }
-      for (const { brandId, id } of memberships) await settleBrand({ db, now, brandId, actorId: id });
+      for (const { brandId, id } of memberships) await followLossOfRights({ db, now, brandId, actorId: id });
       await db.deleteFrom('signIns').where('userId', '=', caller.userId).execute();
     }),
   ),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/query-builder';
 import { asSystem, lockBrands } from '../../db/system';
 import type { Services } from '../../services';
-import { endMembership, settleBrand } from '../members/changes';
+import { endMembership, followLossOfRights } from '../members/changes';
 import { memberSearchKey } from '../members/rows';
 import { lockMemberships } from './deletion';
 import { daysBefore } from './expiry';
@@ -21,7 +21,7 @@ async function eraseAccount(db: Db, user: { id: string; email: string }, now: st
   for (const membership of await traces.where('status', '!=', 'removed').execute()) {
     const change = { db, now, brandId: membership.brandId, actorId: membership.id };
     await endMembership(change, membership, 'erased');
-    await settleBrand(change);
+    await followLossOfRights(change);
   }
   await db
     .updateTable('memberships')

@@ -1,4 +1,4 @@
-import { CODE_TRIES, Refusal, routes, say, type Language } from '@backoffice/core';
+import { CODE_TRIES, Refusal, routes, fillWording, type Language } from '@backoffice/core';
 import { asSystem } from '../../db/system';
 import { handlePublic, handleSignedIn } from '../../http/handlers';
 import { countAttempt } from '../../security/attempts';
@@ -56,7 +56,7 @@ export const passwordHandlers = [
     const reset = await issueResetCode(services, email);
     // Not awaited, so that the time taken does not tell whether the account exists.
     if (reset)
-      void services.mailer({ to: email, subject: subject[reset.locale], text: say(body, reset.locale, reset) });
+      void services.mailer({ to: email, subject: subject[reset.locale], text: fillWording(body, reset.locale, reset) });
   }),
 
   handlePublic(routes.resetPassword, async ({ services, address }, { email, code, newPassword }) => {

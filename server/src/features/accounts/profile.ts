@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/query-builder';
 import { hasChanges } from '../../db/rows';
-import { asSystem, lookUp } from '../../db/system';
+import { asSystem, readAsSystem } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
 import { memberSearchKey } from '../members/rows';
 import { lockUser, userColumns } from './users';
@@ -46,7 +46,7 @@ async function readMe(db: Db, userId: string, now: string): Promise<Me> {
 
 export const profileHandlers = [
   handleSignedIn(routes.getMe, ({ services, caller }) =>
-    lookUp(services.database, (db) => readMe(db, caller.userId, services.now())),
+    readAsSystem(services.database, (db) => readMe(db, caller.userId, services.now())),
   ),
 
   handleSignedIn(routes.updateMe, ({ services, caller }, changes) =>

@@ -4,7 +4,7 @@ import type { Db } from '../../db/query-builder';
 import { notFound } from '../../db/rows';
 import { asSystem } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
-import { once } from '../../http/idempotency';
+import { runOncePerKey } from '../../http/idempotency';
 import { lockLivingUser } from '../accounts/users';
 import { logAccess } from '../members/access-log';
 import { memberSearchKey } from '../members/rows';
@@ -25,11 +25,11 @@ export const ownBrandHandlers = [
     ),
   ),
 
-  handleSignedIn(routes.createBrand, ({ services, caller, claim }, fields) =>
+  handleSignedIn(routes.createBrand, ({ services, caller, keyedWrite }, fields) =>
     asSystem(services.database, async (db) => {
       const now = services.now();
       const { id: userId, name, email } = await lockLivingUser(db, caller.userId);
-      return once({ db, now }, userId, claim, {
+      return runOncePerKey({ db, now }, userId, keyedWrite, {
         async run() {
           const brand = await db
             .insertInto('brands')

@@ -72,7 +72,7 @@ async function revokeOrphanedInvitations(change: AccessChange): Promise<void> {
 }
 
 /** Follows every loss of rights: ends the invitations that rested on them, and keeps `ownerId` on an owner. */
-export async function settleBrand(change: AccessChange): Promise<void> {
+export async function followLossOfRights(change: AccessChange): Promise<void> {
   const { db, brandId } = change;
   await revokeOrphanedInvitations(change);
   const longestStanding = owners(db, brandId)
@@ -92,5 +92,5 @@ export async function settleBrand(change: AccessChange): Promise<void> {
 /** Ends a member's change to roles. Under the exclusive lock, so two owners acting at once cannot both pass. */
 export async function concludeChange(change: AccessChange): Promise<void> {
   if (!(await hasOwner(change.db, change.brandId))) throw new Refusal('last_owner');
-  await settleBrand(change);
+  await followLossOfRights(change);
 }

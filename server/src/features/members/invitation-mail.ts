@@ -1,5 +1,5 @@
-import { INVITATION_DAYS, roleNames, say, type Invitation } from '@backoffice/core';
-import type { SignedInVisit } from '../../http/context';
+import { INVITATION_DAYS, roleNames, fillWording, type Invitation } from '@backoffice/core';
+import type { SignedInRequest } from '../../http/context';
 
 const subject = { en: 'You are invited to {{brand}}', es: 'Te invitaron a {{brand}}' };
 const body = {
@@ -9,7 +9,7 @@ const body = {
 
 /** The `finish` step of inviting and resending. The invitation stands whether or not the mail goes. */
 export async function mailInvitation(
-  { services, language }: SignedInVisit,
+  { services, language }: SignedInRequest,
   invitation: Invitation,
 ): Promise<Invitation> {
   const { code, link, email, brandName } = invitation;
@@ -26,8 +26,8 @@ export async function mailInvitation(
     ...invitation,
     mail: await services.mailer({
       to: email,
-      subject: say(subject, language, values),
-      text: say(body, language, values),
+      subject: fillWording(subject, language, values),
+      text: fillWording(body, language, values),
     }),
   };
 }

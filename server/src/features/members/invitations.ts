@@ -1,5 +1,5 @@
 import { INVITATION_DAYS, mayOffer, Refusal, routes, type Grant, type Invitation } from '@backoffice/core';
-import type { MemberContext, SignedInVisit } from '../../http/context';
+import type { MemberContext, SignedInRequest } from '../../http/context';
 import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { makeCode } from '../../security/codes';
@@ -7,27 +7,27 @@ import { daysAfter } from '../accounts/expiry';
 import { readBrand } from '../brands/brands';
 import { changeBy, logAccess } from './access-log';
 import { endMembership } from './changes';
-import { checkGivenPassword, demandPassword } from './confirmation';
+import { checkGivenPassword, requirePassword } from './confirmation';
 import { mailInvitation } from './invitation-mail';
 import { loadMember, memberSearchKey, readMembership, type MemberRow } from './rows';
 
 export const checkStores = (context: MemberContext, storeIds: string[]): Promise<void> =>
   checkIds(context, 'stores', Object.fromEntries(storeIds.map((id, index) => [`storeIds.${index}`, id])));
 
-function demandOffer({ member }: MemberContext, offer: Grant): void {
+function requireOffer({ member }: MemberContext, offer: Grant): void {
   if (!mayOffer(member, offer)) throw new Refusal('forbidden');
 }
 
 async function loadInvitation(context: MemberContext, id: string): Promise<MemberRow> {
   const invitation = await loadMember(context.db, id);
-  demandOffer(context, invitation);
+  requireOffer(context, invitation);
   if (invitation.status !== 'invited') throw new Refusal('invite_not_found');
   return invitation;
 }
 
-const prepare = async (visit: SignedInVisit, input: { password?: string }) => ({
-  isConfirmed: await checkGivenPassword(visit, input),
-  ...makeCode(visit.services.keys),
+const prepare = async (request: SignedInRequest, input: { password?: string }) => ({
+  isConfirmed: await checkGivenPassword(request, input),
+  ...makeCode(request.services.keys),
 });
 
 const openInvitation = ({ now, memberId }: MemberContext, codeHash: string) => ({
@@ -56,8 +56,8 @@ export const invitationHandlers = [
     async run(context, { brandId, email, role, storeIds }, { isConfirmed, code, codeHash }) {
       const { db, now } = context;
       await checkStores(context, storeIds);
-      demandOffer(context, { role, storeIds });
-      demandPassword(isConfirmed, { before: null, after: role, ofSelf: false });
+      requireOffer(context, { role, storeIds });
+      requirePassword(isConfirmed, { before: null, after: role, ofSelf: false });
 
       const earlier = await db
         .selectFrom('memberships')
@@ -86,7 +86,7 @@ export const invitationHandlers = [
     prepare,
     async run(context, { id }, { isConfirmed, code, codeHash }) {
       const invitation = await loadInvitation(context, id);
-      demandPassword(isConfirmed, { before: null, after: invitation.role, ofSelf: false });
+      requirePassword(isConfirmed, { before: null, after: invitation.role, ofSelf: false });
       await context.db.updateTable('memberships').set(openInvitation(context, codeHash)).where('id', '=', id).execute();
       await logAccess(changeBy(context), 'resent', id, invitation, invitation);
       return withCode(context, id, code);

@@ -2,13 +2,13 @@ import { grantFields, mayOffer, Refusal, routes } from '@backoffice/core';
 import { sql } from 'kysely';
 import { matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
-import { checkIds, demand } from '../../http/guard';
+import { checkIds, requireRight } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { validated } from '../../http/input';
 import { readBrand } from '../brands/brands';
 import { changeBy } from './access-log';
 import { changeGrant, concludeChange, endMembership } from './changes';
-import { checkGivenPassword, demandPassword } from './confirmation';
+import { checkGivenPassword, requirePassword } from './confirmation';
 import { checkStores } from './invitations';
 import { isVisibleMember, loadMember, readMembership, shownTo } from './rows';
 
@@ -41,7 +41,7 @@ export const membershipHandlers = [
         context.language,
       );
       await checkStores(context, after.storeIds);
-      demandPassword(isConfirmed, { before: member.role, after: role, ofSelf: member.id === context.memberId });
+      requirePassword(isConfirmed, { before: member.role, after: role, ofSelf: member.id === context.memberId });
       // The inviter knows the code and could sign up under the address, so an offer never outgrows its inviter.
       if (member.invitedBy && !mayOffer(await loadMember(context.db, member.invitedBy), after))
         throw new Refusal('invite_needs_resend');
@@ -57,11 +57,11 @@ export const membershipHandlers = [
     prepare: checkGivenPassword,
     async run(context, { id }, isConfirmed) {
       const ofSelf = id === context.memberId;
-      if (!ofSelf) demand(context.member, 'members.manage');
+      if (!ofSelf) requireRight(context.member, 'members.manage');
       const member = await loadMember(context.db, id);
       if (member.status === 'removed') throw new Refusal('member_not_active');
       const isActive = member.status === 'active';
-      demandPassword(isConfirmed, { before: isActive ? member.role : null, after: null, ofSelf });
+      requirePassword(isConfirmed, { before: isActive ? member.role : null, after: null, ofSelf });
 
       const change = changeBy(context);
       await endMembership(change, member, ofSelf ? 'left' : isActive ? 'removed' : 'revoked');
@@ -74,7 +74,7 @@ export const membershipHandlers = [
     async run(context, { id, membershipId, stayAs }, isConfirmed) {
       const { db, memberId, storeIds } = context;
       await checkIds(context, 'memberships', { membershipId });
-      demandPassword(isConfirmed, { before: null, after: 'owner', ofSelf: false });
+      requirePassword(isConfirmed, { before: null, after: 'owner', ofSelf: false });
       if (membershipId === memberId) throw new Refusal('transfer_to_self', { field: 'membershipId' });
       const heir = await loadMember(db, membershipId);
       if (heir.status !== 'active' || heir.awaitsDeletion || !heir.userId)

@@ -16,15 +16,15 @@ const CONTENT_POLICY = [
   "frame-ancestors 'self'",
 ].join('; ');
 
-export const menuHandler = handlePublic(routes.getMenu, async (visit, { slug }) => {
-  const { language, locale } = visit;
-  visit.setHeader('content-security-policy', CONTENT_POLICY);
+export const menuHandler = handlePublic(routes.getMenu, async (request, { slug }) => {
+  const { language, locale } = request;
+  request.setHeader('content-security-policy', CONTENT_POLICY);
   try {
-    return menuPage(await asMenuVisitor(visit, { slug, lock: 'none' }, readMenu), { slug, language, locale });
+    return menuPage(await asMenuVisitor(request, { slug, lock: 'none' }, readMenu), { slug, language, locale });
   } catch (error) {
     // A customer gets a page, not the API's JSON.
     if (!(error instanceof Refusal)) throw error;
-    visit.setStatus(errorTable[error.code].status);
+    request.setStatus(errorTable[error.code].status);
     return noticePage(error.code === 'not_found' ? 'unknownMenu' : 'unavailable', language);
   }
 });

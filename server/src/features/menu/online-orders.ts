@@ -2,7 +2,7 @@ import { Refusal, routes, type RouteInput } from '@backoffice/core';
 import type { MenuContext } from '../../http/context';
 import { asMenuVisitor } from '../../http/guard';
 import { handlePublic } from '../../http/handlers';
-import { once } from '../../http/idempotency';
+import { runOncePerKey } from '../../http/idempotency';
 import { countAttempt } from '../../security/attempts';
 import { findOrAddCustomer } from '../customers';
 import { placeOrder } from '../orders/place-order';
@@ -20,10 +20,10 @@ async function placeOnlineOrder(context: MenuContext, { name, phone, email, line
 const readReceipt = ({ db }: MenuContext, id: string) =>
   db.selectFrom('orders').select(['id', 'number', 'totalMinor']).where('id', '=', id).executeTakeFirstOrThrow();
 
-export const onlineOrderHandler = handlePublic(routes.placeOnlineOrder, async (visit, order) => {
-  await countAttempt(visit.services, 'publicOrder', visit.address);
-  return asMenuVisitor(visit, { slug: order.slug, lock: 'shared' }, (context) =>
-    once(context, context.storeId, visit.claim, {
+export const onlineOrderHandler = handlePublic(routes.placeOnlineOrder, async (request, order) => {
+  await countAttempt(request.services, 'publicOrder', request.address);
+  return asMenuVisitor(request, { slug: order.slug, lock: 'shared' }, (context) =>
+    runOncePerKey(context, context.storeId, request.keyedWrite, {
       run: () => placeOnlineOrder(context, order),
       replay: (id) => readReceipt(context, id),
     }),

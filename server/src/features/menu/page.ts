@@ -2,7 +2,7 @@ import {
   errorTable,
   formatMoney,
   menuWordings as words,
-  say,
+  fillWording,
   type Language,
   type MenuData,
   type Wording,
@@ -30,8 +30,8 @@ const page = (language: Language, title: string, body: Markup): string =>
 
 const notice = (language: Language, title: Wording, hint: Wording) =>
   html`<main class="notice">
-    <h2>${say(title, language)}</h2>
-    <p>${say(hint, language)}</p>
+    <h2>${fillWording(title, language)}</h2>
+    <p>${fillWording(hint, language)}</p>
   </main>`;
 
 function productCard({ product, photoUrl }: MenuEntry, { language, locale, currency }: MenuData): Markup {
@@ -44,7 +44,9 @@ function productCard({ product, photoUrl }: MenuEntry, { language, locale, curre
       ${choices.length > 0 && html`<p class="hint choices">${choices.join(' · ')}</p>`}
       <p class="price">${formatMoney(priceMinor, currency, locale)}</p>
     </div>
-    <button type="button" class="add" data-product="${id}" aria-label="${say(words.add, language, { name })}">+</button>
+    <button type="button" class="add" data-product="${id}" aria-label="${fillWording(words.add, language, { name })}">
+      +
+    </button>
   </li>`;
 }
 
@@ -63,11 +65,11 @@ function orderableMenu({ categories, currency }: Menu, reader: Reader): Markup {
       </section>`,
   );
   const isTaxed = products.some((product) => product.taxRatePct > 0);
-  return html`${links.length > 1 && html`<nav aria-label="${say(words.categories, language)}">${links}</nav>`}
+  return html`${links.length > 1 && html`<nav aria-label="${fillWording(words.categories, language)}">${links}</nav>`}
     <main>
       <p class="highlight">
-        ${say(words.payOnPickup, language)} ${isTaxed && say(words.beforeTax, language)}
-        <noscript>${say(words.needsScript, language)}</noscript>
+        ${fillWording(words.payOnPickup, language)} ${isTaxed && fillWording(words.beforeTax, language)}
+        <noscript>${fillWording(words.needsScript, language)}</noscript>
       </p>
       ${sections}
     </main>
@@ -97,9 +99,9 @@ export const menuPage = (menu: Menu, reader: Reader): string =>
 export const noticePage = (notice: 'unknownMenu' | 'unavailable', language: Language): string =>
   page(
     language,
-    say(words[notice], language),
+    fillWording(words[notice], language),
     html`<main class="notice">
-      <h1>${say(words[notice], language)}</h1>
-      <p>${say(words[`${notice}Hint`], language)}</p>
+      <h1>${fillWording(words[notice], language)}</h1>
+      <p>${fillWording(words[`${notice}Hint`], language)}</p>
     </main>`,
   );

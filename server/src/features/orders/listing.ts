@@ -9,7 +9,7 @@ import {
   type routes,
 } from '@backoffice/core';
 import { sql } from 'kysely';
-import { opaque } from '../../db/filters';
+import { hiddenFromPlanner } from '../../db/filters';
 import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
@@ -51,8 +51,8 @@ export async function listOrders(context: MemberContext, filters: Filters): Prom
   // A customer's index has no channel, so it is read once for both.
   const ways = channel ? [channel] : customerId ? null : channels;
   if (ways) range = range.where(sql<boolean>`channel = wanted.way`);
-  const ranges = sql`(select * from unnest(${opaque(places, 'uuid[]')}) as place
-    ${ways ? sql`, unnest(${opaque(ways, 'text[]')}) as way` : sql``})`;
+  const ranges = sql`(select * from unnest(${hiddenFromPlanner(places, 'uuid[]')}) as place
+    ${ways ? sql`, unnest(${hiddenFromPlanner(ways, 'text[]')}) as way` : sql``})`;
 
   const newest = limitToPage(range, filters, newestFirst);
   const merged = db.selectFrom(ranges.as('wanted')).crossJoinLateral(newest.as('newest')).selectAll('newest');

@@ -1,6 +1,6 @@
 import type { Grant, NewSale, PaymentMethod, Product, SoldProduct } from '@backoffice/core';
 import { sql } from 'kysely';
-import { opaque } from '../../db/filters';
+import { hiddenFromPlanner } from '../../db/filters';
 import { notFound } from '../../db/rows';
 import type { BrandContext } from '../../http/context';
 
@@ -31,12 +31,12 @@ export async function readSaleFacts({ db, brand, memberId }: BrandContext, sale:
                 select id, name, price_delta_minor, item_id, qty
                 from addon_options where group_id = addon_groups.id order by position) as addon) as options
             from addon_groups where product_id = products.id order by position) as choice) as addon_groups
-        from products where id = any(${opaque(productIds, 'uuid[]')})) as product) as products,
+        from products where id = any(${hiddenFromPlanner(productIds, 'uuid[]')})) as product) as products,
       (select coalesce(json_agg(method), '[]') from (
         select id, name, type, enabled from payment_methods
         where brand_id = stores.brand_id and store_id = stores.id) as method) as methods,
-      (select name from customers where id = ${opaque(sale.customerId ?? null, 'uuid')}) as customer_name,
-      (select name from memberships where id = ${opaque(memberId, 'uuid')}) as seller_name,
+      (select name from customers where id = ${hiddenFromPlanner(sale.customerId ?? null, 'uuid')}) as customer_name,
+      (select name from memberships where id = ${hiddenFromPlanner(memberId, 'uuid')}) as seller_name,
       (select to_json(employee) from (
         select name, role, store_ids, status = 'active' as is_active,
           app.has_all_stores() or role = 'owner' or store_ids && app.store_ids() as is_seen_by_caller,
@@ -44,7 +44,7 @@ export async function readSaleFacts({ db, brand, memberId }: BrandContext, sale:
             select from access_log where membership_id = memberships.id
               and action in ('created', 'accepted', 'changed', 'transferred')
               and (role_after = 'owner' or stores.id = any(store_ids_after))) as has_worked_here
-        from memberships where id = ${opaque(sale.employeeId ?? null, 'uuid')}) as employee) as employee
+        from memberships where id = ${hiddenFromPlanner(sale.employeeId ?? null, 'uuid')}) as employee) as employee
     from stores where id = ${sale.storeId} and brand_id = ${brand.id}`.execute(db);
   if (!rows[0]) throw notFound();
   return rows[0];

@@ -28,7 +28,7 @@ async function lockMethod(context: MemberContext, id: string): Promise<PaymentMe
   return readMethod(context, id);
 }
 
-async function demandAnotherEnabled(context: MemberContext, id: string): Promise<void> {
+async function requireAnotherEnabled(context: MemberContext, id: string): Promise<void> {
   await methods(context)
     .where('enabled', '=', true)
     .where('id', '<>', id)
@@ -56,7 +56,7 @@ export const methodHandlers = [
   handle(routes.updatePaymentMethod, async (context, { id, ...changes }) => {
     const { used, type } = await lockMethod(context, id);
     if (used && (changes.type ?? type) !== type) throw new Refusal('method_type_fixed', { field: 'type' });
-    if (changes.enabled === false) await demandAnotherEnabled(context, id);
+    if (changes.enabled === false) await requireAnotherEnabled(context, id);
     if (hasChanges(changes)) await context.db.updateTable('paymentMethods').set(changes).where('id', '=', id).execute();
     return readMethod(context, id);
   }),
@@ -64,7 +64,7 @@ export const methodHandlers = [
   handle(routes.deletePaymentMethod, async (context, { id }) => {
     const { used } = await lockMethod(context, id);
     if (used) throw new Refusal('method_in_use');
-    await demandAnotherEnabled(context, id);
+    await requireAnotherEnabled(context, id);
     await context.db.deleteFrom('paymentMethods').where('id', '=', id).execute();
   }),
 ];

@@ -1,4 +1,4 @@
-import { endOfDay, routes, say, startOfDay, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
+import { endOfDay, routes, fillWording, startOfDay, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
 import { sql } from 'kysely';
 import { inStores } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
@@ -10,7 +10,7 @@ export const performanceHandler = handle(routes.listPerformance, (context, { fro
   const { brand, storeIds, language } = context;
   const rows = sql<PerformanceRow>`(
     select memberships.id as member_id, sales_total_minor, order_count, hours,
-      case when memberships.id is null then ${say(UNASSIGNED, language)} else coalesce(name, '') end as name,
+      case when memberships.id is null then ${fillWording(UNASSIGNED, language)} else coalesce(name, '') end as name,
       -sales_total_minor as rank, coalesce(search_key, '') as name_key, key
     from (
       select key, sum(sales) as sales_total_minor, sum(orders) as order_count, round(sum(seconds) / 3600, 2) as hours

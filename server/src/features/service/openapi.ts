@@ -55,7 +55,7 @@ function operation(operationId: string, route: Route) {
   };
 }
 
-export function describeInterface() {
+export function buildOpenApiDocument() {
   const paths: Record<string, Record<string, object>> = {};
   for (const [name, route] of Object.entries<Route>(routes)) {
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = operation(name, route);

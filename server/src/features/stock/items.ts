@@ -17,7 +17,7 @@ const items = ({ db, brand }: MemberContext) =>
 const keysOf = (name: string) => ({ matchKey: itemKey(name), nameKey: fold(name) });
 
 /** The id of the brand's item of this name, which is added if there is none. */
-export async function joinItem(
+export async function findOrAddItem(
   context: MemberContext,
   { name, unit, costPer }: Omit<ItemFields, 'costPer'> & { costPer?: number },
 ): Promise<string> {

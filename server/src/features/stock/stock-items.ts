@@ -6,7 +6,7 @@ import { fetchPage } from '../../db/paging';
 import { hasChanges, notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
-import { changeItem, joinItem } from './items';
+import { changeItem, findOrAddItem } from './items';
 import { adjustStock } from './ledger';
 
 const stockItems = ({ db }: MemberContext) =>
@@ -35,7 +35,7 @@ export const stockItemHandlers = [
 
   handle(routes.createStockItem, {
     async run(context, { name, unit, costPer, onHand, ...level }) {
-      const itemId = await joinItem(context, { name, unit, costPer });
+      const itemId = await findOrAddItem(context, { name, unit, costPer });
       const { id } = await context.db
         .insertInto('stockItems')
         .values({ ...level, itemId, brandId: context.brand.id, countedAt: onHand === undefined ? null : context.now })

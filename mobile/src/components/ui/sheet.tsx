@@ -1,0 +1,59 @@
+import { useId, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Layer, type LayerProps } from './layer';
+import { Overlays, useIsCovered } from './overlays';
+import { Scroller, type ScrollerProps } from './scroller';
+import { Text } from './text';
+
+export interface SheetProps extends Pick<LayerProps, 'opensSystemSheet'> {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** For content that scrolls itself, such as a list. */
+  holdsList?: boolean;
+}
+
+/** A bottom sheet. Render it only while it is open. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  holdsList,
+  opensSystemSheet,
+  submitCount,
+}: SheetProps & ScrollerProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const id = useId();
+  const isCovered = useIsCovered(id);
+  return (
+    <Layer label={title} onClose={onClose} isCovered={isCovered} opensSystemSheet={opensSystemSheet}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-ink/50">
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
+        <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: bottom }}>
+          <View className="flex-row items-center gap-3 border-b border-line py-3 pl-5 pr-4">
+            <Text kind="title" role="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton kind="soft" icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          {holdsList ? (
+            children
+          ) : (
+            <Scroller submitCount={submitCount} contentContainerClassName="gap-4 p-5">
+              {children}
+            </Scroller>
+          )}
+          {footer ? <View className="gap-3 border-t border-line px-5 py-3">{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <Overlays id={id} />
+    </Layer>
+  );
+}

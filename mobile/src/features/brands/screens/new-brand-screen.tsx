@@ -1,0 +1,27 @@
+import { routes } from '@backoffice/core';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form';
+import { useSaveForm } from '@/hooks/use-save-form';
+import { chooseBrand } from '@/services/auth/session';
+import { rereadMe } from '@/services/auth/sign-in';
+import { BrandFields } from '../components/brand-fields';
+
+export function NewBrandScreen() {
+  const { t } = useTranslation('brands');
+  const timezone = getCalendars()[0]?.timeZone ?? 'UTC';
+  const form = useSaveForm({
+    schema: routes.createBrand.input,
+    values: { name: '', currency: getLocales()[0]?.currencyCode ?? 'USD', timezone },
+    async save(valid, send) {
+      const { id } = await send(routes.createBrand, valid);
+      await rereadMe();
+      chooseBrand(id);
+    },
+  });
+  return (
+    <FormScreen form={form} title={t('newBrand')}>
+      <BrandFields form={form} timezone={timezone} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { routes } from '@backoffice/core';
+import { useTranslation } from 'react-i18next';
+import type { DefaultValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormNumber, FormScreen, FormSwitch, FormText } from '@/components/form';
+import { Loaded, Notice, Screen, Section, toast } from '@/components/ui';
+import { useRead } from '@/hooks/use-read';
+import { useSave } from '@/hooks/use-save';
+import { useSaveForm } from '@/hooks/use-save-form';
+import { useScope } from '@/hooks/use-scope';
+import { useStores } from '@/hooks/use-stores';
+import { useOpen, useParams } from '@/navigation/use-open';
+import { AddonGroups } from '../components/addon-groups';
+import { CategoryField } from '../components/category-field';
+import { PhotoField } from '../components/photo-field';
+import { RecipeSection } from '../components/recipe-section';
+import type { ProductValues } from '../product-form';
+import { useSavedItems } from '../use-catalog';
+
+function ProductForm({ id, values }: { id?: string; values: DefaultValues<ProductValues> }) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { back } = useOpen();
+  const upload = useSave();
+  const form = useSaveForm({
+    schema: routes.createProduct.input,
+    values,
+    save: ({ brandId, ...fields }, send) =>
+      id ? send(routes.updateProduct, { id, ...fields }) : send(routes.createProduct, { brandId, ...fields }),
+    onSaved() {
+      toast({ title: t('common:saved') });
+      back();
+    },
+  });
+  return (
+    // Saving waits for the photo, which would otherwise be left out.
+    <FormScreen
+      form={{ ...form, isSaving: form.isSaving || upload.isSaving }}
+      title={t(id ? 'editProduct' : 'addProduct')}
+    >
+      <Notice title={t('everyStore')} />
+      <Section>
+        <PhotoField form={form} upload={upload} />
+        <FormText form={form} name="name" label={t('common:name')} />
+        <CategoryField form={form} />
+        <View className="flex-row flex-wrap gap-3">
+          <View className="shrink grow-[2] basis-44">
+            <FormNumber form={form} name="priceMinor" kind="money" label={t('price')} hint={t('priceHint')} />
+          </View>
+          <View className="shrink grow basis-28">
+            <FormNumber form={form} name="taxRatePct" kind="percentage" label={t('taxRate')} />
+          </View>
+        </View>
+        <FormSwitch form={form} name="onlineVisible" label={t('onlineVisible')} hint={t('onlineVisibleHint')} />
+        {id ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
+      </Section>
+      <AddonGroups form={form} />
+      <RecipeSection form={form} />
+    </FormScreen>
+  );
+}
+
+function NewProduct({ categoryId }: { categoryId?: string }) {
+  const { brandId, storeId } = useScope();
+  const { data: stores } = useStores();
+  const store = stores?.find(({ id }) => id === storeId) ?? stores?.[0];
+  const values = {
+    brandId,
+    categoryId,
+    name: '',
+    taxRatePct: store?.defaultTaxRatePct,
+    photoUrl: null,
+    onlineVisible: true,
+    itemId: null,
+    recipe: [],
+    addonGroups: [],
+  };
+  return <ProductForm values={values} />;
+}
+
+function SavedProduct({ id }: { id: string }) {
+  const { t } = useTranslation('catalog');
+  const product = useRead(routes.getProduct, { id });
+  // Asked for beside the product, not after it.
+  useSavedItems();
+  if (!product.data)
+    return (
+      <Screen title={t('editProduct')}>
+        <Loaded reading={product}>{() => null}</Loaded>
+      </Screen>
+    );
+  const { id: savedId, ...values } = product.data;
+  return <ProductForm id={savedId} values={values} />;
+}
+
+export function ProductEditScreen() {
+  const { id, categoryId } = useParams<'ProductEdit'>();
+  return id ? <SavedProduct id={id} /> : <NewProduct categoryId={categoryId} />;
+}

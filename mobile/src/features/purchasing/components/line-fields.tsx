@@ -1,0 +1,59 @@
+import type { StockItem } from '@backoffice/core';
+import type { FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormNumber } from '@/components/form';
+import { IconButton, Section } from '@/components/ui';
+import { useUnits } from '@/features/stock/use-units';
+import type { FieldForm } from '@/hooks/use-save-form';
+
+export type LineItem = Pick<StockItem, 'name' | 'unit' | 'costPer'>;
+
+interface Props<Values extends FieldValues, Valid> {
+  form: FieldForm<Values, Valid>;
+  item: LineItem;
+  detail?: string;
+  quantityName: Path<Values>;
+  costName: Path<Values>;
+  emptyQuantity?: number;
+  onRemove?: () => void;
+}
+
+/** The quantity and cost of one item, on an order or a receipt. */
+export function LineFields<Values extends FieldValues, Valid>({
+  form,
+  item,
+  detail,
+  quantityName,
+  costName,
+  emptyQuantity,
+  onRemove,
+}: Props<Values, Valid>) {
+  const { t } = useTranslation('purchasing');
+  const { unitName, costUnit } = useUnits();
+  return (
+    <Section
+      title={item.name}
+      detail={detail}
+      action={
+        onRemove && <IconButton icon="trash-outline" label={t('removeItem', { name: item.name })} onPress={onRemove} />
+      }
+    >
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow basis-36">
+          <FormNumber
+            form={form}
+            name={quantityName}
+            kind="quantity"
+            label={t('quantity')}
+            suffix={unitName(item.unit)}
+            whenEmpty={emptyQuantity}
+          />
+        </View>
+        <View className="grow basis-36">
+          <FormNumber form={form} name={costName} kind="money" label={t('cost', { unit: costUnit(item) })} />
+        </View>
+      </View>
+    </Section>
+  );
+}

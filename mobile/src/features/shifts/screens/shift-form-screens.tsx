@@ -1,0 +1,131 @@
+import { dayOf, field, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { DeleteButton, FormChoice, FormDateOrTime, FormScreen, FormText, StoreField } from '@/components/form';
+import { Fact, Loaded, Section, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useAll } from '@/hooks/use-read';
+import { useSaveForm } from '@/hooks/use-save-form';
+import { useScope } from '@/hooks/use-scope';
+import { useStoreName } from '@/hooks/use-stores';
+import { useOpen, useParams } from '@/navigation/use-open';
+import { useHoursText } from '../use-hours-text';
+
+// The route takes two moments. The form asks for a day and what the brand's clocks show.
+const clockTime = z.iso.time({ precision: -1 });
+const schema = routes.createShift.input.extend({ day: field.day, start: clockTime, end: clockTime });
+
+const clockValues = ({ start, end }: Shift, zone: string) => ({
+  day: dayOf(start, zone),
+  start: inZone(start, zone).toISOTime({ includeOffset: false }).slice(0, 5),
+  end: inZone(end, zone).toISOTime({ includeOffset: false }).slice(0, 5),
+});
+
+function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
+  const { t } = useTranslation('shifts');
+  const { t: common } = useTranslation();
+  const { brandId, storeId: chosenStoreId, timezone } = useScope();
+  const { back } = useOpen();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const hoursText = useHoursText();
+  const storeName = useStoreName();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const saved = shift && clockValues(shift, timezone);
+
+  const form = useSaveForm({
+    schema,
+    values: shift
+      ? { storeId: shift.storeId, memberId: shift.memberId, note: shift.note ?? '', ...saved }
+      : { storeId: chosenStoreId ?? undefined, day, start: '09:00', end: '17:00', note: '' },
+    save({ storeId, day, start, end, ...rest }, send) {
+      const times = shiftTimesOn(day, start, end, timezone);
+      if (!shift) return send(routes.createShift, { storeId, ...rest, ...times });
+      // Untouched times are not sent: on the night the clocks go back, one clock time names two moments.
+      const isMoved = day !== saved?.day || start !== saved.start || end !== saved.end;
+      return send(routes.updateShift, { id: shift.id, ...rest, ...(isMoved && times) });
+    },
+    onSaved({ start }) {
+      toast({ title: common('saved') });
+      // The shift may be in another week than the one that the form was opened from.
+      navigation.dispatch(StackActions.popTo('Shifts', { day: dayOf(start, timezone) }));
+    },
+  });
+  const [storeId, chosenDay, start, end] = useWatch({
+    control: form.control,
+    name: ['storeId', 'day', 'start', 'end'],
+  });
+  const length = hoursText([shiftTimesOn(chosenDay, start, end, timezone)]);
+  const members = useAll(routes.listMemberships, { brandId, storeId, status: 'active' }, { enabled: !!storeId });
+
+  const memberOptions = (members.data ?? []).map(({ id, name, email }) => ({
+    value: id,
+    label: name ?? email ?? '',
+    detail: email ?? undefined,
+  }));
+  // A past shift may belong to someone who has since left the store.
+  if (shift && !memberOptions.some(({ value }) => value === shift.memberId))
+    memberOptions.push({ value: shift.memberId, label: format.person(shift.memberName), detail: undefined });
+
+  // Leaves after the render in which the form stops guarding what was typed.
+  useEffect(() => {
+    if (isDeleted) back();
+  }, [isDeleted, back]);
+
+  return (
+    <FormScreen
+      title={t(shift ? 'editShift' : 'newShift')}
+      form={{ ...form, wasSaved: () => isDeleted || form.wasSaved() }}
+    >
+      <Section>
+        {shift ? (
+          <Fact label={common('store')} value={storeName(shift.storeId) ?? ''} />
+        ) : (
+          <StoreField form={form} name="storeId" />
+        )}
+        <FormChoice
+          form={form}
+          name="memberId"
+          label={t('member')}
+          hint={storeId ? undefined : t('chooseStoreFirst')}
+          options={memberOptions}
+        />
+        {members.isError && <Loaded reading={members}>{() => null}</Loaded>}
+        <FormDateOrTime form={form} name="day" mode="date" label={t('day')} />
+        <FormDateOrTime
+          form={form}
+          name="start"
+          mode="time"
+          label={t('start')}
+          hint={t('timesIn', { zone: timezone.replaceAll('_', ' ') })}
+        />
+        <FormDateOrTime
+          form={form}
+          name="end"
+          mode="time"
+          label={t('end')}
+          hint={end < start ? `${t('endsNextDay')} · ${length}` : length}
+        />
+        <FormText form={form} name="note" kind="notes" label={common('note')} />
+      </Section>
+      {shift && (
+        <DeleteButton
+          label={t('deleteShift')}
+          question={{
+            title: t('deleteTitle'),
+            detail: t('deleteDetail', { name: format.person(shift.memberName), day: format.date(shift.start) }),
+          }}
+          remove={(send) => send(routes.deleteShift, { id: shift.id })}
+          done={t('deleted')}
+          onDeleted={() => setIsDeleted(true)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export const NewShiftScreen = () => <ShiftForm day={useParams<'NewShift'>().day} />;
+export const EditShiftScreen = () => <ShiftForm shift={useParams<'EditShift'>().shift} />;

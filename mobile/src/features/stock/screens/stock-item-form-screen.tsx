@@ -1,0 +1,110 @@
+import { routes, units, type Item, type StockItem } from '@backoffice/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormNumber, FormScreen, FormText, StoreField } from '@/components/form';
+import { Loaded, Screen, Section, toast } from '@/components/ui';
+import { useRead } from '@/hooks/use-read';
+import { useSaveForm } from '@/hooks/use-save-form';
+import { useScope } from '@/hooks/use-scope';
+import { useSettled } from '@/hooks/use-search';
+import { useOpen, useParams } from '@/navigation/use-open';
+import { usualCostPer, useUnits } from '../use-units';
+
+const schema = routes.createStockItem.input;
+
+/** The brand's item that a stock item of this name would join. */
+function useNamesake(typed: string): Item | undefined {
+  const name = useSettled(schema.shape.name.safeParse(typed).data);
+  return useRead(routes.listItems, { brandId: useScope().brandId, name }, { enabled: name !== undefined }).data
+    ?.items[0];
+}
+
+function StockItemForm({ item }: { item?: StockItem }) {
+  const { t } = useTranslation('stock');
+  const { t: common } = useTranslation();
+  const { storeId } = useScope();
+  const { back } = useOpen();
+  const { unitName, costUnit } = useUnits();
+  const form = useSaveForm({
+    schema,
+    values: {
+      storeId: item?.storeId ?? storeId ?? undefined,
+      name: item?.name ?? '',
+      unit: item?.unit ?? 'pcs',
+      reorderLevel: item?.reorderLevel ?? 0,
+      avgUnitCostMinor: item?.avgUnitCostMinor,
+    },
+    save: (valid, send) => {
+      const { name, unit, reorderLevel } = valid;
+      if (!item) return send(routes.createStockItem, { ...valid, costPer });
+      // An untouched cost is left out, since a delivery may have moved it meanwhile.
+      const avgUnitCostMinor = valid.avgUnitCostMinor === item.avgUnitCostMinor ? undefined : valid.avgUnitCostMinor;
+      return send(routes.updateStockItem, { id: item.id, name, unit, reorderLevel, costPer, avgUnitCostMinor });
+    },
+    onSaved: () => {
+      toast({ title: common('saved') });
+      back();
+    },
+  });
+  const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
+  const shared = useNamesake(item ? '' : name);
+  // All the brand's stores cost an item on one basis.
+  const known = item ?? shared;
+  const costPer: 1 | 1000 | undefined = schema.shape.costPer.parse(
+    known?.unit === unit ? known.costPer : usualCostPer(unit),
+  );
+  return (
+    <FormScreen form={form} title={t(item ? 'editItem' : 'addItem')}>
+      <Section>
+        {!item && <StoreField form={form} name="storeId" />}
+        <FormText form={form} name="name" label={common('name')} />
+        <FormChips
+          form={form}
+          name="unit"
+          label={t('unit')}
+          hint={shared && t('sharedItem', { unit: unitName(shared.unit) })}
+          options={units.map((value) => ({ value, label: unitName(value) }))}
+        />
+      </Section>
+      <Section>
+        {!item && (
+          <FormNumber
+            form={form}
+            name="onHand"
+            kind="quantity"
+            label={t('onHand')}
+            hint={t('onHandHint')}
+            suffix={unitName(unit)}
+          />
+        )}
+        <FormNumber
+          form={form}
+          name="reorderLevel"
+          kind="quantity"
+          whenEmpty={0}
+          label={t('reorderLevel')}
+          hint={t('reorderHint')}
+          suffix={unitName(unit)}
+        />
+        <FormNumber
+          form={form}
+          name="avgUnitCostMinor"
+          kind="money"
+          label={t('averageCost', { unit: costUnit({ unit, costPer }) })}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function StockItemFormScreen() {
+  const { t } = useTranslation('stock');
+  const id = useParams<'StockItemForm'>()?.id;
+  const reading = useRead(routes.getStockItem, { id: id ?? '' }, { enabled: id !== undefined });
+  if (!id || reading.data) return <StockItemForm item={reading.data} />;
+  return (
+    <Screen title={t('editItem')}>
+      <Loaded reading={reading}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { dayOf, DELETED_USER_NAME, formatMoney, inZone, limits } from '@backoffice/core';
+import { useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localeFor } from '@/i18n/locale';
+import { ScopeContext } from './use-scope';
+
+const DATE = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** Figures and times in the person's locale, and the brand's currency and timezone. */
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const { currency = 'XXX', timezone = 'local' } = useContext(ScopeContext) ?? {};
+  const { language } = i18n;
+  return useMemo(() => {
+    // A blocking native call, too slow for each drawing of each row.
+    const locale = localeFor(language);
+    const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: limits.quantityDecimals });
+    /** Takes an ISO time, or a YYYY-MM-DD day. */
+    const moment = (iso: string, style: Intl.DateTimeFormatOptions) =>
+      inZone(iso, timezone).toLocaleString(style, { locale });
+    return {
+      locale,
+      decimalMark: numbers.format(0.5).includes(',') ? ',' : '.',
+      money: (minor: number) => formatMoney(minor, currency, locale),
+      number: (value: number) => numbers.format(value),
+      moment,
+      date: (iso: string) => moment(iso, DATE),
+      time: (iso: string) => moment(iso, TIME),
+      dateTime: (iso: string) => moment(iso, { ...DATE, ...TIME }),
+      today: () => dayOf(new Date().toISOString(), timezone),
+      person: (name: string) => (name === DELETED_USER_NAME ? t('deletedUser') : name),
+    };
+  }, [language, currency, timezone, t]);
+}

@@ -1,0 +1,12 @@
+import { ANY_MEMBER } from '../rights';
+import { fieldsOf, newName } from '../world';
+import { inBrand, inStore, the, theBrand, brand } from './shapes';
+
+export const cases = {
+  getBrand: inBrand(ANY_MEMBER, theBrand),
+  updateBrand: inBrand('brand.edit', ({ brandId }) => ({ id: brandId, name: newName() })),
+  listStores: inBrand(ANY_MEMBER, brand),
+  getStore: inStore(ANY_MEMBER, the('store')),
+  createStore: inBrand('brand.edit', fieldsOf.named),
+  updateStore: inStore('brand.edit', the('store', { receiptFooter: 'Thank you' })),
+};
