@@ -1,5 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { layoutFor } from '@/navigation/layout';
 import { screens } from '@/navigation/screens';
 import { navigator } from '@/navigation/use-open';
@@ -9,37 +11,18 @@ import { createStockedProduct, sell } from '../../../server/test/support/sales';
 import { complaints, enterAs, launch, server, settle, signIn, tap } from '../setup/app';
 
 let business;
-let paramsOf;
+const paramsOf = {};
 
 beforeAll(async () => {
   business = await createBusiness(server, { timezone: 'America/Costa_Rica' });
-  const { owner, staff, brandId, storeA } = business;
-  const storeId = storeA.id;
+  const { owner, brandId, storeA } = business;
   const { product, stock } = await createStockedProduct(business);
   const customer = await owner.call('createCustomer', { brandId, name: 'Ana' });
   const sale = await sell(business, product, { customerId: customer.id });
-  const supplier = await owner.call('createSupplier', { brandId, name: 'Mill' });
-  const lines = [{ stockItemId: stock.id, qtyOrdered: 10, unitCostMinor: 200 }];
-  const draft = await owner.call('createPurchaseOrder', { storeId, supplierId: supplier.id, lines });
-  const order = await owner.call('sendPurchaseOrder', { id: draft.id });
-  const [start, end] = [1, 2].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
-  const shift = await owner.call('createShift', { storeId, memberId: staff.memberId, start, end });
-  paramsOf = {
-    CustomerDetail: { id: customer.id },
-    EditShift: { shift },
-    Member: { id: staff.memberId },
-    NewShift: { day: start.slice(0, 10) },
-    OnlineOrdering: { storeId },
-    OrderDetail: { id: sale.id },
-    OrderFlow: { storeId },
-    PaymentMethods: { storeId },
-    ProductEdit: { id: product.id },
-    PurchaseOrder: { id: order.id },
-    PurchaseReceipt: { order },
-    ReceiptDefaults: { storeId },
-    StockItemForm: { id: stock.id },
-    StockMovements: { id: stock.id },
-  };
+  const records = { ...business, storeId: storeA.id, product, stock, customer, sale };
+  const folder = join(__dirname, 'screen-params');
+  for (const file of readdirSync(folder))
+    Object.assign(paramsOf, await jest.requireActual(join(folder, file)).params(records));
 });
 
 const tabs = () => screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel.split(',')[0]);

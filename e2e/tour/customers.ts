@@ -1,0 +1,4 @@
+export const ways = {
+  Customers: ['Customers'],
+  CustomerDetail: ['Customers', 'María'],
+};

@@ -1,0 +1,5 @@
+import { settings } from '../tour-steps';
+
+export const ways = {
+  CashDrawer: settings('Cash drawer'),
+};

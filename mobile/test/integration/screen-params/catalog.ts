@@ -1,0 +1,1 @@
+export const params = ({ product }) => ({ ProductEdit: { id: product.id } });

@@ -1,0 +1,1 @@
+export const params = ({ customer }) => ({ CustomerDetail: { id: customer.id } });

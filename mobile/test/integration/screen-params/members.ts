@@ -1,0 +1,1 @@
+export const params = ({ staff }) => ({ Member: { id: staff.memberId } });

@@ -1,0 +1,1 @@
+export const params = ({ sale }) => ({ OrderDetail: { id: sale.id } });

@@ -1,0 +1,4 @@
+export const params = ({ stock }) => ({
+  StockItemForm: { id: stock.id },
+  StockMovements: { id: stock.id },
+});

@@ -1,0 +1,6 @@
+export const params = ({ storeId }) => ({
+  OnlineOrdering: { storeId },
+  OrderFlow: { storeId },
+  PaymentMethods: { storeId },
+  ReceiptDefaults: { storeId },
+});
