@@ -2,7 +2,9 @@ import Big from 'big.js';
 import type { Wording, WordingValues } from '../text/language';
 import { decimalsOf, minorPerUnit } from './currency';
 
-export type TypedNumber = { value: number } | { problem: Wording; values?: WordingValues };
+export type DecimalMark = '.' | ',';
+type Problem = { problem: Wording; values?: WordingValues };
+export type TypedNumber = { value: number } | Problem;
 
 const notANumber = { problem: { en: 'Enter a number', es: 'Escribe un número' } };
 const tooPrecise = { en: 'Use at most {{decimals}} decimals', es: 'Usa como máximo {{decimals}} decimales' };
@@ -11,49 +13,84 @@ const ambiguous = {
   en: 'This could be {{whole}}, or {{fraction}} with decimals. Type {{whole}} or {{unmistakable}}',
   es: 'Puede ser {{whole}}, o {{fraction}} con decimales. Escribe {{whole}} o {{unmistakable}}',
 };
+const groupedOrTooPrecise = {
+  en: 'Do you mean {{whole}}? Type {{whole}}, or use at most {{decimals}} decimals',
+  es: '¿Quieres decir {{whole}}? Escribe {{whole}}, o usa como máximo {{decimals}} decimales',
+};
 
-const MARKS = [
-  { decimal: '.', group: ',' },
-  { decimal: ',', group: '.' },
-] as const;
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits in a run from 0 to 9. */
+function digitValue(codePoint: number): number {
+  let first = codePoint;
+  while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
+  return (codePoint - first) % 10;
+}
+
+const inLatinDigits = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\u061c\u200e\u200f]/g, '')
+    .replace(/[^ -~]/gu, (sign) => (DIGIT.test(sign) ? String(digitValue(sign.codePointAt(0) ?? 0)) : sign))
+    .replace(/،/g, ',')
+    .replace(/٬/g, "'")
+    // Arabic's decimal mark never groups, and the added zero keeps it so.
+    .replace(/٫(\d*)/, (_, fraction: string) => `.${fraction}0`);
+
 // Threes, or India's twos before the last three.
 const GROUPED = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
+const READS_TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-function readWith(digits: string, marks: (typeof MARKS)[number]): Big | undefined {
-  const [whole = '', fraction = '', ...rest] = digits.split(marks.decimal);
-  const groups = whole.split(marks.group).join('_');
+function readWith(digits: string, decimalMark: DecimalMark): Big | undefined {
+  const [whole = '', fraction = '', ...rest] = digits.split(decimalMark);
+  const groups = whole.replace(/[.,]/g, '_');
   const isWhole = /^\d*$/.test(groups) || GROUPED.test(groups);
   if (rest.length > 0 || !isWhole || !/^\d*$/.test(fraction)) return undefined;
   return Big(`0${groups.replace(/_/g, '')}.${fraction}0`);
 }
 
-function read(typed: string, decimals: number, scale: number): TypedNumber {
+const fits = (reading: Big, decimals: number) => reading.round(decimals).eq(reading);
+
+function readOneWay(digits: string, decimals: number): Big | Problem {
+  const reading = readWith(digits, '.') ?? readWith(digits, ',');
+  if (!reading) return notANumber;
+  return fits(reading, decimals) ? reading : { problem: decimals === 0 ? notWhole : tooPrecise, values: { decimals } };
+}
+
+/** "1,500" has three decimals or none. */
+function chooseReading(digits: string, decimals: number, decimalMark?: DecimalMark): Big | Problem {
+  const whole = digits.replace(/[.,]/, '');
+  const withDecimals = Big(digits.replace(',', '.'));
+  if (decimals === 0 || (decimalMark && !digits.includes(decimalMark))) return Big(whole);
+  // "12.500" is refused although it equals 12.50: whoever meant 12500 must not lose it in silence.
+  if (decimalMark) return decimals >= 3 ? withDecimals : { problem: tooPrecise, values: { decimals } };
+  if (!fits(withDecimals, decimals)) return { problem: groupedOrTooPrecise, values: { whole, decimals } };
+  const shortest = digits.replace(/[.,]?0+$/, '');
+  const unmistakable = shortest === digits ? `${digits}0` : shortest;
+  return { problem: ambiguous, values: { whole, fraction: digits, unmistakable } };
+}
+
+function read(typed: string, decimals: number, scale: number, decimalMark?: DecimalMark): TypedNumber {
   const [, minus, number] = /^(?:([-−–])|\+)?\s*([.,]?\d[\d.,\s'’]*)$/.exec(typed.trim()) ?? [];
   if (number === undefined || number.length > 40) return notANumber;
   const digits = number.replace(/\s*([.,])\s*/g, '$1').replace(/[\s'’]+/g, '_');
-  const readings = MARKS.map((marks) => readWith(digits, marks)).filter((reading) => reading !== undefined);
-  if (readings.length === 0) return notANumber;
-
-  // "1,500" has three decimals or none, so it is clear only where three are impossible.
-  const isAmbiguous = readings.some((reading) => !reading.eq(readings[0] ?? 0));
-  if (isAmbiguous && decimals >= 3) {
-    const shortest = digits.replace(/[.,]?0+$/, '');
-    const unmistakable = shortest === digits ? `${digits}0` : shortest;
-    return { problem: ambiguous, values: { whole: digits.replace(/[.,]/, ''), fraction: digits, unmistakable } };
-  }
-  const reading = readings.reduce((a, b) => (a.gt(b) ? a : b));
-  if (!reading.round(decimals).eq(reading))
-    return { problem: decimals === 0 ? notWhole : tooPrecise, values: { decimals } };
+  const reading = READS_TWO_WAYS.test(digits)
+    ? chooseReading(digits, decimals, decimalMark)
+    : readOneWay(digits, decimals);
+  if ('problem' in reading) return reading;
   const value = reading.times(scale).toNumber();
   return { value: minus && value !== 0 ? -value : value };
 }
 
-/** Reads a number with a point or a comma as its decimal mark, with or without grouping. */
-export const readTypedNumber = (typed: string, decimals: number): TypedNumber =>
-  read(typed.normalize('NFKC'), decimals, 1);
+/**
+ * Reads a number in any script's digits, with a point or a comma, grouped or not. `decimalMark` decides only what
+ * could be read either way. Without it, such a number gets a question.
+ */
+export const readTypedNumber = (typed: string, decimals: number, decimalMark?: DecimalMark): TypedNumber =>
+  read(inLatinDigits(typed), decimals, 1, decimalMark);
 
-export const readTypedPercentage = (typed: string, decimals: number): TypedNumber =>
-  readTypedNumber(typed.replace(/%\s*$/, ''), decimals);
+export const readTypedPercentage = (typed: string, decimals: number, decimalMark?: DecimalMark): TypedNumber =>
+  read(inLatinDigits(typed).replace(/[%٪]\s*$/, ''), decimals, 1, decimalMark);
 
 const SIGN = '[$¢-¥֏؋৳฿៛₠-⃀]';
 const SIGN_BEFORE = new RegExp(
@@ -64,14 +101,29 @@ const SIGN_BEFORE = new RegExp(
 const SIGN_AFTER = new RegExp(`(?:[a-z]{0,3}${SIGN}|kr\\.?|zł|kč|ft|lei|円|元|원)$`, 'i');
 
 /** Reads an amount, with or without a currency sign, as minor units. */
-export function readTypedMoney(typed: string, currency: string): TypedNumber {
-  const bare = typed
-    .normalize('NFKC')
+export function readTypedMoney(typed: string, currency: string, decimalMark?: DecimalMark): TypedNumber {
+  const bare = inLatinDigits(typed)
     .replace(new RegExp(currency, 'i'), '')
     .trim()
     .replace(SIGN_BEFORE, '$1')
     .replace(SIGN_AFTER, '');
-  return read(bare, decimalsOf(currency), minorPerUnit(currency));
+  return read(bare, decimalsOf(currency), minorPerUnit(currency), decimalMark);
+}
+
+export const decimalMarkOf = (locale: string): DecimalMark =>
+  new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+
+/**
+ * The decimal mark that a person means: the one that the app writes in their locale. There is none where their
+ * language, or their phone's own region, has the other.
+ */
+export function decimalMarkMeant(locale: string, phoneMark?: string | null): DecimalMark | undefined {
+  const [language = locale, region] = locale.split('-');
+  const written = decimalMarkOf(locale);
+  // Each Spanish-speaking country has a mark of its own. Speakers in the US come from countries of both kinds.
+  const ofLanguage = language === 'es' && region !== 'US' ? written : decimalMarkOf(language);
+  const ofPhone = phoneMark === '.' || phoneMark === ',' ? phoneMark : written;
+  return written === ofLanguage && written === ofPhone ? written : undefined;
 }
 
 /** Writes a number for editing, in a form that reads back unchanged. */
