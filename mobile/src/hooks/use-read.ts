@@ -1,6 +1,6 @@
 import { limits, type Page, type Route, type RouteOutput } from '@backoffice/core';
 import { NavigationContext } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery, type FetchStatus, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type FetchStatus, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { cacheKey, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
 import { call } from '@/services/api/client';
@@ -69,7 +69,7 @@ export function useList<R extends Route>(route: R, values: CallArguments<R>, { l
     getNextPageParam: (page) => page.nextCursor,
     enabled,
     // The last search's rows stay while the next loads, but offline they would pass for its result, as would no rows.
-    placeholderData: useIsOnline() ? keepAnyRows : undefined,
+    placeholderData: useIsOnline() ? keepAnyRows<InfiniteData<Page<ItemOf<R>>, string>> : undefined,
     refetchInterval: ({ state }) =>
       live && isInView && (state.data?.pages.length ?? 0) <= LIVE_PAGES ? POLL_MS : false,
   });
