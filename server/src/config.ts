@@ -19,6 +19,7 @@ const environment = z
     TRUST_PROXY: proxyTrust.optional(),
     JWT_SECRET: z.string().min(32, 'Give at least 32 characters').optional(),
     RATE_LIMIT_PER_MINUTE: z.coerce.number('Give a number, or 0 for no limit').int().min(0).default(6000),
+    ONLY_OWNERS_ADD_BRANDS: z.stringbool('Give true or false').default(false),
   })
   .refine((settings) => Boolean(settings.TLS_CERT) === Boolean(settings.TLS_KEY), {
     path: ['TLS_CERT'],
@@ -52,6 +53,8 @@ export function readConfig(variables: Record<string, string | undefined>) {
     servesPlainHttp: false,
     jwtSecret: settings.JWT_SECRET,
     requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    /** Once the server has a brand, only someone who owns one may make another. */
+    onlyOwnersAddBrands: settings.ONLY_OWNERS_ADD_BRANDS,
   };
 }
 
