@@ -6,7 +6,7 @@ import { dirname } from 'node:path';
 import { pipeline, type Readable, type Writable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { syncToDisk } from '../db/disk';
-import { knownMigrations } from '../db/migrate';
+import { knownMigrations } from '../db/migration-files';
 import { entry, header, VERSION, type Batch, type BackupPreamble } from './format';
 
 export interface Backup extends BackupPreamble {
@@ -77,7 +77,7 @@ export async function withBackup<Result>(file: string, work: (backup: Backup) =>
     });
     const found = header.safeParse(first?.value).data;
     if (!found) throw new Error(`${file} is not a back office backup, or is damaged. Nothing was changed.`);
-    const known = await knownMigrations();
+    const known = (await knownMigrations()).map(({ name }) => name);
     if (found.version > VERSION || found.migrations.some((name) => !known.includes(name)))
       throw new Error(`${file} was written by a newer release. Upgrade the server to restore it.`);
     return await work({ ...found, batches: batchesOf(lines, file) });

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Database } from '../db/database';
-import { appliedMigrations, applyMigrations, BEGIN_SCHEMA_CHANGE, knownMigrations } from '../db/migrate';
+import { appliedMigrations, applyMigrations, BEGIN_SCHEMA_CHANGE } from '../db/migrate';
+import { knownMigrations } from '../db/migration-files';
 import { transact } from '../db/transaction';
 import { readForeignKeys, readTables, type Table } from './catalog';
 import type { Backup } from './file';
@@ -57,7 +58,7 @@ export async function loadInBulk(client: pg.ClientBase, load: (tables: Table[]) 
 /** Rebuilds the schema of the backup's release, loads it and migrates on, in one transaction. */
 export async function restore(database: Database, backup: Backup, { replace }: { replace: boolean }): Promise<void> {
   const known = await knownMigrations();
-  const ofBackup = known.filter((name) => backup.migrations.includes(name));
+  const ofBackup = known.filter(({ name }) => backup.migrations.includes(name));
   await transact(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
     await clearDatabase(client, replace);
     await applyMigrations(client, ofBackup);

@@ -21,7 +21,7 @@ const lineOf = (content: BackupPreamble | Entry) => `${JSON.stringify(content)}\
 function takeSnapshot(database: Database) {
   const prefix = `backup_${randomBytes(8).toString('hex')}`;
   return transact(database, BEGIN_SNAPSHOT, async ({ client }) => {
-    const migrations = await appliedMigrations(client);
+    const migrations = (await appliedMigrations(client)).map(({ name }) => name);
     const cursors = (await readTables(client)).map((table, index) => ({
       name: `${prefix}_${index}`,
       table: table.name,

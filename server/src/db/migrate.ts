@@ -1,8 +1,6 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type pg from 'pg';
-import { migrationsFolder } from '../paths';
 import type { Database } from './database';
+import { knownMigrations, type Migration } from './migration-files';
 import { transact } from './transaction';
 
 // Roles belong to the cluster, not the database, so this runs at every start. An operator may have made it already.
@@ -20,32 +18,44 @@ const ENSURE_REQUEST_ROLE = `
 
 const LEDGER = `
   create table if not exists migrations (name text primary key);
-  alter table migrations enable row level security`;
+  alter table migrations add column if not exists checksum text, enable row level security`;
+
+const RECORD = 'insert into migrations values ($1, $2) on conflict (name) do update set checksum = $2';
 
 /** Opens a transaction that may change the schema. Servers that start together wait here for the first. */
 export const BEGIN_SCHEMA_CHANGE = `begin; select pg_advisory_xact_lock(hashtext('migrations'))`;
 
-export const knownMigrations = async (): Promise<string[]> =>
-  (await readdir(migrationsFolder)).filter((file) => file.endsWith('.sql')).sort();
+/** Release 0.1.0 kept no checksums. */
+type AppliedMigration = Pick<Migration, 'name'> & Partial<Pick<Migration, 'checksum'>>;
 
-export async function appliedMigrations(client: pg.ClientBase | pg.Pool): Promise<string[]> {
+export async function appliedMigrations(client: pg.ClientBase | pg.Pool): Promise<AppliedMigration[]> {
   const ledger = await client.query(`select where to_regclass('migrations') is not null`);
   if (ledger.rowCount === 0) return [];
-  const { rows } = await client.query<{ name: string }>('select name from migrations');
-  return rows.map((row) => row.name).sort();
+  return (await client.query<AppliedMigration>('select * from migrations order by name collate "C"')).rows;
+}
+
+function refuseOtherSchema(applied: AppliedMigration[], wanted: Migration[]): void {
+  const checksums = new Map(wanted.map(({ name, checksum }) => [name, checksum]));
+  if (applied.some(({ name }) => !checksums.has(name)))
+    throw new Error('This database was written by a newer release. Upgrade the server to open it.');
+  const edited = applied.find(({ name, checksum }) => checksum && checksum !== checksums.get(name));
+  if (edited) {
+    throw new Error(
+      `The migration ${edited.name} has changed since this database applied it. Put that file back as it was, and make the change in a new one.`,
+    );
+  }
 }
 
 /** Applies those of `wanted` that are missing, inside a transaction that `BEGIN_SCHEMA_CHANGE` opened. */
-export async function applyMigrations(client: pg.ClientBase, wanted: string[]): Promise<void> {
+export async function applyMigrations(client: pg.ClientBase, wanted: Migration[]): Promise<void> {
   const applied = await appliedMigrations(client);
-  if (applied.some((name) => !wanted.includes(name))) {
-    throw new Error('This database was written by a newer release. Upgrade the server to open it.');
-  }
+  refuseOtherSchema(applied, wanted);
   await client.query(ENSURE_REQUEST_ROLE);
-  if (applied.length === 0) await client.query(LEDGER);
-  for (const name of wanted.filter((file) => !applied.includes(file))) {
-    await client.query(await readFile(join(migrationsFolder, name), 'utf8'));
-    await client.query('insert into migrations values ($1)', [name]);
+  if (!applied[0]?.checksum) await client.query(LEDGER);
+  for (const { name, sql, checksum } of wanted) {
+    const entry = applied.find((migration) => migration.name === name);
+    if (!entry) await client.query(sql);
+    if (!entry?.checksum) await client.query(RECORD, [name, checksum]);
   }
 }
 

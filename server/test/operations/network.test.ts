@@ -1,9 +1,9 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
-import { openInMemory } from '../../src/db/embedded';
 import { buildServer } from '../../src/http/app';
+import { openMigratedInMemory } from '../../tools/prepared-database';
 
-const database = await openInMemory();
+const database = await openMigratedInMemory();
 afterAll(database.close);
 
 /** Requests are injected, so nothing listens on the address. */

@@ -16,7 +16,7 @@ async function privatePostgres(setUp) {
 
 describe.runIf(postgresUrl)('on PostgreSQL', () => {
   test('two servers that start together act as one', async () => {
-    const settings = await postgres();
+    const settings = await postgres({ migrated: false });
     const servers = await Promise.all([release.start(settings), release.start(settings)]);
     const [first, second] = servers;
     const shop = await openShop(first);

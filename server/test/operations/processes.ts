@@ -9,7 +9,9 @@ import { afterAll, afterEach } from 'vitest';
 import { bundleServer } from '../../../scripts/bundle-server.mjs';
 import { root } from '../../../scripts/run.mjs';
 import { openDatabase } from '../../src/db/database';
-import { createPostgresDatabase, postgresUrl } from '../support/server';
+import { migrate } from '../../src/db/migrate';
+import { databaseCache, schemaDigest } from '../../tools/prepared-database';
+import { createPostgresDatabase, postgresUrl } from '../support/databases';
 
 const folders = [];
 const running = new Set();
@@ -25,22 +27,22 @@ export function scratchFolder(parent = tmpdir()) {
 
 export const unusedFolder = () => ({ DATA_DIR: join(scratchFolder(), 'data') });
 
-// Making an embedded database takes seconds, so tests copy one that has no schema. `npm ci` clears this cache.
-const cache = join(root, 'node_modules/.cache');
-const blank = join(cache, 'blank-database');
-
-/** The settings of an empty database. */
-export async function embedded(settings = unusedFolder()) {
-  if (!existsSync(blank)) {
-    const made = join(scratchFolder(cache), 'data');
-    await withSql({ DATA_DIR: made }, () => undefined);
+/** The settings of a data folder with no data. Making one takes seconds, so it is a copy of a cached one. */
+export async function embedded({ migrated = true, DATA_DIR = unusedFolder().DATA_DIR } = {}) {
+  const original = join(databaseCache, migrated ? schemaDigest : 'blank');
+  if (!existsSync(original)) {
+    const made = join(scratchFolder(databaseCache), 'data');
+    if (migrated) await embedded({ migrated: false, DATA_DIR: made });
+    const database = await openDatabase({ dataDir: made });
+    if (migrated) await migrate(database);
+    await database.close();
     // Another test file may have got there first.
-    await rename(made, blank).catch(() => undefined);
+    await rename(made, original).catch(() => undefined);
   }
-  cpSync(blank, settings.DATA_DIR, { recursive: true });
-  return settings;
+  cpSync(original, DATA_DIR, { recursive: true });
+  return { DATA_DIR };
 }
-export const postgres = async () => ({ DATABASE_URL: await createPostgresDatabase() });
+export const postgres = async (options) => ({ DATABASE_URL: await createPostgresDatabase(options) });
 
 /** The kind that this run of the suite is about. */
 export const newDatabase = postgresUrl ? postgres : embedded;
@@ -69,7 +71,7 @@ export const contentOf = (settings) =>
 
 /** The `backoffice` command as it ships, bundled where it finds the dependencies. Call it at the top of a test file. */
 export async function buildRelease() {
-  const folder = scratchFolder(cache);
+  const folder = scratchFolder(join(root, 'node_modules/.cache'));
   const command = await bundleServer(folder);
 
   function launch(settings, ...parameters) {

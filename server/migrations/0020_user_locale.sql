@@ -1,0 +1,1 @@
+alter table users add check (locale in ('en', 'es'));
