@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { bundleServer } from './bundle-server.mjs';
+import { compressFolder } from './compress.mjs';
 import { expoEnvironment, root, run } from './run.mjs';
 
 const inRoot = (path) => join(root, path);
@@ -26,6 +27,7 @@ function digestOfAppSources() {
 }
 
 await bundleServer(inRoot('dist'));
+await compressFolder(inRoot('dist/menu-page'));
 
 // The server's content policy takes Sentry's origin from this record.
 const recordFile = inRoot('dist/app/build.json');
@@ -41,5 +43,6 @@ if (previous.sources !== record.sources) {
     // The browser build calls the server that serves it, whatever address is set for phones.
     env: { ...expoEnvironment, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
   });
+  await compressFolder(inRoot('dist/app'));
   writeFileSync(recordFile, JSON.stringify(record));
 }

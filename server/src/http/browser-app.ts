@@ -5,7 +5,12 @@ import { browserAppFolder, menuPageFolder } from '../paths';
 const open = { config: { access: 'public' } } as const;
 
 export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, { root: browserAppFolder, serve: false, suppressWarning: true });
+  await app.register(fastifyStatic, {
+    root: browserAppFolder,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
   for (const path of ['/', '/app']) app.get(path, open, (_, reply) => reply.redirect('/app/'));
   for (const file of ['menu.js', 'menu.css'])
     app.get(`/menu-page/${file}`, open, (_, reply) => reply.sendFile(file, menuPageFolder, { maxAge: 0 }));
