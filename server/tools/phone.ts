@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
+import { renderUnicodeCompact } from 'uqr';
 import { readConfig } from '../src/config';
 import { serve } from '../src/serve';
 
@@ -21,7 +22,9 @@ function networkAddress(): string {
 try {
   const host = process.env.HOST || networkAddress();
   const { services } = await serve({ ...readConfig({ ...process.env, HOST: undefined }), host, servesPlainHttp: true });
-  console.log(`Back office is running at ${services.publicUrl()}`);
+  const appAddress = `${services.publicUrl()}/app/`;
+  console.log(renderUnicodeCompact(appAddress, { border: 2 }));
+  console.log(`Scan this to open ${appAddress} in a phone’s browser. Expo’s code, below, is for Expo Go.`);
   console.log('Anyone on this network can read its traffic, so use it for trials only. HOST chooses another address.');
 
   const expoCommand = createRequire(mobileFolder).resolve('expo/bin/cli');

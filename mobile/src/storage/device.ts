@@ -9,5 +9,6 @@ const thisPhoneOnly = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_
 export const secretStorage: KeyValueStore = {
   getItem: (key) => SecureStore.getItemAsync(key, thisPhoneOnly),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, thisPhoneOnly),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, thisPhoneOnly),
+  // A keychain that refuses must not stop a start or a sign-out. Each start without a session tries again.
+  removeItem: (key) => SecureStore.deleteItemAsync(key, thisPhoneOnly).catch(() => undefined),
 };

@@ -7,13 +7,13 @@ export function eraseExports(): void {
 }
 
 /**
- * Names a file and returns its new address. It stays until the next export or until the cache is erased, since on
+ * Writes a file and returns its address. It stays until the next export or until the cache is erased, since on
  * Android the app that receives it may read it after the share sheet has closed.
  */
-export async function keepExport(uri: string, name: string): Promise<string> {
+export function keepExport(name: string, ...content: Parameters<File['write']>): string {
   eraseExports();
   folder.create();
   const kept = new File(folder, name);
-  await new File(uri).move(kept);
+  kept.write(...content);
   return kept.uri;
 }

@@ -1,5 +1,6 @@
 import androidDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
@@ -12,7 +13,7 @@ import { signOut } from '@/services/auth/sign-in';
 import { createBusiness, signUp } from '../../../server/test/support/people';
 import { createProduct, createStock, sell } from '../../../server/test/support/sales';
 import { enterAs, fill, see, seeHeading, server, settle, tap } from '../setup/app';
-import { phone } from '../setup/phone';
+import { nativeError, phone } from '../setup/phone';
 
 let business;
 let product;
@@ -69,14 +70,30 @@ test('an allowed photo is cropped square, shrunk to a JPEG and saved with the pr
   );
 });
 
+test('a cancelled photo picker changes nothing, and one that fails says so and keeps the form', async () => {
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  launchImageLibraryAsync
+    .mockRejectedValueOnce(nativeError('ERR_FAILED_TO_READ_IMAGE'))
+    .mockResolvedValueOnce({ canceled: true, assets: null });
+  await openAsManager('ProductEdit', { id: product.id });
+  await fill('Name', 'Tall mug');
+  await tap(/^(Add|Change) photo/);
+  await see(/photo could not be read/);
+  await tap(/^(Add|Change) photo/);
+  await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalledTimes(2));
+  expect(screen.queryByText(/photo could not be read/)).toBeNull();
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tall mug');
+});
+
 const cachedPdfs = () => readdirSync(phone.cacheFolder, { recursive: true }).filter((name) => name.endsWith('.pdf'));
 
 /** Returns the shared file's address. */
-async function exportPdf() {
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    const uri = `${phone.cacheFolder}/random.pdf`;
+async function exportPdf(printFolder = phone.cacheFolder) {
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => {
+    const uri = `${printFolder}/random.pdf`;
     writeFileSync(uri, html);
-    return { uri };
+    return { uri, base64: base64 ? readFileSync(uri, 'base64') : undefined };
   });
   await see('$1,234.50');
   shareAsync.mockClear();
@@ -95,11 +112,20 @@ test('Export PDF prints the totals on screen and hands the file to the share she
     expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
   );
 
-  printToFileAsync.mockRejectedValue(new Error('No space left'));
+  printToFileAsync.mockRejectedValue(nativeError('ERR_PDF_SAVING'));
   await tap('Export PDF');
   await screen.findByRole('button', { name: 'Export PDF', busy: false });
   await see(/Couldn.t .*PDF/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a PDF printed out of the app’s reach, as in Expo Go, is shared, and a share sheet that fails says so', async () => {
+  await openAsManager('Reports');
+  expect(readFileSync(await exportPdf(process.env.TEST_FOLDER), 'utf8')).toContain('$1,234.50');
+
+  shareAsync.mockRejectedValueOnce(nativeError('ERR_SHARING_IN_PROGRESS'));
+  await exportPdf();
+  await see(/Couldn.t .*PDF/);
 });
 
 test('a PDF is on the paper of the phone’s region, and only the last is kept, until sign-out', async () => {
@@ -165,7 +191,7 @@ test('the date picker gives the day that was picked', async () => {
   await screen.findByRole('button', { name: /Mar 9, 2031/ });
 });
 
-test('an invitation goes to the share sheet with a link and a code that work', async () => {
+test('an invitation goes to the share sheet with a link and a code that work, or is copied if that fails', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const [{ manager }, person] = await Promise.all([createBusiness(server), signUp(server)]);
   await enterAs(manager);
@@ -176,4 +202,14 @@ test('an invitation goes to the share sheet with a link and a code that work', a
   await tap('Share');
   const [, id, code] = /#invite=(\S+)&code=(\S+)/.exec(share.mock.calls[0][0].message);
   expect(await person.call('acceptInvite', { id, code })).toMatchObject({ role: 'staff', status: 'active' });
+
+  share.mockResolvedValueOnce({ action: 'dismissedAction' });
+  await tap('Share');
+  await waitFor(() => expect(share).toHaveBeenCalledTimes(2));
+  expect(setStringAsync).not.toHaveBeenCalled();
+
+  share.mockRejectedValueOnce(nativeError('E_UNABLE_TO_OPEN_DIALOG'));
+  await tap('Share');
+  await see(/^Copied/);
+  expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(code));
 });

@@ -73,6 +73,31 @@ test('a refused refresh signs out, says so, and erases the cache', async () => {
   await waitFor(async () => expect(await disk()).not.toMatch(/Beans|Marco/));
 });
 
+test('a keychain that rejects its calls signs out cleanly, and the app is whole once it answers', async () => {
+  await enterAndSync(business.staff);
+  await quit();
+  phone.broken = ['keychain'];
+  launch();
+  await signIn(business.staff);
+  await see("Couldn't sign in");
+  expect(await disk()).not.toMatch(/Beans|Sofia/);
+
+  phone.broken = [];
+  await signIn(business.staff);
+  await tap(/Corner Café/);
+  await waitFor(async () => expect(await disk()).toContain('Beans'));
+
+  phone.broken = ['keychain'];
+  await tap('Settings', 'tab');
+  await tap('Sign out');
+  await see('Welcome back');
+  await quit();
+  phone.broken = [];
+  launch();
+  await see('Welcome back');
+  expect(phone.keychain.size).toBe(0);
+});
+
 describe('an invitation link', () => {
   async function invite() {
     const person = await signUp(server);

@@ -72,6 +72,9 @@ export async function enterAs(person, store = undefined) {
 /** What the app has written to the console. Anything left here fails the test. */
 export const complaints = [];
 
+// Compiling the app can outlast the server's idle connections, and Node needs a moment to hear that they have closed.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
 beforeEach(() => {
   // Replies come from a real server, whenever they come, so no act() can enclose them.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -84,7 +87,7 @@ afterEach(async () => {
   await quit();
   await AsyncStorage.clear();
   phone.keychain.clear();
-  Object.assign(phone, { allowsNotifications: true, notifications: [] });
+  Object.assign(phone, { allowsNotifications: true, notifications: [], broken: [] });
   jest.clearAllMocks();
   expect(complaints.splice(0)).toEqual([]);
 });

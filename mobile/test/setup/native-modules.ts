@@ -5,6 +5,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -25,25 +26,28 @@ jest.mock('expo-localization', () => {
 });
 
 jest.mock('expo-secure-store', () => {
-  const { keychain } = require('./phone').phone;
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
+  const { phone, unlessBroken } = require('./phone');
+  const { keychain } = phone;
+  return unlessBroken('keychain', {
+    getItemAsync: (key) => keychain.get(key) ?? null,
+    setItemAsync: (key, value) => void keychain.set(key, value),
+    deleteItemAsync: (key) => void keychain.delete(key),
+  });
 });
 
 jest.mock('expo-notifications', () => {
-  const { phone } = require('./phone');
-  const permission = async () => ({ granted: phone.allowsNotifications });
+  const { phone, nativeError, unlessBroken } = require('./phone');
+  const permission = () => ({ granted: phone.allowsNotifications });
   return {
-    AndroidImportance: { HIGH: 6 },
+    ...unlessBroken('notifications', {
+      getPermissionsAsync: permission,
+      requestPermissionsAsync: permission,
+      scheduleNotificationAsync: (request) => phone.notifications.push(request),
+      dismissAllNotificationsAsync: () => void (phone.notifications = []),
+    }),
     setNotificationHandler: () => undefined,
-    setNotificationChannelAsync: jest.fn(),
-    getPermissionsAsync: permission,
-    requestPermissionsAsync: jest.fn(permission),
-    scheduleNotificationAsync: async (request) => phone.notifications.push(request),
-    dismissAllNotificationsAsync: async () => void (phone.notifications = []),
+    // As in Expo Go on Android.
+    setNotificationChannelAsync: () => Promise.reject(nativeError('ERR_UNEXPECTED')),
     useLastNotificationResponse: () => phone.useLastTap().response,
     clearLastNotificationResponse: () => phone.useLastTap.setState({ response: null }),
   };
@@ -52,9 +56,11 @@ jest.mock('expo-notifications', () => {
 // Real files, in a temporary folder. As on a phone, creating what exists or deleting what does not is an error.
 jest.mock('expo-file-system', () => {
   const fs = require('node:fs');
+  const { phone, nativeError } = require('./phone');
   const pathOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+  const isReachable = ({ uri }) => uri.startsWith(phone.cacheFolder);
   return {
-    Paths: { cache: require('./phone').phone.cacheFolder },
+    Paths: { cache: phone.cacheFolder },
     Directory: class {
       constructor(...parts) {
         this.uri = pathOf(parts);
@@ -71,7 +77,14 @@ jest.mock('expo-file-system', () => {
         super(fs.existsSync(uri) ? [fs.readFileSync(uri)] : []);
         this.uri = uri;
       }
-      move = async (target) => fs.renameSync(this.uri, target.uri);
+      get exists() {
+        return isReachable(this) && fs.existsSync(this.uri);
+      }
+      write = (content, options) => fs.writeFileSync(this.uri, content, options);
+      delete() {
+        if (!isReachable(this)) throw nativeError('ERR_INVALID_PERMISSION');
+        fs.rmSync(this.uri);
+      }
     },
   };
 });

@@ -1,8 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { toast } from '@/components/ui/toast';
 import type { AlertTarget, Notifier } from './types';
-
-const channelId = 'low-stock';
 
 Notifications.setNotificationHandler({
   // Android shows no banner for a silent notification.
@@ -10,23 +8,20 @@ Notifications.setNotificationHandler({
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
 
+const isGranted = (answer: Promise<Notifications.NotificationPermissionsStatus>) =>
+  answer.then(({ granted }) => granted).catch(() => false);
+
 export const notifier: Notifier = {
-  async askPermission(name) {
-    if (Platform.OS === 'android')
-      await Notifications.setNotificationChannelAsync(channelId, {
-        name,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
-  },
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
-  // A trigger with only a channel fires at once, on iOS too.
+  askPermission: () =>
+    isGranted(Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+  hasPermission: () => isGranted(Notifications.getPermissionsAsync()),
+  // On Android this takes the library's default channel, which shows banners. Expo Go cannot create another.
   show: ({ title, body, target }) =>
     Notifications.scheduleNotificationAsync({
       content: { title, body, data: target, sound: true },
-      trigger: { channelId },
-    }),
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+      trigger: null,
+    }).catch(() => toast({ tone: 'amber', title, detail: body })),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync().catch(() => undefined),
   // Unlike a listener, this also holds the tap that started the app.
   useTap: () =>
     Notifications.useLastNotificationResponse()?.notification.request.content.data as AlertTarget | undefined,
