@@ -1,4 +1,13 @@
-import { dayOf, DELETED_USER_NAME, formatMoney, inZone, limits } from '@backoffice/core';
+import {
+  dayOf,
+  decimalMarkMeant,
+  decimalMarkOf,
+  DELETED_USER_NAME,
+  formatMoney,
+  inZone,
+  limits,
+} from '@backoffice/core';
+import { getLocales } from 'expo-localization';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localeFor } from '@/i18n/locale';
@@ -16,19 +25,26 @@ export function useFormat() {
     // A blocking native call, too slow for each drawing of each row.
     const locale = localeFor(language);
     const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: limits.quantityDecimals });
+    const today = () => dayOf(new Date().toISOString(), timezone);
     /** Takes an ISO time, or a YYYY-MM-DD day. */
     const moment = (iso: string, style: Intl.DateTimeFormatOptions) =>
       inZone(iso, timezone).toLocaleString(style, { locale });
+    const isThisYear = (iso: string) => dayOf(iso, timezone).slice(0, 4) === today().slice(0, 4);
     return {
       locale,
-      decimalMark: numbers.format(0.5).includes(',') ? ',' : '.',
+      decimalMark: decimalMarkOf(locale),
+      /** Undefined where it is not certain which mark this person types. */
+      typedDecimalMark: decimalMarkMeant(locale, getLocales()[0]?.decimalSeparator),
       money: (minor: number) => formatMoney(minor, currency, locale),
       number: (value: number) => numbers.format(value),
       moment,
+      /** As `moment`, adding the year to a date of any year but this one. */
+      dated: (iso: string, style: Intl.DateTimeFormatOptions) =>
+        moment(iso, isThisYear(iso) ? style : { ...style, year: 'numeric' }),
       date: (iso: string) => moment(iso, DATE),
       time: (iso: string) => moment(iso, TIME),
       dateTime: (iso: string) => moment(iso, { ...DATE, ...TIME }),
-      today: () => dayOf(new Date().toISOString(), timezone),
+      today,
       person: (name: string) => (name === DELETED_USER_NAME ? t('deletedUser') : name),
     };
   }, [language, currency, timezone, t]);

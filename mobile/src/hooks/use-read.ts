@@ -1,11 +1,21 @@
 import { limits, type Page, type Route, type RouteOutput } from '@backoffice/core';
 import { NavigationContext } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery, type FetchStatus, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  useInfiniteQuery,
+  useQuery,
+  type FetchStatus,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { cacheKey, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
+import { cacheKey, dropLaterPages, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
+import { findListedRow, listWithWholeRows } from '@/services/api/cached-rows';
 import { call } from '@/services/api/client';
 import { useIsOnline } from '@/services/api/connection';
+import { isRefused } from '@/services/api/failures';
 import type { CallArguments } from '@/services/api/transport';
+import { useReportStale } from './use-last-sync';
 import { useScope } from './use-scope';
 
 interface ReadOptions {
@@ -15,6 +25,20 @@ interface ReadOptions {
 }
 
 export type ItemOf<R extends Route> = RouteOutput<R> extends { items: (infer Item)[] } ? Item : never;
+
+type Pages<R extends Route> = InfiniteData<Page<ItemOf<R>>, string>;
+
+interface ListOptions<R extends Route> extends ReadOptions {
+  /** Offline, a filtered list is made of the rows to `keep` from the cached list that has the values of `from`. */
+  offline?: { from: CallArguments<R>; keep: (item: ItemOf<R>) => boolean };
+}
+
+interface ReadState {
+  data: unknown;
+  error: unknown;
+}
+
+const failedToRenew = ({ data, error }: ReadState) => data !== undefined && !!error && !isRefused(error, 403, 404);
 
 /** Reads again when its screen comes back into view, and says whether it is in view. */
 function useRefetchInView(queryKey: QueryKey): boolean {
@@ -39,16 +63,46 @@ function useRefetchInView(queryKey: QueryKey): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-/** One reply, from the cache at once and then from the server. */
-export function useRead<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {
-  const queryKey = cacheKey(useScope().brandId, route, values);
+/** The options that keep a read current while its screen shows. */
+function useRenewal(queryKey: QueryKey, { live, enabled }: ReadOptions) {
   const isInView = useRefetchInView(queryKey);
-  return useQuery({
-    queryKey,
+  const refetchInterval = ({ state }: { state: ReadState }) => {
+    // A list scrolled far down is reread less often, so that it costs the server no more than a short one.
+    const pages = (state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1;
+    return isInView && (live || failedToRenew(state)) && POLL_MS * Math.ceil(pages / LIVE_PAGES);
+  };
+  return { queryKey, enabled, refetchInterval };
+}
+
+/** `borrowedAt` is the time of the rows that stand in for the read's own data. */
+function useStaleNotice(read: ReadState & { dataUpdatedAt: number }, options: ReadOptions, borrowedAt?: number) {
+  const isStale = (!useIsOnline() || failedToRenew(read)) && options.enabled !== false;
+  useReportStale(isStale ? Math.max(read.dataUpdatedAt, borrowedAt ?? 0) : undefined, options.live);
+}
+
+/** One reply, from the cache at once and then from the server. A record may come from its row in a cached list. */
+export function useRead<R extends Route>(route: R, values: CallArguments<R>, options: ReadOptions = {}) {
+  const { brandId } = useScope();
+  const id = options.enabled === false ? undefined : (values as { id?: string }).id;
+  const listed = useMemo(() => {
+    const list = listWithWholeRows(route);
+    return list && id ? findListedRow(brandId, list, id) : undefined;
+  }, [brandId, route, id]);
+  const query = useQuery<RouteOutput<R>>({
+    ...useRenewal(cacheKey(brandId, route, values), options),
     queryFn: () => call(route, values),
-    enabled,
-    refetchInterval: live && isInView && POLL_MS,
+    placeholderData: listed?.row as never,
   });
+  useStaleNotice(query, options, query.isPlaceholderData ? listed?.syncedAt : undefined);
+  return query;
+}
+
+/** Offline, the row that a cached list has for a record whose fuller `reading` was never synced. */
+export function useListedRow<R extends Route>(list: R, id: string, reading: { data: unknown }): ItemOf<R> | undefined {
+  const { brandId } = useScope();
+  const listed = !useIsOnline() && reading.data === undefined ? findListedRow(brandId, list, id) : undefined;
+  useReportStale(listed?.syncedAt, true);
+  return listed?.row as ItemOf<R> | undefined;
 }
 
 const readPage = <R extends Route>(route: R, values: CallArguments<R>, paging: { cursor?: string; limit?: number }) =>
@@ -57,33 +111,49 @@ const readPage = <R extends Route>(route: R, values: CallArguments<R>, paging: {
 const keepAnyRows = <Data extends { pages: Page<unknown>[] }>(last: Data | undefined) =>
   last?.pages[0]?.items.length ? last : undefined;
 
+/** The cached list to filter offline, unless the filtered one was itself read since. */
+function widerList<R extends Route>(widerKey: QueryKey, ownKey: QueryKey) {
+  const wider = queryClient.getQueryState<Pages<R>>(widerKey);
+  return wider && wider.dataUpdatedAt > (queryClient.getQueryState(ownKey)?.dataUpdatedAt ?? 0) ? wider : undefined;
+}
+
+const rowsOf = <R extends Route>(data: Pages<R> | undefined) => data?.pages.flatMap((page) => page.items);
+
 /** A list that loads page by page as it is scrolled. `data` is the rows so far. */
-export function useList<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {
-  const queryKey = cacheKey(useScope().brandId, route, values, 'pages');
-  const isInView = useRefetchInView(queryKey);
-  const query = useInfiniteQuery({
-    queryKey,
+export function useList<R extends Route>(route: R, values: CallArguments<R>, options: ListOptions<R> = {}) {
+  const { brandId } = useScope();
+  const isOnline = useIsOnline();
+  const queryKey = cacheKey(brandId, route, values, 'pages');
+  const query = useInfiniteQuery<Page<ItemOf<R>>, Error, Pages<R>, QueryKey, string>({
+    ...useRenewal(queryKey, options),
     // A short first page shows soon. Long later ones make a scrolled list quick to reread.
     queryFn: ({ pageParam: cursor }) => readPage(route, values, cursor ? { cursor, limit: limits.pageSize } : {}),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    enabled,
     // The last search's rows stay while the next loads, but offline they would pass for its result, as would no rows.
-    placeholderData: useIsOnline() ? keepAnyRows<InfiniteData<Page<ItemOf<R>>, string>> : undefined,
-    refetchInterval: ({ state }) =>
-      live && isInView && (state.data?.pages.length ?? 0) <= LIVE_PAGES ? POLL_MS : false,
+    placeholderData: isOnline ? keepAnyRows : undefined,
   });
-  const data = useMemo((): ItemOf<R>[] | undefined => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const { offline } = options;
+  const wider =
+    offline && !isOnline ? widerList<R>(cacheKey(brandId, route, offline.from, 'pages'), queryKey) : undefined;
+  useStaleNotice(query, options, wider?.dataUpdatedAt);
+  const rows = useMemo(() => rowsOf<R>(query.data), [query.data]);
   const { error, fetchStatus, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   return {
-    data,
+    data: offline && wider ? rowsOf<R>(wider.data)?.filter(offline.keep) : rows,
+    hasNextPage: wider ? Boolean(wider.data?.pages.at(-1)?.nextCursor) : hasNextPage,
     error,
     fetchStatus,
     refetch,
-    hasNextPage,
     isFetchingNextPage,
     isPlaceholderData: query.isPlaceholderData,
+    filterKey: hashKey(queryKey),
     loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
+    onBackAtTop() {
+      if (!isOnline || (query.data?.pages.length ?? 0) <= LIVE_PAGES) return;
+      dropLaterPages(queryClient.getQueryCache().find({ queryKey }));
+      void refetch();
+    },
   };
 }
 
@@ -97,9 +167,8 @@ export interface ListReading<Item> {
 }
 
 /** Every row of a list that is short by nature, such as stores or categories. */
-export function useAll<R extends Route>(route: R, values: CallArguments<R>, { live, enabled }: ReadOptions = {}) {
+export function useAll<R extends Route>(route: R, values: CallArguments<R>, options: ReadOptions = {}) {
   const queryKey = cacheKey(useScope().brandId, route, values, 'all');
-  const isInView = useRefetchInView(queryKey);
   const queryFn = async () => {
     const items: ItemOf<R>[] = [];
     for (let cursor: string | null = ''; cursor !== null;) {
@@ -112,5 +181,8 @@ export function useAll<R extends Route>(route: R, values: CallArguments<R>, { li
     }
     return items;
   };
-  return useQuery({ queryKey, queryFn, enabled, refetchInterval: live && isInView && POLL_MS });
+  const query = useQuery<ItemOf<R>[]>({ ...useRenewal(queryKey, options), queryFn });
+  useStaleNotice(query, options);
+  // A spread would read every property, and so draw the screen again whenever any of them changed.
+  return Object.assign(query, { filterKey: hashKey(queryKey) });
 }

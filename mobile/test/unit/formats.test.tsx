@@ -2,10 +2,18 @@ import '@/i18n';
 import { renderHook } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { useFormat } from '@/hooks/use-format';
-import { ScopeContext, scopeOf } from '@/hooks/use-scope';
+import { ScopeContext } from '@/hooks/use-scope';
 import { phone } from '../setup/phone';
 
 const SALE_TIME = '2026-03-11T01:30:00Z';
+
+function formatsIn(brand) {
+  const { result, unmount } = renderHook(useFormat, {
+    wrapper: ({ children }) => <ScopeContext value={brand}>{children}</ScopeContext>,
+  });
+  unmount();
+  return result.current;
+}
 
 test.each([
   ['en-US', 'USD', 'America/Costa_Rica', '$12,345.67', '12,345.5', 'Mar 10, 2026, 7:30 PM'],
@@ -17,13 +25,22 @@ test.each([
   const [language, region] = locale.split('-');
   phone.region = region;
   await i18next.changeLanguage(language);
-  const scope = scopeOf({ role: 'owner', currency, timezone }, null);
-  const { result, unmount } = renderHook(useFormat, {
-    wrapper: ({ children }) => <ScopeContext value={scope}>{children}</ScopeContext>,
-  });
-  const { money, number, dateTime } = result.current;
-  unmount();
+  const { money, number, dateTime } = formatsIn({ currency, timezone });
   // The kind of space differs between versions of the locale data.
   const withoutSpaces = (texts) => texts.map((text) => text.replace(/\s/g, ''));
   expect(withoutSpaces([money(1_234_567), number(12_345.5), dateTime(SALE_TIME)])).toEqual(withoutSpaces(expected));
+});
+
+test('a short date gains its year when that is another one, by the brand’s clocks', async () => {
+  phone.region = 'US';
+  await i18next.changeLanguage('en');
+  jest.useFakeTimers({ now: Date.parse('2027-06-01T12:00:00Z') });
+  const { dated } = formatsIn({ currency: 'USD', timezone: 'America/Costa_Rica' });
+  const dates = ['2027-01-01T06:00:00Z', '2027-01-01T05:59:00Z', '2028-01-01'];
+  expect(dates.map((iso) => dated(iso, { month: 'short', day: 'numeric' }))).toEqual([
+    'Jan 1',
+    'Dec 31, 2026',
+    'Jan 1, 2028',
+  ]);
+  jest.useRealTimers();
 });

@@ -1,6 +1,6 @@
 import type { Route } from '@backoffice/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { dehydrate, hydrate, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { dehydrate, hydrate, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { rightsKey, useSession } from '@/services/auth/session';
@@ -10,7 +10,7 @@ import { Unreachable } from './failures';
 
 export const POLL_MS = 15_000;
 export const CACHE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
-/** A list longer than this many pages is not polled, and only these are kept on disk. */
+/** The pages of a list that are kept on disk, and in memory once nobody is looking further down. */
 export const LIVE_PAGES = 2;
 // Android cannot read back a stored value over 2 MB.
 const MOST_CHARACTERS_ON_DISK = 1_000_000;
@@ -27,12 +27,20 @@ export const queryClient = new QueryClient({
   },
 });
 
-// A list's pages are reread one after another, so a list that nothing shows keeps only its first ones.
+function firstPagesOf(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || pages.length <= LIVE_PAGES) return data;
+  return { pages: pages.slice(0, LIVE_PAGES), pageParams: pageParams?.slice(0, LIVE_PAGES) };
+}
+
+/** A list's pages are reread one after another, so those that nothing shows are dropped. */
+export function dropLaterPages(query: Query | undefined): void {
+  const data = firstPagesOf(query?.state.data);
+  if (data !== query?.state.data) query?.setState({ data });
+}
+
 queryClient.getQueryCache().subscribe(({ type, query }) => {
-  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
-  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
-  if (pages && pages.length > LIVE_PAGES)
-    query.setState({ data: { pages: pages.slice(0, LIVE_PAGES), pageParams: pageParams?.slice(0, LIVE_PAGES) } });
+  if (type === 'observerRemoved' && query.getObserversCount() === 0) dropLaterPages(query as Query);
 });
 
 /** Keys start with the brand, so that a change of rights can drop that brand's data alone. */
@@ -48,10 +56,7 @@ function serialize(stored: PersistedClient): string {
   const queries = stored.clientState.queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map((query) => {
-      const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
-      const data = pages
-        ? { pages: pages.slice(0, LIVE_PAGES), pageParams: pageParams?.slice(0, LIVE_PAGES) }
-        : query.state.data;
+      const data = firstPagesOf(query.state.data);
       return {
         ...query,
         promise: undefined,
