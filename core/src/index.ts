@@ -1,4 +1,7 @@
+export * from './access/compare';
 export * from './access/grants';
+export * from './access/offers';
+export * from './access/roles';
 export * from './access/permissions';
 export * from './access/protected-fields';
 export * from './contract/limits';
@@ -25,3 +28,7 @@ export * from './menu';
 export * from './purchasing';
 export * from './shifts';
 export * from './reports';
+export * from './tills';
+export * from './activity';
+export * from './imports';
+export * from './exports';

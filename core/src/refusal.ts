@@ -11,6 +11,8 @@ import { menuErrors } from './menu/errors';
 import { purchasingErrors } from './purchasing/errors';
 import { shiftsErrors } from './shifts/errors';
 import { reportsErrors } from './reports/errors';
+import { tillsErrors } from './tills/errors';
+import { importsErrors } from './imports/errors';
 import { fillWording, type Language, type WordingValues } from './text/language';
 
 const table = {
@@ -27,22 +29,26 @@ const table = {
   ...purchasingErrors,
   ...shiftsErrors,
   ...reportsErrors,
+  ...tillsErrors,
+  ...importsErrors,
 };
 
 export type ErrorCode = keyof typeof table;
 export const errorTable: Record<ErrorCode, ErrorDefinition> = table;
 
 export interface ErrorBody {
-  error: { code: ErrorCode; message: string; fields?: Record<string, string>; details?: WordingValues };
+  error: { code: ErrorCode; message: string; fields?: Record<string, string>; details?: WordingValues; current?: object };
 }
 
 interface RefusalAbout {
-  /** The input field at fault, as a dotted path. */
-  field?: string;
+  /** The input field or fields at fault, as dotted paths. */
+  field?: string | string[];
   /** Ready messages, where several fields are at fault. */
   fields?: Record<string, string>;
   /** The values that the error's wording names. */
   details?: WordingValues;
+  /** The record as it is now, where it is not as the caller expected. */
+  current?: object;
 }
 
 /** A request that a rule turns down. Throwing one rolls back the transaction and becomes the error reply. */
@@ -55,8 +61,9 @@ export class Refusal extends Error {
   }
 
   bodyIn(language: Language): ErrorBody {
-    const { field, fields, details } = this.about;
+    const { field, fields, details, current } = this.about;
     const message = fillWording(errorTable[this.code], language, details);
-    return { error: { code: this.code, message, fields: field ? { [field]: message } : fields, details } };
+    const named = field ? Object.fromEntries([field].flat().map((name) => [name, message])) : fields;
+    return { error: { code: this.code, message, fields: named, details, current } };
   }
 }

@@ -10,6 +10,11 @@ import { menuRoutes } from './menu/contract';
 import { purchasingRoutes } from './purchasing/contract';
 import { shiftsRoutes } from './shifts/contract';
 import { reportsRoutes } from './reports/contract';
+import { tillsRoutes } from './tills/contract';
+import { activityRoutes } from './activity/contract';
+import { importsRoutes } from './imports/contract';
+import { exportsRoutes } from './exports/contract';
+import type { Route } from './contract/route';
 import { serviceRoutes } from './contract/service';
 
 export const routes = {
@@ -26,6 +31,14 @@ export const routes = {
   ...purchasingRoutes,
   ...shiftsRoutes,
   ...reportsRoutes,
+  ...tillsRoutes,
+  ...activityRoutes,
+  ...importsRoutes,
+  ...exportsRoutes,
 };
 
 export type RouteName = keyof typeof routes;
+
+/** The route's `operationId`. */
+export const nameOfRoute = (route: Route): RouteName | undefined =>
+  (Object.keys(routes) as RouteName[]).find((name) => routes[name] === route);

@@ -1,49 +1,63 @@
-import { can, permissions, reachOf, rightWording, type Permission, type Role } from './permissions';
+import { permissionTable, type Permission } from './permissions';
+import { isOwner, type BuiltInRole, type HeldRole } from './roles';
 
-/** What a membership holds. An owner has every store, future ones included, and an empty list. */
-export interface Grant {
-  role: Role;
+/** A role in some stores: a member's own, or a further one by assignment. An owner has every store, and lists none. */
+export interface Grant extends HeldRole {
   storeIds: string[];
+  endsAt?: string | null;
 }
 
-export const hasStore = (grant: Grant, storeId: string): boolean =>
-  grant.role === 'owner' || grant.storeIds.includes(storeId);
+export const hasStore = (grant: Pick<Grant, 'role' | 'storeIds'>, storeId: string): boolean =>
+  isOwner(grant) || grant.storeIds.includes(storeId);
 
-export const isSameGrant = (a: Grant, b: Grant): boolean =>
-  a.role === b.role && a.storeIds.length === b.storeIds.length && a.storeIds.every((id) => b.storeIds.includes(id));
+export const hasEnded = ({ endsAt }: Pick<Grant, 'endsAt'>, now: string): boolean => !!endsAt && endsAt <= now;
 
-export function invitableRoles(role: Role): Role[] {
-  if (!can(role, 'members.invite')) return [];
-  return reachOf(role, 'members.invite') === 'brand' ? ['owner', 'manager', 'staff'] : ['staff'];
+type Placement = Pick<Grant, 'role' | 'roleId' | 'storeIds'>;
+
+export const isSameGrant = (a: Placement, b: Placement): boolean =>
+  a.role === b.role &&
+  a.roleId === b.roleId &&
+  a.storeIds.length === b.storeIds.length &&
+  a.storeIds.every((id) => b.storeIds.includes(id));
+
+/** Which rights someone holds in which stores. The guard, the replies and the app all ask this. */
+export class Access {
+  /** Takes the grants that are current. */
+  constructor(readonly grants: Grant[]) {}
+
+  /** Future stores included. */
+  get hasEveryStore(): boolean {
+    return this.grants.some(isOwner);
+  }
+
+  /** The stores that the grants list. */
+  get listedStoreIds(): string[] {
+    return [...new Set(this.grants.flatMap(({ storeIds }) => storeIds))];
+  }
+
+  /** Whether the right is held in this store or, without one, anywhere. */
+  can(permission: Permission, storeId?: string | null): boolean {
+    return storeId
+      ? this.storesWith(permission, [storeId]).length > 0
+      : this.grants.some(({ permissions }) => permissions.includes(permission));
+  }
+
+  /** Those of the stores where the right is held. */
+  storesWith(permission: Permission, storeIds: string[]): string[] {
+    const giving = this.grants.filter(({ permissions }) => permissions.includes(permission));
+    if (giving.some(isOwner)) return storeIds;
+    const counted = giving.length > 0 && permissionTable[permission].brandWide ? this.grants : giving;
+    const held = new Set(counted.flatMap((grant) => grant.storeIds));
+    return storeIds.filter((id) => held.has(id));
+  }
 }
-
-/** Whether a member may make, resend or revoke an invitation that offers this grant. */
-export const mayOffer = (inviter: Grant, offer: Grant): boolean =>
-  invitableRoles(inviter.role).includes(offer.role) && offer.storeIds.every((id) => hasStore(inviter, id));
 
 /** Granting the owner role, or taking it from someone else, needs the caller's password. */
-export function needsPassword(change: { before: Role | null; after: Role | null; ofSelf: boolean }): boolean {
+export function needsPassword(change: {
+  before: BuiltInRole | null;
+  after: BuiltInRole | null;
+  ofSelf: boolean;
+}): boolean {
   if (change.before === change.after) return false;
   return change.after === 'owner' || (change.before === 'owner' && !change.ofSelf);
-}
-
-export const rightsOf = (role: Role): Permission[] => permissions.filter((permission) => can(role, permission));
-
-/** The rights that a change of role adds or widens, and those it ends or narrows. */
-export function compareRoles(before: Role, after: Role): { gained: Permission[]; lost: Permission[] } {
-  const beyond = (higher: Role, lower: Role) =>
-    rightsOf(higher).filter(
-      (permission) =>
-        reachOf(higher, permission) !== 'self' &&
-        (!can(lower, permission) || rightWording(higher, permission) !== rightWording(lower, permission)),
-    );
-  if (before === after) return { gained: [], lost: [] };
-  const promoted = after === 'owner' || before === 'staff';
-  return promoted ? { gained: beyond(after, before), lost: [] } : { gained: [], lost: beyond(before, after) };
-}
-
-/** Which of the brand's stores a change adds, and which it takes away. */
-export function compareStores(before: Grant, after: Grant, storeIds: string[]): { gained: string[]; lost: string[] } {
-  const beyond = (holder: Grant, other: Grant) => storeIds.filter((id) => hasStore(holder, id) && !hasStore(other, id));
-  return { gained: beyond(after, before), lost: beyond(before, after) };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { roles } from '../access/permissions';
+import { permissions } from '../access/permissions';
+import { builtInRoles } from '../access/roles';
 import { email, id, name, nothing } from '../contract/fields';
+import { pageOf, paging } from '../contract/lists';
 import { route } from '../contract/route';
 import { languages } from '../text/language';
 import { typedCode } from './codes';
@@ -24,21 +26,45 @@ export type User = z.output<typeof user>;
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
 export type Tokens = z.output<typeof tokens>;
 
-const place = z.object({
-  id: z.string(),
-  brandId: z.string(),
-  brandName: z.string(),
-  role: z.enum(roles),
+const grant = z.object({
+  role: z.enum(builtInRoles),
+  roleId: z.string().nullable(),
+  roleName: z.string().nullable(),
+  permissions: z.array(z.enum(permissions)),
+  managersMayInvite: z.boolean(),
   storeIds: z.array(z.string()),
+  endsAt: z.string().nullish(),
 });
+const place = grant
+  .pick({ role: true, roleId: true, roleName: true, storeIds: true })
+  .extend({ id: z.string(), brandId: z.string(), brandName: z.string() });
 const me = z.object({
   user,
-  memberships: z.array(place.extend({ currency: z.string(), timezone: z.string() })),
-  invites: z.array(place.extend({ expiresAt: z.string() })),
+  memberships: z.array(
+    place.extend({
+      currency: z.string(),
+      timezone: z.string(),
+      /** The membership's own grant, then those of its assignments that are current. */
+      grants: z.array(grant),
+      shutStoreIds: z.array(z.string()),
+    }),
+  ),
+  invites: z.array(place.extend({ permissions: grant.shape.permissions, expiresAt: z.string() })),
+  suspensions: z.array(place.pick({ id: true, brandName: true })),
 });
 export type Me = z.output<typeof me>;
 export type MyMembership = Me['memberships'][number];
 export type MyInvite = Me['invites'][number];
+
+const device = z.object({
+  id: z.string(),
+  /** The browser or app and its system, as the device gave them. */
+  kind: z.string().nullable(),
+  signedInAt: z.string().nullable(),
+  lastUsedAt: z.string(),
+  current: z.boolean(),
+});
+export type Device = z.output<typeof device>;
 
 const locale = z.enum(languages).optional();
 
@@ -113,6 +139,21 @@ export const accountsRoutes = {
     access: 'signedIn',
     input: z.strictObject({ name: name.optional(), locale }),
     output: me,
+  }),
+  listDevices: route({
+    summary: 'List the account’s sign-ins, the latest used first',
+    method: 'GET',
+    path: '/me/devices',
+    access: 'signedIn',
+    input: z.strictObject(paging),
+    output: pageOf(device),
+  }),
+  revokeDevice: route({
+    summary: 'End one of the account’s sign-ins',
+    method: 'POST',
+    path: '/me/devices/:id/revoke',
+    access: 'signedIn',
+    input: nothing,
   }),
   requestDeletion: route({
     summary: 'Ask for the account to be erased',

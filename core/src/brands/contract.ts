@@ -96,7 +96,7 @@ export const brandsRoutes = {
   listStores: stores.list(brandList({ q: searchText })),
   getStore: stores.get,
   createStore: stores.create(storeFields.extend({ brandId: id })),
-  updateStore: stores.update(
+  updateStore: route({ ...stores.update(
     storeFields.extend({ orderFlow, receiptFooter: note, defaultTaxRatePct: percentage }).partial(),
-  ),
+  ), openWhenShut: true }),
 };

@@ -13,6 +13,7 @@ import {
   signedAmount,
   text,
 } from '../contract/fields';
+import { limits } from '../contract/limits';
 import { brandList } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
@@ -146,7 +147,7 @@ const productFields = z.strictObject({
   addonGroups: addonGroups.optional(),
 });
 
-const access = { read: 'catalog.edit', write: 'catalog.edit' } as const;
+const access = { read: 'catalog.read', write: 'catalog.edit' } as const;
 const categories = resource({
   noun: 'category',
   path: '/categories',
@@ -178,7 +179,7 @@ export const catalogRoutes = {
     method: 'POST',
     path: '/uploads',
     access: 'catalog.edit',
-    upload: true,
+    upload: { mostBytes: limits.photoBytes, tooLarge: 'photo_too_large' },
     input: z.strictObject({ brandId: id }),
     output: z.object({ photoUrl: z.string() }),
     creates: true,

@@ -38,6 +38,21 @@ export const generalErrors = {
     en: 'An earlier try was saved with different details. Check it before saving again',
     es: 'Un intento anterior se guardó con otros datos. Revísalo antes de volver a guardar',
   },
+  idempotency_key_closed: {
+    status: 409,
+    en: 'This try was reported as not saved, so its key is closed. Save again with a new key',
+    es: 'Este intento se dio por no guardado y su clave está cerrada. Guarda de nuevo con otra clave',
+  },
+  changed_meanwhile: {
+    status: 409,
+    en: 'Someone else has just changed this. Check it, then try again',
+    es: 'Otra persona acaba de cambiar esto. Revísalo e inténtalo de nuevo',
+  },
+  store_shut: {
+    status: 409,
+    en: 'This store is shut. An owner can reopen it',
+    es: 'Esta tienda está cerrada. Un propietario puede reabrirla',
+  },
   body_too_large: {
     status: 413,
     en: 'A request can be at most 1 MB',

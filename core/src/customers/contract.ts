@@ -51,7 +51,7 @@ const customers = resource({
 export const customersRoutes = {
   listCustomers: route({ ...customers.list(brandList({ q: searchText })), output: pageOf(customer) }),
   getCustomer: customers.get,
-  createCustomer: customers.create(customerFields.extend({ brandId: id })),
+  createCustomer: route({ ...customers.create(customerFields.extend({ brandId: id })), access: 'customers.add' }),
   updateCustomer: customers.update(customerFields.partial()),
   eraseCustomer: route({ ...customers.remove, access: 'customers.erase' }),
   adjustPoints: customers.action(

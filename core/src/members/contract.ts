@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { roles } from '../access/permissions';
+import { permissions } from '../access/permissions';
+import { protectedField } from '../access/protected-fields';
 import { typedCode } from '../accounts/codes';
-import { knownPassword } from '../accounts/contract';
 import { brandEntity } from '../brands/contract';
 import { email, id, nothing, searchText } from '../contract/fields';
-import { limits } from '../contract/limits';
 import { brandList, pageOf, paging } from '../contract/lists';
-import { problem } from '../contract/problems';
 import { route } from '../contract/route';
+import { assignmentEntity, assignmentRoutes } from './assignments-contract';
+import { builtInRole as role, confirmingPassword as password, grantFields, shownGrant, storeIdList } from './grant-fields';
+import { roleRoutes } from './roles-contract';
 
 export const INVITATION_DAYS = 7;
 export const membershipStatuses = ['invited', 'active', 'removed'] as const;
@@ -23,43 +24,34 @@ export const accessActions = [
   'left',
   'transferred',
   'erased',
+  'suspended',
+  'resumed',
+  'signed_out',
+  'assigned',
+  'unassigned',
+  'role_created',
+  'role_changed',
+  'role_deleted',
+  'till_created',
+  'till_rekeyed',
+  'till_revoked',
+  'exported',
 ] as const;
 export type AccessAction = (typeof accessActions)[number];
 
-const role = z.enum(roles);
-const storeIds = z
-  .array(id)
-  .max(limits.storesOfMember)
-  .overwrite((ids) => [...new Set(ids)].sort());
-const password = knownPassword.optional();
-
-/** An owner lists no stores, and anyone else at least one. */
-export const grantFields = z
-  .strictObject({ role, storeIds: storeIds.default([]), password })
-  .refine(
-    (grant) => grant.role === 'owner' || grant.storeIds.length > 0,
-    problem({ en: 'Choose at least one store', es: 'Elige al menos una tienda' }, 'storeIds'),
-  )
-  .refine(
-    (grant) => grant.role !== 'owner' || grant.storeIds.length === 0,
-    problem(
-      {
-        en: 'An owner has every store, so list none',
-        es: 'Un propietario tiene todas las tiendas: no indiques ninguna',
-      },
-      'storeIds',
-    ),
-  );
-
-const membership = z.object({
+const membership = shownGrant.extend({
   id: z.string(),
   brandId: z.string(),
   userId: z.string().nullable(),
   name: z.string().nullable(),
   email: z.string().nullable(),
-  role,
-  storeIds: z.array(z.string()),
   status: z.enum(membershipStatuses),
+  /** An active member who has no access until they are resumed. */
+  suspended: z.boolean(),
+  /** When the account will be erased, if its holder has asked for that. */
+  erasesAt: protectedField('members.manage', z.string().nullable()),
+  /** Further grants that are current or yet to start. */
+  assignments: z.array(assignmentEntity),
   expiresAt: z.string().nullable(),
   /** Whether the caller may resend or revoke this invitation. */
   mayResend: z.boolean(),
@@ -71,28 +63,50 @@ const invitation = membership.extend({
   brandName: z.string(),
   code: z.string().optional(),
   link: z.string().optional(),
-  mail: z.enum(['sent', 'failed', 'off']).optional(),
+  mail: z.enum(['sent', 'failed', 'limited', 'off']).optional(),
 });
 export type Invitation = z.output<typeof invitation>;
 
-const loggedGrant = z.object({ role, storeIds: z.array(z.string()) }).nullable();
+// As things were named at the time. Only entries about a named role, an assignment or a till have the optional fields.
+const loggedGrant = z.object({
+  role,
+  storeIds: z.array(z.string()),
+  roleId: z.string().optional(),
+  roleName: z.string().optional(),
+  startsAt: z.string().optional(),
+  endsAt: z.string().optional(),
+  permissions: z.array(z.enum(permissions)).optional(),
+  managersMayInvite: z.boolean().optional(),
+});
+export type LoggedGrant = z.output<typeof loggedGrant>;
+const loggedExport = z.object({
+  kind: z.string(),
+  storeId: z.string().optional(),
+  from: z.string().optional(),
+  to: z.string().optional(),
+});
+export type LoggedExport = z.output<typeof loggedExport>;
 const accessLogEntry = z.object({
   id: z.string(),
   action: z.enum(accessActions),
   at: z.string(),
   actorId: z.string(),
   actorName: z.string(),
-  membershipId: z.string(),
+  /** The member or till concerned. Null in an entry about a role or an export. */
+  membershipId: z.string().nullable(),
   name: z.string().nullable(),
   email: z.string().nullable(),
-  before: loggedGrant,
-  after: loggedGrant,
+  before: loggedGrant.nullable(),
+  after: loggedGrant.nullable(),
+  exported: loggedExport.optional(),
 });
 export type AccessLogEntry = z.output<typeof accessLogEntry>;
 
 const change = { method: 'POST', record: 'memberships', changesAccess: true } as const;
 
 export const membersRoutes = {
+  ...roleRoutes,
+  ...assignmentRoutes,
   invite: route({
     summary: 'Invite someone by email',
     method: 'POST',
@@ -112,11 +126,11 @@ export const membersRoutes = {
     output: membership,
   }),
   declineInvite: route({
-    summary: 'Decline an invitation',
+    summary: 'Decline an invitation with its code or, without it, hide it from this account',
     method: 'POST',
     path: '/invites/:id/decline',
     access: 'signedIn',
-    input: nothing,
+    input: z.strictObject({ code: typedCode.optional() }),
   }),
   revokeInvite: route({
     summary: 'Revoke an invitation',
@@ -137,11 +151,17 @@ export const membersRoutes = {
     summary: 'List members and invitations',
     method: 'GET',
     path: '/memberships',
-    access: 'members.read',
+    access: 'members.readOwn',
     input: brandList({
       status: z.enum(membershipStatuses).optional(),
       role: role.optional(),
+      /** Only those who have this named role, as their own or by assignment. */
+      roleId: id.optional(),
       storeId: id.optional(),
+      /** Only those who hold this right now, in `storeId` if that is given. */
+      permission: z.enum(permissions).optional(),
+      /** Only this member's invitations. */
+      invitedBy: id.optional(),
       q: searchText,
     }),
     output: pageOf(membership),
@@ -151,7 +171,7 @@ export const membersRoutes = {
     method: 'GET',
     path: '/memberships/:id',
     record: 'memberships',
-    access: 'members.read',
+    access: 'members.readOwn',
     input: nothing,
     output: membership,
   }),
@@ -161,7 +181,7 @@ export const membersRoutes = {
     method: 'PATCH',
     path: '/memberships/:id',
     access: 'members.manage',
-    input: z.strictObject({ role: role.optional(), storeIds: storeIds.optional(), password }),
+    input: z.strictObject({ role: role.optional(), roleId: id.nullish(), storeIds: storeIdList.optional(), password }),
     output: membership,
   }),
   removeMembership: route({
@@ -170,6 +190,29 @@ export const membersRoutes = {
     path: '/memberships/:id/remove',
     access: 'brand.leave',
     input: z.strictObject({ password }),
+  }),
+  suspendMembership: route({
+    summary: 'End a member’s access until it is resumed',
+    ...change,
+    path: '/memberships/:id/suspend',
+    access: 'members.manage',
+    input: z.strictObject({ password }),
+    output: membership,
+  }),
+  resumeMembership: route({
+    summary: 'Give a suspended member their access back',
+    ...change,
+    path: '/memberships/:id/resume',
+    access: 'members.manage',
+    input: z.strictObject({ password }),
+    output: membership,
+  }),
+  signOutMember: route({
+    summary: 'End all of a member’s sign-ins, on every device',
+    ...change,
+    path: '/memberships/:id/sign-out',
+    access: 'members.manage',
+    input: nothing,
   }),
   transferBrand: route({
     summary: 'Transfer ownership to an active member',

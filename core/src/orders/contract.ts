@@ -88,6 +88,8 @@ const sale = z
     externalPaymentRef: clearable(text(200)),
     complete: z.boolean().optional(),
     createdAt: instant.optional(),
+    /** The total that the seller saw. The sale is refused if it would cost anything else. */
+    expectedTotalMinor: amount.optional(),
   })
   .superRefine(({ lines, createdAt }, context) => {
     const index = lines.findIndex((line) => line.unitPriceMinor !== undefined);
@@ -126,8 +128,8 @@ const orders = resource({
   path: '/orders',
   record: 'orders',
   entity: fullOrder,
-  read: 'orders.manage',
-  write: 'orders.manage',
+  read: 'orders.read',
+  write: 'orders.sell',
 });
 const filters = {
   channel: z.enum(channels).optional(),
@@ -140,13 +142,16 @@ const filters = {
 export const ordersRoutes = {
   listOrders: route({ ...orders.list(storeList(filters)), output: pageOf(order) }),
   getOrder: orders.get,
-  createOrder: orders.create(sale),
+  createOrder: route({
+    ...orders.create(sale),
+    furtherRights: ({ createdAt }: NewSale) => [createdAt !== undefined && 'orders.backdate'],
+  }),
   advanceOrder: orders.action(
     'advance',
     'Move an order to its next step',
     z.strictObject({ from: orderStatus.optional() }),
   ),
   payOrder: orders.action('payments', 'Take a payment', paymentFields),
-  refundOrder: orders.action('refund', 'Refund everything, chosen lines or an amount', refund),
-  cancelOrder: orders.action('cancel', 'Cancel an order', nothing),
+  refundOrder: route({ ...orders.action('refund', 'Refund everything, chosen lines or an amount', refund), access: 'orders.refund' }),
+  cancelOrder: route({ ...orders.action('cancel', 'Cancel an order', nothing), access: 'orders.refund' }),
 };

@@ -36,7 +36,7 @@ const methods = resource({
   path: '/payment-methods',
   record: 'payment_methods',
   entity: paymentMethod,
-  read: 'orders.manage',
+  read: 'orders.read',
   write: 'paymentMethods.edit',
 });
 const cashEntries = { path: '/cash-entries', access: 'cash.manage' } as const;
@@ -51,6 +51,7 @@ export const paymentsRoutes = {
     summary: 'List cash entries, newest first',
     method: 'GET',
     ...cashEntries,
+    access: 'cash.read',
     input: storeList({}),
     output: pageOf(cashEntry),
   }),

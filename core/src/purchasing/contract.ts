@@ -73,7 +73,7 @@ const suppliers = resource({
   path: '/suppliers',
   record: 'suppliers',
   entity: supplier,
-  read: 'suppliers.edit',
+  read: 'suppliers.read',
   write: 'suppliers.edit',
 });
 const purchaseOrders = resource({
@@ -81,7 +81,7 @@ const purchaseOrders = resource({
   path: '/purchase-orders',
   record: 'purchase_orders',
   entity: purchaseOrder,
-  read: 'purchasing.manage',
+  read: 'purchasing.read',
   write: 'purchasing.manage',
 });
 

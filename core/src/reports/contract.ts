@@ -12,10 +12,10 @@ import { isWithinReportLimit, type DayRange } from './ranges';
 const summary = z.object({
   salesTotalMinor: protectedField('reports.read', z.number()),
   orderCount: protectedField('reports.read', z.number()),
-  cashInDrawerMinor: protectedField('cash.manage', z.number()),
-  lowStockCount: z.number(),
-  openPurchaseOrders: protectedField('purchasing.manage', z.number()),
-  unfinishedOrderCount: protectedField('orders.manage', z.number()),
+  cashInDrawerMinor: protectedField('cash.read', z.number()),
+  lowStockCount: protectedField('stock.read', z.number()),
+  openPurchaseOrders: protectedField('purchasing.read', z.number()),
+  unfinishedOrderCount: protectedField('orders.read', z.number()),
   nextShift: shiftEntity.nullable(),
 });
 export type Summary = z.output<typeof summary>;
@@ -28,9 +28,9 @@ const report = z.object({
   byPaymentMethod: z.array(z.object({ name: z.string(), totalMinor: z.number() })),
   unpaidMinor: z.number(),
   topProducts: z.array(z.object({ productId: z.string(), name: z.string(), qty: z.number(), totalMinor: z.number() })),
-  cashFlow: z.object({ inMinor: z.number(), outMinor: z.number(), netMinor: z.number() }),
-  floatsMinor: z.number(),
-  inventoryValueMinor: z.number(),
+  cashFlow: protectedField('cash.read', z.object({ inMinor: z.number(), outMinor: z.number(), netMinor: z.number() })),
+  floatsMinor: protectedField('cash.read', z.number()),
+  inventoryValueMinor: protectedField('costs.read', z.number()),
 });
 export type Report = z.output<typeof report>;
 

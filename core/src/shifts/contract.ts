@@ -20,7 +20,7 @@ const shifts = resource({
   path: '/shifts',
   record: 'shifts',
   entity: shiftEntity,
-  read: 'shifts.read',
+  read: 'shifts.readOwn',
   write: 'shifts.edit',
 });
 

@@ -27,4 +27,9 @@ export const shiftsErrors = {
     en: 'This overlaps another shift of the same member',
     es: 'Se solapa con otro turno del mismo miembro',
   },
+  shift_after_erasure: {
+    status: 409,
+    en: 'This person’s account will have been erased by then',
+    es: 'La cuenta de esta persona ya se habrá borrado para entonces',
+  },
 } satisfies ErrorTable;

@@ -57,15 +57,17 @@ const adjustment = z.discriminatedUnion('reason', [
   }),
 ]);
 
+export const adjustmentRights = { count: 'stock.count', waste: 'stock.waste', correction: 'stock.edit' } as const;
+
 const stockItems = resource({
   noun: 'stock item',
   path: '/stock-items',
   record: 'stock_items',
   entity: stockItem,
-  read: 'stock.count',
+  read: 'stock.read',
   write: 'stock.edit',
 });
-const movements = { path: '/stock-items/:id/movements', record: 'stock_items', access: 'stock.count' } as const;
+const movements = { path: '/stock-items/:id/movements', record: 'stock_items', access: 'stock.read' } as const;
 
 export const stockRoutes = {
   listItems: route({
@@ -94,10 +96,11 @@ export const stockRoutes = {
     output: pageOf(movement),
   }),
   createMovement: route({
-    summary: 'Count stock or, with the right to edit it, record waste or a correction',
+    summary: 'Count stock, or record waste or a correction. Each needs its own right',
     method: 'POST',
     ...movements,
     input: adjustment,
+    furtherRights: ({ reason }: z.output<typeof adjustment>) => [adjustmentRights[reason]],
     output: movement,
     creates: true,
   }),

@@ -10,6 +10,10 @@ import { menuHandlers } from './menu';
 import { purchasingHandlers } from './purchasing';
 import { shiftsHandlers } from './shifts';
 import { reportsHandlers } from './reports';
+import { tillsHandlers } from './tills';
+import { activityHandlers } from './activity';
+import { importsHandlers } from './imports';
+import { exportsHandlers } from './exports';
 import { serviceHandlers } from './service';
 
 export const handlers = [
@@ -25,5 +29,9 @@ export const handlers = [
   ...purchasingHandlers,
   ...shiftsHandlers,
   ...reportsHandlers,
+  ...tillsHandlers,
+  ...activityHandlers,
+  ...importsHandlers,
+  ...exportsHandlers,
   ...serviceHandlers,
 ];

@@ -1,10 +1,10 @@
 import {
   field,
-  limits,
   messagesByField,
   problemsIn,
   Refusal,
   takesQuery,
+  type ErrorCode,
   type Language,
   type Route,
 } from '@backoffice/core';
@@ -33,26 +33,36 @@ function jsonBodyOf(request: FastifyRequest): unknown {
   return request.body ?? {};
 }
 
-export function readInput(route: Route, request: FastifyRequest, language: Language): object {
+const precondition = z.looseObject({ expected: z.record(z.string().max(80), z.unknown()).optional() });
+
+/** The path's values with the validated fields and, apart from them, the `expected` of a route that takes one. */
+export function readInput(
+  route: Route,
+  request: FastifyRequest,
+  { language, takesExpected }: { language: Language; takesExpected: boolean },
+): { input: object; expected?: Record<string, unknown> } {
   const path = pathValues.safeParse(request.params);
   // An id that cannot exist is an unknown id.
   if (!path.success) throw new Refusal('not_found');
-  return {
-    ...validated(route.input, takesQuery(route) ? request.query : jsonBodyOf(request), language),
-    ...path.data,
-  };
+  const given = takesQuery(route) ? request.query : jsonBodyOf(request);
+  const inputFrom = (fields: unknown) => ({ ...validated(route.input, fields, language), ...path.data });
+  if (!takesExpected) return { input: inputFrom(given) };
+  const { expected, ...fields } = validated(precondition, given, language);
+  return { input: inputFrom(fields), expected };
 }
 
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+export async function readUpload(
+  request: FastifyRequest,
+  { mostBytes, tooLarge }: NonNullable<Route['upload']>,
+): Promise<Buffer> {
+  const refuse = ({ code }: NodeJS.ErrnoException) => {
+    throw new Refusal(code === 'FST_REQ_FILE_TOO_LARGE' ? (tooLarge as ErrorCode) : 'malformed_request', {
+      field: 'file',
+    });
+  };
   const part = request.isMultipart()
-    ? await request.file({ limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } }).catch(refuseUpload)
+    ? await request.file({ limits: { fileSize: mostBytes, files: 1, fields: 10 } }).catch(refuse)
     : undefined;
   if (part?.fieldname !== 'file') throw new Refusal('invalid_input', { field: 'file' });
-  return part.toBuffer().catch(refuseUpload);
-}
-
-function refuseUpload(error: NodeJS.ErrnoException): never {
-  throw new Refusal(error.code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'malformed_request', {
-    field: 'file',
-  });
+  return part.toBuffer().catch(refuse);
 }

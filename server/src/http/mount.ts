@@ -1,17 +1,8 @@
-import {
-  languageOf,
-  localeOf,
-  permissions,
-  Refusal,
-  successStatus,
-  visibleTo,
-  type Role,
-  type Route,
-} from '@backoffice/core';
+import { languageOf, localeOf, permissions, readsRecordOf, Refusal, successStatus, type Route } from '@backoffice/core';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { accessTokenReader, type Caller } from '../security/tokens';
+import { callerIdOf, type Caller, type TillCaller } from '../security/callers';
+import { accessTokenReader } from '../security/tokens';
 import type { Services } from '../services';
 import type { Handler } from './handlers';
 import { keyedWriteOf } from './idempotency';
@@ -19,14 +10,14 @@ import { readInput, readUpload } from './input';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: Caller | undefined;
+    caller: Caller | TillCaller | undefined;
   }
   interface FastifyContextConfig {
     access?: Route['access'];
   }
 }
 
-const accessLevels: unknown[] = ['public', 'signedIn', ...permissions];
+const accessLevels: unknown[] = ['public', 'signedIn', 'till', ...permissions];
 
 /** Stops the server starting with a route that does not say who may call it. */
 export function requireDeclaredAccess(app: FastifyInstance): void {
@@ -41,7 +32,7 @@ function authenticator(app: FastifyInstance, services: Services) {
   const count = app.createRateLimit({
     max: limit,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.caller?.userId ?? '',
+    keyGenerator: ({ caller }) => (caller ? callerIdOf(caller) : ''),
   });
   return async (request: FastifyRequest) => {
     request.caller = await readAccessToken(request.headers.authorization);
@@ -51,18 +42,12 @@ function authenticator(app: FastifyInstance, services: Services) {
   };
 }
 
-/** Each role's reply schema is compiled when it is first needed, since most never are. */
-function outputSchemasOf({ output }: Route) {
-  const compiled: Partial<Record<Role, z.ZodType>> = {};
-  return (role: Role) => output && (compiled[role] ??= z.compile(visibleTo(role, output)));
-}
-
 export function mountHandlers(app: FastifyInstance, services: Services, handlers: Handler[]): void {
   app.decorateRequest('caller', undefined);
   const authenticate = authenticator(app, services);
 
   for (const { route, answer } of handlers) {
-    const outputFor = outputSchemasOf(route);
+    const readRecord = handlers.find((other) => readsRecordOf(other.route, route))?.read;
     app.route({
       method: route.method,
       url: route.path,
@@ -71,31 +56,32 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
       async handler(request, reply) {
         const language = languageOf(request.headers['accept-language']);
         const locale = localeOf(request.headers['accept-language']);
-        const input = readInput(route, request, language);
-        const file = route.upload && (await readUpload(request));
+        const { input, expected } = readInput(route, request, { language, takesExpected: readRecord !== undefined });
+        const file = route.upload && (await readUpload(request, route.upload));
         const keyedWrite = keyedWriteOf(services.keys, route, request.headers['idempotency-key'], input, file);
         const setHeader = (name: string, value: string) => void reply.header(name, value);
         const setStatus = (status: number) => void reply.status(status);
         setHeader('cache-control', 'no-store');
         setStatus(successStatus(route));
 
-        const { body, role } = await answer(
+        const body = await answer(
           {
             services,
             language,
             locale,
             address: normalizeIP(request.ip),
+            userAgent: request.headers['user-agent'],
             caller: request.caller,
+            expected,
             keyedWrite,
             file,
             setHeader,
             setStatus,
           },
           input,
+          readRecord,
         );
-        if (route.serves) return reply.type(route.serves).send(body);
-        // Without a membership the reply gets the fewest fields.
-        return reply.send(outputFor(role ?? 'staff')?.parse(body));
+        return (route.serves ? reply.type(route.serves) : reply).send(body);
       },
     });
   }

@@ -1,17 +1,18 @@
-import { Refusal, type Role } from '@backoffice/core';
+import { Refusal, type BuiltInRole } from '@backoffice/core';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Services } from '../services';
+import type { Caller, TillCaller } from './callers';
 import { isSameDigest, type Keys } from './keys';
+import { hashTillKey, noteTillUse, TILL_KEY_PREFIX, TILL_USE_STEP_MS } from './till-keys';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 const MOST_REMEMBERED_TOKENS = 20_000;
 
 const claims = z.object({ userId: z.uuid(), signInId: z.uuid() });
-export type Caller = z.output<typeof claims>;
 
 interface Verified {
-  caller: Caller;
+  caller: Caller | TillCaller;
   expiresAt: number;
 }
 
@@ -19,7 +20,7 @@ interface Verified {
 export function signAccessToken(
   { keys, now }: Services,
   caller: Caller,
-  hint: { role: Role; brandId: string } | undefined,
+  hint: { role: BuiltInRole; brandId: string } | undefined,
 ): Promise<string> {
   const issuedAt = Math.floor(Date.parse(now()) / 1000);
   return new SignJWT({ ...caller, role: hint?.role ?? null, brandId: hint?.brandId ?? null })
@@ -30,8 +31,11 @@ export function signAccessToken(
     .sign(keys.accessTokens);
 }
 
-async function verify({ keys, now }: Services, authorization: string): Promise<Verified> {
+async function verify(services: Services, authorization: string): Promise<Verified> {
+  const { keys, now } = services;
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
+  if (token.startsWith(TILL_KEY_PREFIX))
+    return { caller: await noteTillUse(services, hashTillKey(token)), expiresAt: Date.parse(now()) + TILL_USE_STEP_MS };
   try {
     const { payload } = await jwtVerify(token, keys.accessTokens, {
       algorithms: ['HS256'],
@@ -43,8 +47,8 @@ async function verify({ keys, now }: Services, authorization: string): Promise<V
   }
 }
 
-/** Checks each token's signature once. A token only says who is calling: the guard reads the sign-in on every request. */
-export function accessTokenReader(services: Services): (authorization?: string) => Promise<Caller> {
+/** Checks each token once. It only says who is calling: the guard reads the sign-in or till key on every request. */
+export function accessTokenReader(services: Services): (authorization?: string) => Promise<Caller | TillCaller> {
   const known = new Map<string, Verified>();
   return async (authorization = '') => {
     const remembered = known.get(authorization);

@@ -1,9 +1,11 @@
-import { Refusal, routes } from '@backoffice/core';
+import { DELETION_DELAY_DAYS, Refusal, routes } from '@backoffice/core';
 import type { Db } from '../../db/query-builder';
-import { asSystem, lockBrands } from '../../db/system';
+import { lockBrands } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
 import { hasOwner, followLossOfRights } from '../members/changes';
+import { daysAfter } from './expiry';
 import { lockUser } from './users';
+import { writeAccount } from './writes';
 
 /** The person's active memberships, read once their brands are locked. */
 export async function lockMemberships(db: Db, userId: string) {
@@ -37,34 +39,32 @@ async function markAccount(db: Db, userId: string, deletionRequestedAt: string |
   await db.updateTable('users').set({ deletionRequestedAt }).where('id', '=', userId).execute();
   await db
     .updateTable('memberships')
-    .set({ awaitsDeletion: deletionRequestedAt !== null })
+    .set({ erasesAt: deletionRequestedAt && daysAfter(deletionRequestedAt, DELETION_DELAY_DAYS) })
     .where('userId', '=', userId)
     .execute();
   return memberships;
 }
 
+async function requestDeletion(db: Db, userId: string, now: string): Promise<void> {
+  const memberships = await markAccount(db, userId, now);
+  const stranded = [];
+  for (const membership of memberships) {
+    if (membership.hasColleagues && !(await hasOwner(db, membership.brandId))) stranded.push(membership);
+  }
+  if (stranded.length > 0) {
+    const [brands, brandIds] = [stranded.map((m) => m.brandName).join(', '), stranded.map((m) => m.brandId).join(',')];
+    throw new Refusal('sole_owner', { details: { brands, brandIds } });
+  }
+  for (const { brandId, id } of memberships) await followLossOfRights({ db, now, brandId, actorId: id });
+  await db.deleteFrom('signIns').where('userId', '=', userId).execute();
+}
+
 export const deletionHandlers = [
-  handleSignedIn(routes.requestDeletion, ({ services, caller }) =>
-    asSystem(services.database, async (db) => {
-      const now = services.now();
-      const memberships = await markAccount(db, caller.userId, now);
-      const stranded = [];
-      for (const membership of memberships) {
-        if (membership.hasColleagues && !(await hasOwner(db, membership.brandId))) stranded.push(membership);
-      }
-      if (stranded.length > 0) {
-        const [brands, brandIds] = [
-          stranded.map((m) => m.brandName).join(', '),
-          stranded.map((m) => m.brandId).join(','),
-        ];
-        throw new Refusal('sole_owner', { details: { brands, brandIds } });
-      }
-      for (const { brandId, id } of memberships) await followLossOfRights({ db, now, brandId, actorId: id });
-      await db.deleteFrom('signIns').where('userId', '=', caller.userId).execute();
-    }),
+  handleSignedIn(routes.requestDeletion, (request) =>
+    writeAccount(request, (db) => ({ run: () => requestDeletion(db, request.caller.userId, request.services.now()) })),
   ),
 
-  handleSignedIn(routes.withdrawDeletion, async ({ services, caller }) => {
-    await asSystem(services.database, (db) => markAccount(db, caller.userId, null));
-  }),
+  handleSignedIn(routes.withdrawDeletion, (request) =>
+    writeAccount(request, (db) => ({ run: async () => void (await markAccount(db, request.caller.userId, null)) })),
+  ),
 ];

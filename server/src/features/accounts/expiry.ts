@@ -13,6 +13,7 @@ export async function forgetExpired({ database, now }: Services): Promise<void> 
     await db.deleteFrom('attempts').where('resetsAt', '<', now()).execute();
     await db.deleteFrom('passwordResets').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('signIns').where('refreshedAt', '<', daysBefore(now(), IDLE_SIGN_IN_DAYS)).execute();
+    await db.deleteFrom('assignments').where('endsAt', '<', daysBefore(now(), 1)).execute();
     await db.deleteFrom('idempotencyKeys').where('createdAt', '<', daysBefore(now(), IDEMPOTENCY_DAYS)).execute();
   });
 }

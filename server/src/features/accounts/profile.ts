@@ -1,69 +1,71 @@
-import { routes, type Me } from '@backoffice/core';
+import { Access, isInvitationOpen, routes, type Me } from '@backoffice/core';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/query-builder';
 import { hasChanges } from '../../db/rows';
-import { asSystem, readAsSystem } from '../../db/system';
+import { readAsSystem } from '../../db/system';
+import type { SignedInRequest } from '../../http/context';
 import { handleSignedIn } from '../../http/handlers';
-import { memberSearchKey } from '../members/rows';
+import { currentGrants, memberSearchKey, withGrants } from '../members/rows';
 import { lockUser, userColumns } from './users';
+import { writeAccount } from './writes';
 
-async function readMe(db: Db, userId: string, now: string): Promise<Me> {
+/** One query, since every phone polls this. */
+function readAccount(db: Db, userId: string, now: string) {
   const ofUser = db
-    .selectFrom('memberships as m')
-    .innerJoin('brands as b', 'b.id', 'm.brandId')
-    .select([
-      'm.id',
-      'm.brandId',
-      'b.name as brandName',
-      'b.currency',
-      'b.timezone',
-      'm.role',
-      'm.storeIds',
-      'm.status',
-      'm.expiresAt',
-    ])
-    .whereRef('m.email', '=', sql.ref('users.email'))
-    .where('m.status', '!=', 'removed')
-    .orderBy('b.name')
-    .orderBy('b.id');
-  // One query, since every phone polls this.
-  const { places, ...user } = await db
+    .selectFrom('memberships')
+    .innerJoin('brands', 'brands.id', 'memberships.brandId')
+    .select(['memberships.id', 'brandId', 'brands.name as brandName', 'currency', 'timezone'])
+    .select(['status', 'suspended', 'expiresAt', 'hiddenFromInvitee', currentGrants(now)])
+    .select(sql<string[]>`array(select id from stores where brand_id = brands.id and archived order by id)`.as('shutStoreIds'))
+    .whereRef('memberships.email', '=', sql.ref('users.email'))
+    .where('status', '!=', 'removed')
+    .orderBy('brands.name')
+    .orderBy('brands.id');
+  return db
     .selectFrom('users')
     .select(userColumns)
     .select(jsonArrayFrom(ofUser).as('places'))
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
+}
+
+async function readMe({ services, caller }: SignedInRequest): Promise<Me> {
+  const now = services.now();
+  const { places, ...user } = await readAsSystem(services.database, (db) => readAccount(db, caller.userId, now));
   return {
     user,
-    memberships: places.filter((place) => place.status === 'active'),
-    invites: places.flatMap((place) => {
-      const expiresAt = place.expiresAt && new Date(place.expiresAt).toISOString();
-      return expiresAt && expiresAt > now ? [{ ...place, expiresAt }] : [];
-    }),
+    memberships: places
+      .filter(({ status, suspended }) => status === 'active' && !suspended)
+      .map(withGrants)
+      .map((place) => ({ ...place, shutStoreIds: new Access(place.grants).storesWith('brand.read', place.shutStoreIds) })),
+    invites: places
+      .filter(({ status, hiddenFromInvitee }) => status === 'invited' && !hiddenFromInvitee)
+      .map((place) => ({ ...withGrants(place), expiresAt: new Date(place.expiresAt ?? 0).toISOString() }))
+      .filter((invitation) => isInvitationOpen(invitation, now)),
+    suspensions: places.filter(({ suspended }) => suspended),
   };
 }
 
 export const profileHandlers = [
-  handleSignedIn(routes.getMe, ({ services, caller }) =>
-    readAsSystem(services.database, (db) => readMe(db, caller.userId, services.now())),
-  ),
+  handleSignedIn(routes.getMe, readMe),
 
-  handleSignedIn(routes.updateMe, ({ services, caller }, changes) =>
-    asSystem(services.database, async (db) => {
-      const { id, email } = await lockUser(db, caller.userId);
-      const { name } = changes;
-      if (hasChanges(changes)) await db.updateTable('users').set(changes).where('id', '=', id).execute();
-      if (name) {
+  handleSignedIn(routes.updateMe, async (request, changes) => {
+    await writeAccount(request, (db) => ({
+      async run() {
+        const { id, email } = await lockUser(db, request.caller.userId);
+        const { name } = changes;
+        if (hasChanges(changes)) await db.updateTable('users').set(changes).where('id', '=', id).execute();
         // A brand that the person has left keeps the name it knew.
-        await db
-          .updateTable('memberships')
-          .set({ name, searchKey: memberSearchKey(name, email) })
-          .where('userId', '=', id)
-          .where('status', '=', 'active')
-          .execute();
-      }
-      return readMe(db, id, services.now());
-    }),
-  ),
+        if (name)
+          await db
+            .updateTable('memberships')
+            .set({ name, searchKey: memberSearchKey(name, email) })
+            .where('userId', '=', id)
+            .where('status', '=', 'active')
+            .execute();
+      },
+    }));
+    return readMe(request);
+  }),
 ];

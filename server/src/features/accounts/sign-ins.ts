@@ -2,13 +2,16 @@ import { Refusal, routes, type Tokens, type User } from '@backoffice/core';
 import { refuseOn } from '../../db/errors';
 import type { Db } from '../../db/query-builder';
 import { asSystem } from '../../db/system';
+import type { IncomingRequest } from '../../http/context';
 import { handlePublic, handleSignedIn } from '../../http/handlers';
 import { countAttempt } from '../../security/attempts';
 import { hashPassword, isPassword } from '../../security/passwords';
 import { readRefreshToken, signAccessToken, writeRefreshToken } from '../../security/tokens';
 import type { Services } from '../../services';
+import { deviceKindOf } from './devices';
 import { daysBefore, IDLE_SIGN_IN_DAYS } from './expiry';
 import { userColumns } from './users';
+import { writeAccount } from './writes';
 
 async function tokensFor(
   services: Services,
@@ -31,47 +34,56 @@ async function tokensFor(
   };
 }
 
-async function startSignIn(services: Services, db: Db, user: User): Promise<Tokens> {
+async function startSignIn({ services, userAgent }: IncomingRequest, db: Db, user: User): Promise<Tokens> {
   const signIn = await db
     .insertInto('signIns')
-    .values({ userId: user.id, refreshedAt: services.now() })
+    .values({ userId: user.id, device: deviceKindOf(userAgent), createdAt: services.now(), refreshedAt: services.now() })
     .returning(['id', 'generation'])
     .executeTakeFirstOrThrow();
   return tokensFor(services, db, user, signIn);
 }
 
+async function signIn(request: IncomingRequest, { email, password }: { email: string; password: string }) {
+  const { services, address } = request;
+  const account = await asSystem(services.database, (db) =>
+    db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst(),
+  );
+  const isRight = await isPassword(services, `${email} ${address}`, password, account?.passwordHash);
+  if (!account || !isRight) throw new Refusal('wrong_credentials');
+  return asSystem(services.database, async (db) => {
+    // The password may have been reset while it was being checked.
+    const user = await db
+      .selectFrom('users')
+      .select(userColumns)
+      .where((where) => where.and(account))
+      .forShare()
+      .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
+    return startSignIn(request, db, user);
+  });
+}
+
 export const signInHandlers = [
-  handlePublic(routes.signUp, async ({ services, address, language }, { name, email, password, locale }) => {
+  handlePublic(routes.signUp, async (request, { name, email, password, locale }) => {
+    const { services, address, language } = request;
     await countAttempt(services, 'signUp', address);
     const passwordHash = await hashPassword(password);
-    return asSystem(services.database, async (db) => {
-      const user = await db
-        .insertInto('users')
-        .values({ name, email, passwordHash, locale: locale ?? language, createdAt: services.now() })
-        .returning(userColumns)
-        .executeTakeFirstOrThrow()
-        .catch(refuseOn('users_email_key', () => new Refusal('email_taken', { field: 'email' })));
-      return startSignIn(services, db, user);
-    });
+    const { tokens } = await writeAccount<{ id: string; tokens?: Tokens }>({ ...request, email }, (db) => ({
+      async run() {
+        const user = await db
+          .insertInto('users')
+          .values({ name, email, passwordHash, locale: locale ?? language, createdAt: services.now() })
+          .returning(userColumns)
+          .executeTakeFirstOrThrow()
+          .catch(refuseOn('users_email_key', () => new Refusal('email_taken', { field: 'email' })));
+        return { id: user.id, tokens: await startSignIn(request, db, user) };
+      },
+      replay: (id) => Promise.resolve({ id }),
+    }));
+    // A repeat gets its tokens as any sign-in does, so the key alone opens nothing.
+    return tokens ?? signIn(request, { email, password });
   }),
 
-  handlePublic(routes.signIn, async ({ services, address }, { email, password }) => {
-    const account = await asSystem(services.database, (db) =>
-      db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst(),
-    );
-    const isRight = await isPassword(services, `${email} ${address}`, password, account?.passwordHash);
-    if (!account || !isRight) throw new Refusal('wrong_credentials');
-    return asSystem(services.database, async (db) => {
-      // The password may have been reset while it was being checked.
-      const user = await db
-        .selectFrom('users')
-        .select(userColumns)
-        .where((where) => where.and(account))
-        .forShare()
-        .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
-      return startSignIn(services, db, user);
-    });
-  }),
+  handlePublic(routes.signIn, signIn),
 
   handlePublic(routes.refreshTokens, async ({ services }, { refreshToken, brandId }) => {
     const { signInId, generation } = readRefreshToken(services.keys, refreshToken);
@@ -97,13 +109,15 @@ export const signInHandlers = [
     return tokens;
   }),
 
-  handleSignedIn(routes.signOut, async ({ services, caller }, { everywhere }) => {
-    const ended = everywhere ? { userId: caller.userId } : { id: caller.signInId };
-    await asSystem(services.database, (db) =>
-      db
-        .deleteFrom('signIns')
-        .where((where) => where.and(ended))
-        .execute(),
-    );
+  handleSignedIn(routes.signOut, (request, { everywhere }) => {
+    const ended = everywhere ? { userId: request.caller.userId } : { id: request.caller.signInId };
+    return writeAccount(request, (db) => ({
+      async run() {
+        await db
+          .deleteFrom('signIns')
+          .where((where) => where.and(ended))
+          .execute();
+      },
+    }));
   }),
 ];

@@ -29,7 +29,7 @@ export const ownBrandHandlers = [
     asSystem(services.database, async (db) => {
       const now = services.now();
       const { id: userId, name, email } = await lockLivingUser(db, caller.userId);
-      return runOncePerKey({ db, now }, userId, keyedWrite, {
+      return runOncePerKey({ db, now, callerId: userId }, keyedWrite, {
         async run() {
           const brand = await db
             .insertInto('brands')

@@ -1,8 +1,9 @@
-import { can, routes, type FullCustomer } from '@backoffice/core';
+import { routes, type FullCustomer } from '@backoffice/core';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/filters';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
+import { narrowedTo } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { customerColumns, insertCustomer, keysOf } from './rows';
 
@@ -36,11 +37,11 @@ const latestAdjustments = ({ db }: MemberContext, id: string) =>
     .execute();
 
 async function readCustomer(context: MemberContext, id: string): Promise<FullCustomer> {
-  const { role } = context.member;
+  const { access } = context;
   return {
     ...(await customer(context, id).executeTakeFirstOrThrow(notFound)),
-    ...(can(role, 'customers.history') && (await spendAndVisits(context, id))),
-    ...(can(role, 'customers.edit') && { latestAdjustments: await latestAdjustments(context, id) }),
+    ...(access.can('customers.history') && (await spendAndVisits(narrowedTo(context, 'customers.history'), id))),
+    ...(access.can('customers.edit') && { latestAdjustments: await latestAdjustments(context, id) }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { routes, type AccessAction, type Grant, type Role } from '@backoffice/core';
+import { routes, type AccessAction, type LoggedExport, type LoggedGrant } from '@backoffice/core';
 import { fetchPage } from '../../db/paging';
 import type { Db } from '../../db/query-builder';
 import type { MemberContext } from '../../http/context';
@@ -20,12 +20,30 @@ export const changeBy = ({ db, now, brand, memberId }: MemberContext): AccessCha
   actorId: memberId,
 });
 
+type Loggable = Pick<LoggedGrant, 'role' | 'storeIds'> & {
+  [Field in 'roleId' | 'roleName' | 'startsAt' | 'endsAt']?: string | null;
+} & { definition?: Pick<LoggedGrant, 'permissions' | 'managersMayInvite'> };
+
+interface Details {
+  before?: Partial<LoggedGrant>;
+  after?: Partial<LoggedGrant>;
+  exported?: LoggedExport;
+}
+
+const detailsOf = (grant: Loggable | null): Partial<LoggedGrant> => ({
+  roleId: grant?.roleId ?? undefined,
+  roleName: grant?.roleName ?? undefined,
+  startsAt: grant?.startsAt ?? undefined,
+  endsAt: grant?.endsAt ?? undefined,
+  ...grant?.definition,
+});
+
 export async function logAccess(
   { db, now, brandId, actorId }: AccessChange,
   action: AccessAction,
-  membershipId: string,
-  before: Grant | null,
-  after: Grant | null,
+  membershipId: string | null,
+  before: Loggable | null,
+  after: Loggable | null,
 ): Promise<void> {
   await db
     .insertInto('accessLog')
@@ -39,11 +57,19 @@ export async function logAccess(
       storeIdsBefore: before?.storeIds,
       roleAfter: after?.role,
       storeIdsAfter: after?.storeIds,
+      details: JSON.stringify({ before: detailsOf(before), after: detailsOf(after) } satisfies Details),
     })
     .execute();
 }
 
-const grantOf = (role: Role | null, storeIds: string[] | null) => role && { role, storeIds: storeIds ?? [] };
+export async function logExport(context: MemberContext, exported: LoggedExport): Promise<void> {
+  const { db, now: at, brandId, actorId } = changeBy(context);
+  const details = JSON.stringify({ exported } satisfies Details);
+  await db.insertInto('accessLog').values({ brandId, actorId, action: 'exported', at, details }).execute();
+}
+
+const loggedGrant = (role: LoggedGrant['role'] | null, storeIds: string[] | null, details?: Partial<LoggedGrant>) =>
+  role && { ...details, role, storeIds: storeIds ?? [] };
 
 export const accessLogHandlers = [
   handle(routes.listAccessLog, async (context, input) => {
@@ -51,21 +77,26 @@ export const accessLogHandlers = [
     let entries = context.db
       .selectFrom('accessLog as log')
       .innerJoin('memberships as actor', 'actor.id', 'log.actorId')
-      .innerJoin('memberships as subject', 'subject.id', 'log.membershipId')
+      .leftJoin('memberships as subject', 'subject.id', 'log.membershipId')
       .selectAll('log')
       .select(['actor.name as actorName', 'actor.email as actorEmail', 'subject.name', 'subject.email'])
+      .$narrowType<{ action: AccessAction }>()
       .where('log.brandId', '=', context.brand.id);
     if (input.membershipId) entries = entries.where('log.membershipId', '=', input.membershipId);
     const { items, nextCursor } = await fetchPage(entries, input, { by: { 'log.seq': 'bigint' }, descending: true });
     return {
       nextCursor,
-      items: items.map((entry) => ({
-        ...entry,
-        // Someone who declines never gave this brand their name.
-        actorName: entry.actorName ?? entry.actorEmail ?? '',
-        before: grantOf(entry.roleBefore, entry.storeIdsBefore),
-        after: grantOf(entry.roleAfter, entry.storeIdsAfter),
-      })),
+      items: items.map((entry) => {
+        const { before, after, exported } = entry.details as Details;
+        return {
+          ...entry,
+          // Someone who declines never gave this brand their name.
+          actorName: entry.actorName ?? entry.actorEmail ?? '',
+          before: loggedGrant(entry.roleBefore, entry.storeIdsBefore, before),
+          after: loggedGrant(entry.roleAfter, entry.storeIdsAfter, after),
+          exported,
+        };
+      }),
     };
   }),
 ];

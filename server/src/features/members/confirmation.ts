@@ -1,13 +1,14 @@
 import { needsPassword, Refusal } from '@backoffice/core';
-import type { SignedInRequest } from '../../http/context';
+import type { MemberRequest } from '../../http/context';
+import { fromPerson } from '../../http/handlers';
 import { confirmPassword } from '../../security/passwords';
 
 /** The `prepare` step of a route that may change who is an owner. True if the caller gave their password. */
 export async function checkGivenPassword(
-  { services, caller }: SignedInRequest,
+  request: MemberRequest,
   { password }: { password?: string },
 ): Promise<boolean> {
-  if (password) await confirmPassword(services, caller.userId, password);
+  if (password) await confirmPassword(request.services, fromPerson(request).caller.userId, password);
   return Boolean(password);
 }
 

@@ -1,37 +1,53 @@
-import { fold, hasStore, mayOffer, reachOf, Refusal, type Grant, type Membership } from '@backoffice/core';
-import { sql, type Expression, type Selectable } from 'kysely';
+import { Access, fold, heldRoleOf, Refusal, type Grant, type Permission, type RoleAndStores } from '@backoffice/core';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../db/query-builder';
 import type { Memberships } from '../../db/tables';
 import type { MemberContext } from '../../http/context';
+import { checkIds, grantOf, type StoredGrant } from '../../http/guard';
 
-export type MemberRow = Selectable<Memberships>;
+type StoredMember = Selectable<Memberships> & { currentGrants: [StoredGrant, ...StoredGrant[]] };
+
+/** A membership with its own grant spelled out, and all that it holds now if nothing stands in the way. */
+export type MemberRow = Selectable<Memberships> & Grant & { grants: Grant[] };
 
 export const memberSearchKey = (name: string | null, email: string): string => fold(`${name ?? ''} ${email}`);
 
-export const loadMember = (db: Db, id: string): Promise<MemberRow> =>
-  db.selectFrom('memberships').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+/** The grants of a row of `memberships`, its own first. */
+export const currentGrants = (now: string) =>
+  sql<StoredMember['currentGrants']>`(
+    select json_agg(described order by seq) from app.grants_at(memberships.id, ${now}))`.as('currentGrants');
 
-/** Owners see everyone; managers the owners and those who share a store; staff themselves. */
-export function isVisibleMember({ member, memberId }: MemberContext): Expression<boolean> {
-  const reach = reachOf(member.role, 'members.read');
-  if (reach === 'brand') return sql`true`;
-  if (reach === 'stores') return sql`(memberships.role = 'owner' or memberships.store_ids && ${member.storeIds})`;
-  return sql`memberships.id = ${memberId}`;
+export const memberRows = ({ db, now }: { db: Db; now: string }) =>
+  db.selectFrom('memberships').selectAll('memberships').select(currentGrants(now));
+
+export function withGrants<Row extends Pick<StoredMember, 'currentGrants'>>(row: Row): Row & Grant & { grants: Grant[] } {
+  return { ...row, ...grantOf(row.currentGrants[0]), grants: row.currentGrants.map(grantOf) };
 }
 
-/** A membership as the viewer may see it, with only the stores that they share. */
-export const shownTo = (viewer: Grant, row: MemberRow): Membership => ({
-  ...row,
-  storeIds: row.storeIds.filter((storeId) => hasStore(viewer, storeId)),
-  mayResend: row.status === 'invited' && mayOffer(viewer, row),
-});
+export const loadMember = async (context: { db: Db; now: string }, id: string): Promise<MemberRow> =>
+  withGrants(await memberRows(context).where('id', '=', id).executeTakeFirstOrThrow());
 
-export async function readMembership(context: MemberContext, id: string): Promise<Membership> {
-  const row = await context.db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('id', '=', id)
-    .where(isVisibleMember(context))
-    .executeTakeFirstOrThrow(() => new Refusal('forbidden'));
-  return shownTo(context.member, row);
+export async function loadActiveMember(context: MemberContext, id: string): Promise<MemberRow> {
+  const member = await loadMember(context, id);
+  if (member.status !== 'active') throw new Refusal('member_not_active');
+  return member;
+}
+
+/** What a member can use at this moment. */
+export const accessOfMember = ({ status, suspended, awaitsDeletion, grants }: MemberRow): Access =>
+  new Access(status === 'active' && !suspended && !awaitsDeletion ? grants : []);
+
+/** Checks the role and stores that a request names, and answers with the grant that they make. */
+export async function checkGrant(context: MemberContext, { role, roleId, storeIds }: RoleAndStores): Promise<Grant> {
+  await checkIds(context, 'stores', Object.fromEntries(storeIds.map((id, index) => [`storeIds.${index}`, id])));
+  const source = roleId
+    ? await context.db
+        .selectFrom('roles')
+        .selectAll()
+        .$narrowType<{ permissions: Permission[] }>()
+        .where('id', '=', roleId)
+        .executeTakeFirst()
+    : role;
+  if (!source) throw new Refusal('not_found', { field: 'roleId' });
+  return { ...heldRoleOf(source), storeIds };
 }

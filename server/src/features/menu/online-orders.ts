@@ -12,9 +12,7 @@ type OnlineOrder = RouteInput<typeof routes.placeOnlineOrder>;
 async function placeOnlineOrder(context: MenuContext, { name, phone, email, lines, expectedTotalMinor }: OnlineOrder) {
   if (!context.takesOrders) throw new Refusal('ordering_off');
   const customerId = await findOrAddCustomer(context, { name, phone, email });
-  const order = await placeOrder(context, { storeId: context.storeId, channel: 'online', customerId, lines });
-  if (order.totalMinor !== (expectedTotalMinor ?? order.totalMinor)) throw new Refusal('total_changed');
-  return order;
+  return placeOrder(context, { storeId: context.storeId, channel: 'online', customerId, lines, expectedTotalMinor });
 }
 
 const readReceipt = ({ db }: MenuContext, id: string) =>
@@ -23,7 +21,7 @@ const readReceipt = ({ db }: MenuContext, id: string) =>
 export const onlineOrderHandler = handlePublic(routes.placeOnlineOrder, async (request, order) => {
   await countAttempt(request.services, 'publicOrder', request.address);
   return asMenuVisitor(request, { slug: order.slug, lock: 'shared' }, (context) =>
-    runOncePerKey(context, context.storeId, request.keyedWrite, {
+    runOncePerKey<{ number: number; totalMinor: number }>({ ...context, callerId: context.storeId }, request.keyedWrite, {
       run: () => placeOnlineOrder(context, order),
       replay: (id) => readReceipt(context, id),
     }),

@@ -1,7 +1,6 @@
 import {
   channels,
   endOfDay,
-  reachOf,
   startOfDay,
   type Order,
   type Page,
@@ -39,12 +38,12 @@ function matching({ db, brand }: MemberContext, { status, from, to }: Filters) {
 }
 
 export async function listOrders(context: MemberContext, filters: Filters): Promise<Page<Order>> {
-  const { db, brand, member, storeIds } = context;
+  const { db, brand, access, storeIds } = context;
   const { customerId, storeId, channel } = filters;
   await checkIds(context, 'customers', { customerId });
 
   // Each place and channel is one range of an index, so a page never reads past orders that it does not want.
-  const isWholeBrand = !storeId && reachOf(member.role, 'orders.manage') === 'brand';
+  const isWholeBrand = !storeId && access.hasEveryStore;
   const [placeColumn, places] = isWholeBrand ? ['brandId', [brand.id]] : ['storeId', storeIds];
   let range = matching(context, filters).where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place`);
   if (customerId) range = range.where('customerId', '=', customerId);

@@ -3,6 +3,7 @@ import {
   COMPLETED,
   openingSteps,
   pointsWorth,
+  Refusal,
   settle,
   stockChangesFor,
   sumOfTenders,
@@ -51,6 +52,8 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
 
   const at = sale.createdAt ?? context.now;
   const totals = totalsOf(priced);
+  if (totals.totalMinor !== (sale.expectedTotalMinor ?? totals.totalMinor))
+    throw new Refusal('total_changed', { details: { totalMinor: totals.totalMinor } });
   const payments = paymentEntries(settle(totals.totalMinor, sale.payments ?? [], 'payments'), facts.methods, at);
   const statuses = openingSteps(facts.flow, sale.complete ?? false);
   const order = {

@@ -1,6 +1,5 @@
 import {
   checkAddonChoices,
-  hasStore,
   priceLine,
   Refusal,
   type NewSale,
@@ -35,7 +34,7 @@ function checkEmployee(sale: Sale, employee: SaleFacts['employee']): void {
   if (!employee) throw new Refusal('not_found', about);
   if (isLate(sale) && employee.hasWorkedHere) return;
   if (!employee.isSeenByCaller) throw new Refusal('store_forbidden', about);
-  if (!hasStore(employee, sale.storeId)) throw new Refusal('wrong_store', about);
+  if (!employee.worksHere) throw new Refusal('wrong_store', about);
   if (!employee.isActive) throw new Refusal('member_not_active', about);
 }
 

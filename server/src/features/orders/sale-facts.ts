@@ -1,8 +1,9 @@
-import type { Grant, NewSale, PaymentMethod, Product, SoldProduct } from '@backoffice/core';
+import type { NewSale, PaymentMethod, Product, SoldProduct } from '@backoffice/core';
 import { sql } from 'kysely';
 import { hiddenFromPlanner } from '../../db/filters';
 import { notFound } from '../../db/rows';
 import type { BrandContext } from '../../http/context';
+import { hasStoreAt, hasStoreFrom, isWorking } from '../members/placement';
 
 export type MethodFacts = Pick<PaymentMethod, 'id' | 'name' | 'type' | 'enabled'>;
 
@@ -13,11 +14,11 @@ export interface SaleFacts {
   customerName: string | null;
   sellerName: string | null;
   employee:
-    (Grant & { name: string | null; isActive: boolean; isSeenByCaller: boolean; hasWorkedHere: boolean }) | null;
+    { name: string | null; isActive: boolean; isSeenByCaller: boolean; worksHere: boolean; hasWorkedHere: boolean } | null;
 }
 
 /** Everything that a sale is checked and priced against, in one statement and so from one moment. */
-export async function readSaleFacts({ db, brand, memberId }: BrandContext, sale: NewSale): Promise<SaleFacts> {
+export async function readSaleFacts({ db, brand, memberId, now }: BrandContext, sale: NewSale): Promise<SaleFacts> {
   const productIds = [...new Set(sale.lines.map(({ productId }) => productId))];
   const { rows } = await sql<SaleFacts>`
     select order_flow as flow,
@@ -38,11 +39,11 @@ export async function readSaleFacts({ db, brand, memberId }: BrandContext, sale:
       (select name from customers where id = ${hiddenFromPlanner(sale.customerId ?? null, 'uuid')}) as customer_name,
       (select name from memberships where id = ${hiddenFromPlanner(memberId, 'uuid')}) as seller_name,
       (select to_json(employee) from (
-        select name, role, store_ids, status = 'active' as is_active,
-          app.has_all_stores() or role = 'owner' or store_ids && app.store_ids() as is_seen_by_caller,
+        select name, ${isWorking} as is_active, ${hasStoreAt(sql`array[stores.id]`, now)} as works_here,
+          app.has_all_stores() or ${hasStoreFrom(sql`app.store_ids()`, now)} as is_seen_by_caller,
           exists (
             select from access_log where membership_id = memberships.id
-              and action in ('created', 'accepted', 'changed', 'transferred')
+              and action in ('created', 'accepted', 'changed', 'transferred', 'assigned')
               and (role_after = 'owner' or stores.id = any(store_ids_after))) as has_worked_here
         from memberships where id = ${hiddenFromPlanner(sale.employeeId ?? null, 'uuid')}) as employee) as employee
     from stores where id = ${sale.storeId} and brand_id = ${brand.id}`.execute(db);

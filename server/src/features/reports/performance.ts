@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { inStores } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { handle } from '../../http/handlers';
+import { hasStoreAt } from '../members/placement';
 import { totalsOver } from './totals';
 
 /** The stores' current members, and anyone else with sales or shifts there in the range. Best sellers come first. */
@@ -25,7 +26,7 @@ export const performanceHandler = handle(routes.listPerformance, (context, { fro
         group by member_id
         union all
         select id, 0, 0, 0 from memberships
-        where brand_id = ${brand.id} and status = 'active' and (store_ids = '{}' or store_ids && ${storeIds})
+        where brand_id = ${brand.id} and status = 'active' and ${hasStoreAt(storeIds, context.now)}
       ) as parts
       group by key
     ) as figures

@@ -2,6 +2,7 @@ import { cashKinds, routes, takesCashOut, type DayRange, type Report } from '@ba
 import { sql } from 'kysely';
 import { inStores } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
+import { narrowedTo } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { totalsOver } from './totals';
 
@@ -85,7 +86,8 @@ export const reportHandler = handle(routes.getReport, async (context, { from, to
     byPaymentMethod,
     unpaidMinor: salesTotalMinor - sum(byPaymentMethod.map((method) => method.totalMinor)),
     topProducts: await readTopProducts(context, range),
-    ...(await readCashAndRefunds(context, range)),
-    inventoryValueMinor: await readInventoryValue(context),
+    ...(await readCashAndRefunds(narrowedTo(context, 'cash.read'), range)),
+    refundsMinor: (await readCashAndRefunds(context, range)).refundsMinor,
+    inventoryValueMinor: await readInventoryValue(narrowedTo(context, 'costs.read')),
   };
 });

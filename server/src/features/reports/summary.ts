@@ -1,12 +1,19 @@
-import { openPurchaseStatuses, routes, type Shift, type Summary } from '@backoffice/core';
+import { openPurchaseStatuses, routes, type Permission, type Shift, type Summary } from '@backoffice/core';
 import { sql } from 'kysely';
+import { hiddenFromPlanner } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 import { shiftRows } from '../shifts/rows';
 
 /** Every phone polls this, so it is one query, and each store costs a few index lookups. */
 async function readSummary(context: MemberContext): Promise<Summary> {
-  const { db, brand, storeIds, memberId, now } = context;
+  const { db, brand, access, storeIds, memberId, now } = context;
+  const whereHeld = (permission: Permission) => {
+    const held = access.storesWith(permission, storeIds);
+    // Null is all of them, which spares a large brand the comparing.
+    const stores = hiddenFromPlanner(held.length === storeIds.length ? null : held, 'uuid[]');
+    return sql`filter (where (store = any(${stores})) is not false)`;
+  };
   // In any of the caller's stores: nobody should miss a shift because Home shows another store.
   const nextShift = shiftRows(context)
     .where('memberId', '=', memberId)
@@ -18,19 +25,21 @@ async function readSummary(context: MemberContext): Promise<Summary> {
     .selectFrom(
       sql<Omit<Summary, 'nextShift'>>`(
         select
-          coalesce(sum(sales.amount_minor), 0) as sales_total_minor,
-          coalesce(sum(sales.count), 0) as order_count,
-          coalesce(sum((select balance_minor from cash_drawers where store_id = store)), 0) as cash_in_drawer_minor,
+          coalesce(sum(sales.amount_minor) ${whereHeld('reports.read')}, 0) as sales_total_minor,
+          coalesce(sum(sales.count) ${whereHeld('reports.read')}, 0) as order_count,
+          coalesce(sum((
+            select balance_minor from cash_drawers where store_id = store
+          )) ${whereHeld('cash.read')}, 0) as cash_in_drawer_minor,
           coalesce(sum((
             select count(*) from stock_items where brand_id = ${brand.id} and store_id = store and low
-          )), 0) as low_stock_count,
+          )) ${whereHeld('stock.read')}, 0) as low_stock_count,
           coalesce(sum((
             select count(*) from purchase_orders
             where store_id = store and status in (${sql.join(openPurchaseStatuses.map(sql.lit))})
-          )), 0) as open_purchase_orders,
+          )) ${whereHeld('purchasing.read')}, 0) as open_purchase_orders,
           coalesce(sum((
             select count(*) from orders where store_id = store and status not in ('completed', 'cancelled')
-          )), 0) as unfinished_order_count
+          )) ${whereHeld('orders.read')}, 0) as unfinished_order_count
         from unnest((select ${storeIds}::uuid[])) as store
         left join lateral (
           select amount_minor, count from period_totals

@@ -1,4 +1,4 @@
-import { errorTable, routes, successStatus, takesQuery, type Route } from '@backoffice/core';
+import { errorTable, readsRecordOf, routes, successStatus, takesQuery, type Route } from '@backoffice/core';
 import { z } from 'zod';
 import { version } from '../../../../package.json';
 
@@ -15,6 +15,7 @@ const errorBody = z.object({
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
     details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+    current: z.record(z.string(), z.unknown()).optional(),
   }),
 });
 const upload = {
@@ -22,6 +23,25 @@ const upload = {
     schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } },
   },
 };
+
+const expected = {
+  type: 'object',
+  description: 'Fields of the record as the caller last read them. If one has changed since, the answer is 409.',
+};
+
+type BodySchema = z.core.JSONSchema.JSONSchema;
+
+const withExpected = (body: BodySchema): object =>
+  body.oneOf
+    ? { ...body, oneOf: body.oneOf.map(withExpected) }
+    : { ...body, properties: { ...body.properties, expected } };
+
+function requestBodyOf(route: Route, input: BodySchema) {
+  if (route.upload) return { required: true, content: upload };
+  const takesExpected = Object.values<Route>(routes).some((reader) => readsRecordOf(reader, route));
+  // A request without a body is read as an empty object.
+  return { required: !route.input.safeParse({}).success, content: json(takesExpected ? withExpected(input) : input) };
+}
 
 function operation(operationId: string, route: Route) {
   const input = jsonSchema(route.input, 'input');
@@ -46,7 +66,7 @@ function operation(operationId: string, route: Route) {
     parameters: [...inPath, ...inQuery],
     requestBody:
       route.method === 'POST' || route.method === 'PATCH'
-        ? { content: route.upload ? upload : json(input) }
+        ? requestBodyOf(route, input)
         : undefined,
     responses: {
       [successStatus(route)]: { description: 'Done', content },

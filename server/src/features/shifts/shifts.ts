@@ -1,7 +1,5 @@
 import {
   endOfDay,
-  hasStore,
-  reachOf,
   Refusal,
   routes,
   shiftFault,
@@ -10,19 +8,17 @@ import {
   type ShiftTimes,
 } from '@backoffice/core';
 import { refuseOn } from '../../db/errors';
-import { inStores } from '../../db/filters';
+import { inStores, isAnyOf } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
-import { isVisibleMember } from '../members/rows';
+import { hasStoreAt, isVisibleMember } from '../members/placement';
 import { shiftRows } from './rows';
-
-const readsOnlyOwn = ({ member }: MemberContext) => reachOf(member.role, 'shifts.read') === 'self';
 
 async function readShift(context: MemberContext, id: string): Promise<Shift> {
   const shift = await shiftRows(context).where('shifts.id', '=', id).executeTakeFirstOrThrow(notFound);
-  if (readsOnlyOwn(context) && shift.memberId !== context.memberId) throw new Refusal('forbidden');
+  if (shift.memberId !== context.memberId && !context.access.can('shifts.read', shift.storeId)) throw new Refusal('forbidden');
   return shift;
 }
 
@@ -31,17 +27,19 @@ function checkTimes(times: ShiftTimes): void {
   if (fault) throw new Refusal(fault, { field: 'end' });
 }
 
-async function checkWorksIn(context: MemberContext, memberId: string, storeId: string): Promise<void> {
+async function checkMayWork(context: MemberContext, { memberId, storeId, start, end }: Pick<Shift, 'memberId' | 'storeId' | 'start' | 'end'>): Promise<void> {
   const about = { field: 'memberId' };
   const member = await context.db
     .selectFrom('memberships')
-    .select(['role', 'storeIds', 'status'])
+    .select(['status', 'erasesAt'])
+    .select(({ parens }) => parens(hasStoreAt([storeId], start)).as('hasStore'))
     .select(({ parens }) => parens(isVisibleMember(context)).as('visible'))
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(() => new Refusal('not_found', about));
   if (!member.visible) throw new Refusal('store_forbidden', about);
   if (member.status !== 'active') throw new Refusal('shift_member_inactive', about);
-  if (!hasStore(member, storeId)) throw new Refusal('shift_outside_stores', about);
+  if (!member.hasStore) throw new Refusal('shift_outside_stores', about);
+  if (member.erasesAt && end > member.erasesAt) throw new Refusal('shift_after_erasure', about);
 }
 
 // Names neither the other shift nor its store, which the caller may lack.
@@ -51,7 +49,10 @@ export const shiftsHandlers = [
   handle(routes.listShifts, (context, { from, to, ...page }) => {
     const { timezone } = context.brand;
     let shifts = shiftRows(context).where(inStores(context, 'shifts'));
-    if (readsOnlyOwn(context)) shifts = shifts.where('memberId', '=', context.memberId);
+    const readable = context.access.storesWith('shifts.read', context.storeIds);
+    if (readable.length === 0) shifts = shifts.where('memberId', '=', context.memberId);
+    else if (readable.length < context.storeIds.length)
+      shifts = shifts.where((is) => is('memberId', '=', context.memberId).or(isAnyOf('storeId', readable)));
     if (from) shifts = shifts.where('startsAt', '>=', startOfDay(from, timezone));
     if (to) shifts = shifts.where('startsAt', '<', endOfDay(to, timezone));
     return fetchPage(shifts, page, { by: { startsAt: 'timestamptz', 'shifts.id': 'uuid' } });
@@ -61,7 +62,7 @@ export const shiftsHandlers = [
 
   handle(routes.createShift, {
     async run(context, { start, end, ...fields }) {
-      await checkWorksIn(context, fields.memberId, fields.storeId);
+      await checkMayWork(context, { ...fields, start, end });
       checkTimes({ start, end });
       const { id } = await context.db
         .insertInto('shifts')
@@ -83,7 +84,7 @@ export const shiftsHandlers = [
       .executeTakeFirstOrThrow(notFound);
     const { memberId = before.memberId, start = before.start, end = before.end, note } = changes;
     // A past shift can be corrected after its member has left.
-    if (memberId !== before.memberId || start > context.now) await checkWorksIn(context, memberId, before.storeId);
+    if (memberId !== before.memberId || start > context.now) await checkMayWork(context, { ...before, memberId, start, end });
     checkTimes({ start, end });
     await context.db
       .updateTable('shifts')

@@ -2,7 +2,6 @@ import { routes } from '@backoffice/core';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
-import { requireRight } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { adjustStock } from './ledger';
 
@@ -20,7 +19,6 @@ export const movementHandlers = [
   handle(routes.createMovement, {
     async run(context, { id: stockItemId, ...adjustment }) {
       const { reason, note = '' } = adjustment;
-      if (reason !== 'count') requireRight(context.member, 'stock.edit');
       const written = await adjustStock(context, stockItemId, adjustment);
       return { ...written, stockItemId, reason, note, refId: null, userId: context.userId, at: context.now };
     },

@@ -1,0 +1,3 @@
+import type { ErrorTable } from '../contract/errors';
+
+export const importsErrors = {} satisfies ErrorTable;

@@ -1,0 +1,4 @@
+import { ownTillHandler } from './own-till';
+import { tillHandlers } from './tills';
+
+export const tillsHandlers = [...tillHandlers, ownTillHandler];
