@@ -1,17 +1,22 @@
 import { Access, hasEnded, type Grant } from './grants';
+import type { HeldRole } from './roles';
 
-/** Whether someone may make, resend or revoke an invitation that offers this grant. */
-export function mayOffer(inviter: Access, offer: Grant): boolean {
-  if (inviter.can('members.manage')) return true;
+/** Those of the stores in which someone may offer a role. */
+export function storesToOffer(inviter: Access, offered: HeldRole, storeIds: string[]): string[] {
+  if (inviter.can('members.manage')) return storeIds;
+  if (!offered.managersMayInvite) return [];
   // Cover that has an end invites only staff.
-  const backing = offer.roleId ? new Access(inviter.grants.filter(({ endsAt }) => !endsAt)) : inviter;
-  return (
-    offer.managersMayInvite &&
-    [...offer.permissions, 'members.invite' as const].every(
-      (right) => backing.can(right) && backing.storesWith(right, offer.storeIds).length === offer.storeIds.length,
-    )
+  const backing = offered.roleId ? new Access(inviter.grants.filter(({ endsAt }) => !endsAt)) : inviter;
+  return offered.permissions.reduce(
+    (stores, right) => backing.storesWith(right, stores),
+    backing.storesWith('members.invite', storeIds),
   );
 }
+
+/** Whether someone may make, resend or revoke an invitation that offers this grant. */
+export const mayOffer = (inviter: Access, { storeIds, ...offered }: Grant): boolean =>
+  inviter.can('members.manage') ||
+  (storeIds.length > 0 && storesToOffer(inviter, offered, storeIds).length === storeIds.length);
 
 /** When the cover that an offer rests on ends, if it rests on any. Its invitation lasts no longer. */
 export function endOfOffer({ grants }: Access, offer: Grant): string | undefined {

@@ -33,7 +33,7 @@ export const permissionTable = defineRights({
   'brand.edit': { group: 'brand', heldBy: 'ownersOnly', en: 'Edit the brand, its stores and their settings', es: 'Editar la marca, sus tiendas y sus ajustes' },
   'paymentMethods.edit': { group: 'brand', heldBy: 'ownersOnly', en: 'Edit payment methods', es: 'Editar los métodos de pago' },
   'tills.manage': { group: 'brand', heldBy: 'ownersOnly', en: 'Make and revoke till keys', es: 'Crear y revocar claves de TPV' },
-  'members.manage': { group: 'team', heldBy: 'ownersOnly', en: 'Change roles, remove members, transfer ownership and read the access log', es: 'Cambiar roles, quitar miembros, transferir la propiedad y leer el registro de accesos' },
+  'members.manage': { group: 'team', heldBy: 'ownersOnly', en: 'Invite to any role, change roles, suspend and remove members, transfer ownership and read the access log', es: 'Invitar con cualquier rol, cambiar roles, suspender y quitar miembros, transferir la propiedad y leer el registro de accesos' },
   'roles.manage': { group: 'team', heldBy: 'ownersOnly', en: 'Make and edit named roles', es: 'Crear y editar roles propios' },
   'assignments.manage': { group: 'team', heldBy: 'ownersOnly', en: 'Give and end further roles and cover', es: 'Dar y terminar roles adicionales y suplencias' },
   'members.invite': { group: 'team', heldBy: 'managers', brings: ['members.read'], en: 'Invite staff', es: 'Invitar a personal' },

@@ -55,6 +55,8 @@ const membership = shownGrant.extend({
   expiresAt: z.string().nullable(),
   /** Whether the caller may resend or revoke this invitation. */
   mayResend: z.boolean(),
+  /** Whether the caller may invite this former member back as they were. */
+  mayInviteAgain: z.boolean(),
 });
 export type Membership = z.output<typeof membership>;
 

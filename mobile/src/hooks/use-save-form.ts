@@ -1,17 +1,23 @@
-import { languageOf, problemsIn } from '@backoffice/core';
+import { languageOf, problemsIn, type ErrorBody } from '@backoffice/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { toast } from '@/components/ui/toast';
 import { describeFailure, type FailureText } from '@/i18n/failures';
 import { Refused } from '@/services/api/failures';
-import { useSave, type Send } from './use-save';
+import { EditConflict } from '@/utils/merge-edits';
+import { useSave, type SaveSteps, type Send } from './use-save';
 
 export interface SaveState {
   submit: () => void;
   submitCount: number;
   isSaving: boolean;
+  /** The reply is lost, and the server has yet to say what became of the write. */
+  isInDoubt: boolean;
+  /** Saved with no result for `onSaved`, so whatever shows the form closes it. */
+  isSpent: boolean;
   failure: (FailureText & { error?: unknown }) | undefined;
   isDirty: boolean;
   wasSaved: () => boolean;
@@ -23,13 +29,20 @@ export type FieldForm<Values extends FieldValues, Valid = unknown> = Pick<
   'control' | 'getValues'
 >;
 
-interface FormOptions<Values extends FieldValues, Valid, Result> {
+/** The type of a field's error whose message is a colleague's value, as JSON, for the field to put into words. */
+export const CONFLICT = 'conflict';
+
+export interface FormOptions<Values extends FieldValues, Valid, Result> extends Pick<SaveSteps<Result>, 'done' | 'onSaved'> {
   /** The route's own input schema, so that the form checks what the server checks. */
   schema: z.ZodType<Valid, Values>;
-  /** The starting values. If they change, as when a cached record is reread, untouched fields follow. */
+  /** The starting values. If they change, untouched fields follow. A saved record's go in `useRecordForm`. */
   values: NoInfer<DefaultValues<Values>>;
+  /** Only sends. Whatever closes or navigates goes in `onSaved`. */
   save: (valid: Valid, send: Send) => Promise<Result>;
-  onSaved?: (result: Result) => void;
+  /** Asked before saving input that looks like a slip. */
+  question?: (valid: Valid) => ReturnType<NonNullable<SaveSteps<Result>['question']>>;
+  /** Brings the form up to date with what a refusal says. */
+  onRefused?: (reason: ErrorBody['error']) => unknown;
   /** The form's name for a field that the server refused, where `save` sends another shape. */
   fieldOf?: (sentField: string, valid: Valid) => string;
   /** The heading of a failure, where "Couldn't save – try again" does not fit. */
@@ -37,34 +50,66 @@ interface FormOptions<Values extends FieldValues, Valid, Result> {
 }
 
 /** A form that keeps its input when saving fails, and puts the server's reasons beside their fields. */
-export function useSaveForm<Values extends FieldValues, Valid, Result>({
-  schema,
-  values,
-  save: write,
-  onSaved,
-  fieldOf = (field) => field,
-  failureTitle,
-}: FormOptions<Values, Valid, Result>): UseFormReturn<Values, unknown, Valid> & SaveState {
+export function useSaveForm<Values extends FieldValues, Valid, Result>(
+  options: FormOptions<Values, Valid, Result>,
+): UseFormReturn<Values, unknown, Valid> & SaveState {
   const { t, i18n } = useTranslation();
   const { save, isSaving } = useSave();
   const [failure, setFailure] = useState<SaveState['failure']>();
+  const [stage, setStage] = useState<'inDoubt' | 'spent'>();
   const saved = useRef(false);
   const form = useForm<Values, unknown, Valid>({
-    resolver: zodResolver(schema, { error: problemsIn(languageOf(i18n.language)) }),
-    values: values as Values,
+    resolver: zodResolver(options.schema, { error: problemsIn(languageOf(i18n.language)) }),
+    values: options.values as Values,
     resetOptions: { keepDirtyValues: true },
   });
 
-  async function saveValid(valid: Valid) {
-    setFailure(undefined);
-    const outcome = await save((send) => write(valid, send));
-    if (!outcome) return;
-    saved.current = outcome.saved;
-    if (outcome.saved) return onSaved?.(outcome.result);
-    const { error } = outcome;
-    setFailure({ ...describeFailure(error, failureTitle ?? t('saveFailed')), error });
-    for (const [field, message] of Object.entries((error instanceof Refused && error.reason.fields) || {}))
-      form.setError(fieldOf(field, valid) as Path<Values>, { message });
+  function showFailure(error: unknown, valid: Valid) {
+    if (error instanceof EditConflict) {
+      for (const { path, theirs = null } of error.conflicts)
+        form.setError(path as Path<Values>, { type: CONFLICT, message: JSON.stringify(theirs) });
+      return setFailure({ title: error.message ? t('changedTo', { value: error.message }) : t('conflict'), detail: t('conflictDetail') });
+    }
+    setFailure({ ...describeFailure(error, options.failureTitle ?? t('saveFailed')), error });
+    if (!(error instanceof Refused)) return;
+    for (const [field, message] of Object.entries(error.reason.current ? {} : (error.reason.fields ?? {})))
+      form.setError((options.fieldOf?.(field, valid) ?? field) as Path<Values>, { message });
+    options.onRefused?.(error.reason);
+  }
+
+  function saveValid(valid: Valid) {
+    const sent = JSON.stringify(form.getValues());
+    const noteSaved = () => {
+      saved.current = true;
+      if (wasEdited && JSON.stringify(form.getValues()) !== sent)
+        toast({ tone: 'amber', title: t('savedAsSent'), detail: t('savedAsSentDetail') });
+    };
+    let wasEdited = false;
+    // A reset has no field's name, and is the form following its record, not the person typing.
+    const stopWatching = form.subscribe({
+      formState: { values: true },
+      callback: ({ name }) => void (wasEdited ||= name !== undefined),
+    });
+    return save({
+      done: options.done,
+      question: () => options.question?.(valid),
+      work(send) {
+        saved.current = false;
+        setFailure(undefined);
+        setStage(undefined);
+        return options.save(valid, send);
+      },
+      onSaved(result) {
+        noteSaved();
+        return options.onSaved?.(result);
+      },
+      onSavedWithoutReply() {
+        noteSaved();
+        setStage('spent');
+      },
+      onDoubt: () => setStage('inDoubt'),
+      onFailed: (error) => showFailure(error, valid),
+    }).finally(stopWatching);
   }
 
   const { isDirty, dirtyFields, errors, submitCount } = form.formState;
@@ -74,6 +119,8 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>({
     submit: () => void form.handleSubmit(saveValid, () => setFailure(undefined))(),
     submitCount,
     isSaving,
+    isInDoubt: isSaving && stage === 'inDoubt',
+    isSpent: stage === 'spent',
     failure: needsCorrecting ? { title: t('needsCorrecting') } : failure,
     isDirty: isDirty && Object.keys(dirtyFields).length > 0,
     wasSaved: () => saved.current,

@@ -1,81 +1,134 @@
-import { routes, type Route, type RouteOutput } from '@backoffice/core';
-import { randomUUID } from 'expo-crypto';
+import { readsRecordOf, routes, type Route, type RouteOutput } from '@backoffice/core';
+import { t } from 'i18next';
 import { useContext, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { confirm, type Question } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
 import { describeFailure } from '@/i18n/failures';
 import { cacheKey, queryClient } from '@/services/api/cache';
-import { call } from '@/services/api/client';
 import { isOnline } from '@/services/api/connection';
-import { BlockedOffline, Refused } from '@/services/api/failures';
+import { BlockedOffline, Refused, SavedWithoutReply } from '@/services/api/failures';
 import type { CallArguments } from '@/services/api/transport';
-import { useSession } from '@/services/auth/session';
-import { ScopeContext } from './use-scope';
+import { sendWrite } from '@/services/api/writes';
+import { rightsKey, useSession } from '@/services/auth/session';
+import { signOutCount } from '@/services/auth/tokens';
+import { ScopeContext, type Scope } from './use-scope';
+import { useWhenInView } from './use-when-in-view';
 
 export type Send = <R extends Route>(route: R, values: CallArguments<R>) => Promise<RouteOutput<R>>;
-export type Outcome<Result> = { saved: true; result: Result } | { saved: false; error: unknown };
 
-/** A write's reply is its record, so the record's own screen can show it without waiting for a read. */
-function remember(brandId: string, written: Route, reply: unknown): void {
-  const reader = Object.values<Route>(routes).find(
-    ({ method, path, output }) => method === 'GET' && path.endsWith('/:id') && output && output === written.output,
-  );
-  if (reader) queryClient.setQueryData(cacheKey(brandId, reader, { id: (reply as { id: string }).id }), reply);
+export interface SaveSteps<Result> {
+  /** Only sends, and tidies what the device holds. It finishes even if the person has moved on. */
+  work: (send: Send) => Promise<Result>;
+  /** Asked first, where there is something to ask. */
+  question?: () => Question | false | undefined | Promise<Question | false | undefined>;
+  /** The toast once it is saved. */
+  done?: string;
+  /** Closes or navigates. It runs only while the form or button is in view. */
+  onSaved?: (result: Result) => unknown;
+  /** Runs in its place where the write is known to be saved but has no result. */
+  onSavedWithoutReply?: () => unknown;
+  onFailed: (error: unknown) => void;
+  onDoubt?: () => void;
 }
 
-/** Runs writes one at a time, blocks them offline, and refreshes what is on screen afterwards. */
+const whoIsHere = () => `${signOutCount()} ${useSession.getState().me?.user.id}`;
+
+/** Lets a record's own screen show what a write has learnt of it, without waiting for a read. */
+function remember(scope: Scope | undefined, isReader: (route: Route) => boolean, record: unknown): void {
+  const reader = Object.values<Route>(routes).find(isReader);
+  const heldRights = useSession.getState().me?.memberships.map(rightsKey);
+  if (record && reader && scope && heldRights?.includes(rightsKey(scope.membership)))
+    queryClient.setQueryData(cacheKey(scope.brandId, reader, { id: (record as { id: string }).id }), record);
+}
+
+/** Runs one write at a time. A reply that comes after the person has moved on gives a toast, and nothing to anyone else. */
 export function useSave() {
-  const brandId = useContext(ScopeContext)?.brandId;
+  const scope = useContext(ScopeContext);
+  const whenInView = useWhenInView();
   const [isSaving, setIsSaving] = useState(false);
+  const [informedAt, setInformedAt] = useState(Date.now);
   const isBusy = useRef(false);
-  // A key is kept while its write's fate is unknown, so that "try again" cannot save twice.
-  const openKeys = useRef(new Map<string, string>());
 
-  const send: Send = async (route, values) => {
-    const target = `${route.path} ${(values as { id?: string }).id}`;
-    const key = openKeys.current.get(target) ?? randomUUID();
-    openKeys.current.set(target, key);
-    try {
-      const reply = await call(route, values, route.method === 'POST' ? key : undefined);
-      openKeys.current.delete(target);
-      if (brandId) remember(brandId, route, reply);
-      return reply;
-    } catch (error) {
-      if (error instanceof Refused && error.reason.code === 'idempotency_mismatch') openKeys.current.delete(target);
-      throw error;
+  const senderFor =
+    (onDoubt: () => void): Send =>
+    async (route, values) => {
+      try {
+        const reply = await sendWrite(route, values, { informedAt, onDoubt });
+        const readsReply = ({ method, path, output }: Route) =>
+          method === 'GET' && path.endsWith('/:id') && output === route.output;
+        remember(scope, readsReply, reply);
+        return reply;
+      } catch (error) {
+        if (error instanceof Refused) remember(scope, (reader) => readsRecordOf(reader, route), error.reason.current);
+        throw error;
+      }
+    };
+
+  async function write<Result>({ work, done, onDoubt, ...steps }: SaveSteps<Result>) {
+    const person = whoIsHere();
+    const [outcome] = await Promise.allSettled([work(senderFor(() => person === whoIsHere() && onDoubt?.()))]);
+    if (person !== whoIsHere()) return;
+    setInformedAt(Date.now());
+    // Also after a refusal, which often means that the screen was out of date.
+    if (scope) void queryClient.invalidateQueries({ queryKey: [scope.brandId] });
+
+    const isInView = await whenInView();
+    if (person !== whoIsHere()) return;
+    if (outcome.status === 'rejected' && !(outcome.reason instanceof SavedWithoutReply)) {
+      if (isInView) throw outcome.reason;
+      return toast({ tone: 'red', ...describeFailure(outcome.reason, t('lastChangeNotSaved')) });
     }
-  };
+    if (done || !isInView || outcome.status === 'rejected') toast({ title: done ?? t('saved') });
+    if (isInView) await (outcome.status === 'fulfilled' ? steps.onSaved?.(outcome.value) : steps.onSavedWithoutReply?.());
+  }
 
-  /** Answers undefined to a second tap while the first is being saved. */
-  async function save<Result>(work: (send: Send) => Promise<Result>): Promise<Outcome<Result> | undefined> {
-    if (isBusy.current) return undefined;
-    if (useSession.getState().me && !isOnline()) return { saved: false, error: new BlockedOffline() };
+  async function save<Result>(steps: SaveSteps<Result>): Promise<void> {
+    if (isBusy.current) return;
     isBusy.current = true;
-    setIsSaving(true);
     try {
-      return { saved: true, result: await work(send) };
+      if (useSession.getState().me && !isOnline()) throw new BlockedOffline();
+      const question = await steps.question?.();
+      if (question && !((await confirm(question)) && (await whenInView()))) return;
+      setIsSaving(true);
+      await write(steps);
     } catch (error) {
-      return { saved: false, error };
+      steps.onFailed(error);
     } finally {
       isBusy.current = false;
       setIsSaving(false);
-      // Also after a refusal, which often means that the screen was out of date.
-      if (brandId) void queryClient.invalidateQueries({ queryKey: [brandId] });
     }
   }
 
   return { save, isSaving };
 }
 
-/** A write behind a button. A failure is shown as a toast, and `run` answers whether it was saved. */
+interface ActionSteps {
+  question?: Question | false;
+  done?: string;
+  onSaved?: () => unknown;
+}
+
+/** A write behind a button. A failure is shown as a toast. */
 export function useAction() {
-  const { t } = useTranslation();
   const { save, isSaving } = useSave();
-  async function run(work: (send: Send) => Promise<unknown>, done?: string): Promise<boolean> {
-    const outcome = await save(work);
-    if (outcome && !outcome.saved) toast({ tone: 'red', ...describeFailure(outcome.error, t('saveFailed')) });
-    else if (outcome && done) toast({ title: done });
-    return outcome?.saved ?? false;
-  }
+  const run = (work: (send: Send) => Promise<unknown>, { question, done, onSaved }: ActionSteps = {}) => {
+    let wasInDoubt = false;
+    const finish = () => {
+      if (wasInDoubt && !done) toast({ title: t('saved') });
+      return onSaved?.();
+    };
+    return save({
+      work,
+      done,
+      question: () => question,
+      onSaved: finish,
+      onSavedWithoutReply: finish,
+      onDoubt() {
+        wasInDoubt = true;
+        toast({ tone: 'amber', title: t('inDoubt'), detail: t('inDoubtDetail') });
+      },
+      onFailed: (error) => toast({ tone: 'red', ...describeFailure(error, t('saveFailed')) }),
+    });
+  };
   return { run, isSaving };
 }

@@ -1,4 +1,4 @@
-import { can, type MyMembership, type Permission, type Role } from '@backoffice/core';
+import { Access, type MyMembership, type Permission } from '@backoffice/core';
 import { createContext, useContext } from 'react';
 import { zoneOnThisDevice } from '@/utils/timezones';
 
@@ -6,27 +6,29 @@ import { zoneOnThisDevice } from '@/utils/timezones';
 export interface Scope {
   membership: MyMembership;
   brandId: string;
-  role: Role;
+  access: Access;
   currency: string;
   timezone: string;
   /** Null for "All stores". */
   storeId: string | null;
   /** Spread into the query of a list of a store's records. */
   storeFilter: { storeId: string } | { brandId: string };
-  can: (permission: Permission) => boolean;
+  /** In the store on screen, unless a record's own store is given. */
+  can: (permission: Permission, storeId?: string) => boolean;
 }
 
 export function scopeOf(membership: MyMembership, storeId: string | null): Scope {
-  const { brandId, role, currency } = membership;
+  const { brandId, currency } = membership;
+  const access = new Access(membership.grants);
   return {
     membership,
     brandId,
-    role,
+    access,
     currency,
     storeId,
     timezone: zoneOnThisDevice(membership.timezone),
     storeFilter: storeId ? { storeId } : { brandId },
-    can: (permission) => can(role, permission),
+    can: (permission, inStore) => access.can(permission, inStore ?? storeId),
   };
 }
 

@@ -1,6 +1,6 @@
 import { errorTable } from '@backoffice/core';
 import { t } from 'i18next';
-import { BlockedOffline, isRefused, Refused, Unreachable } from '@/services/api/failures';
+import { BlockedOffline, isRefused, NotSaved, Refused, SavedEarlier, Unreachable } from '@/services/api/failures';
 
 export interface FailureText {
   title: string;
@@ -15,6 +15,8 @@ function reasonOf({ reason: { code, message, fields, details } }: Refused): stri
 
 export function describeFailure(error: unknown, title: string): FailureText {
   if (error instanceof BlockedOffline) return { title: t('offlineBlocked'), detail: t('offlineBlockedDetail') };
+  if (error instanceof SavedEarlier) return { title: t('savedEarlier'), detail: t('savedEarlierDetail') };
+  if (error instanceof NotSaved) return { title, detail: t('notSaved') };
   if (error instanceof Unreachable) return { title, detail: t('unreachable') };
   if (isRefused(error, 403) && error.reason.code.endsWith('forbidden'))
     return { title: reasonOf(error), detail: t('askOwner') };

@@ -21,6 +21,7 @@ import { settingsStrings } from '@/features/settings/strings';
 import { shiftsStrings } from '@/features/shifts/strings';
 import { storeSettingsStrings } from '@/features/store-settings/strings';
 import { membersStrings } from '@/features/members/strings';
+import { tillsStrings } from '@/features/tills/strings';
 import { commonStrings } from './common';
 
 const errorsIn = (language: Language) =>
@@ -48,6 +49,7 @@ export const stringsIn = (language: Language) => ({
   customers: customersStrings[language],
   payments: paymentsStrings[language],
   storeSettings: storeSettingsStrings[language],
+  tills: tillsStrings[language],
 });
 
 declare module 'i18next' {

@@ -1,9 +1,9 @@
-import { can, reachOf, type Role } from '@backoffice/core';
-import { currentMembership, type Session } from '@/services/auth/session';
+import { Access } from '@backoffice/core';
+import { currentMembership, isAccepted, type Session } from '@/services/auth/session';
 import type { ScreenEntry } from './screen-table';
 import { screens, type ScreenName } from './screens';
 
-export type TabName = 'Home' | 'Orders' | 'Shifts' | 'Inventory' | 'Team' | 'Customers' | 'Settings';
+export type TabName = 'Home' | 'Orders' | 'Shifts' | 'Inventory' | 'Team' | 'Reports' | 'Customers' | 'Settings';
 
 /** The screens that exist for a session. */
 export interface Layout {
@@ -15,10 +15,15 @@ export interface Layout {
 const screensWhere = (isOpen: (access: ScreenEntry['access']) => boolean) =>
   (Object.keys(screens) as ScreenName[]).filter((name) => isOpen(screens[name].access));
 
-const tabsOf = (role: Role): TabName[] =>
-  reachOf(role, 'shifts.read') === 'self'
-    ? ['Home', 'Shifts', 'Inventory', 'Customers', 'Settings']
-    : ['Home', 'Orders', 'Inventory', 'Team', 'Settings'];
+const MIDDLE_TABS = 3;
+const middleTabsByUse: TabName[] = ['Orders', 'Inventory', 'Team', 'Reports', 'Customers', 'Shifts'];
+const tabOrder: TabName[] = ['Home', 'Orders', 'Shifts', 'Inventory', 'Team', 'Reports', 'Customers', 'Settings'];
+
+/** Home and Settings, around the most used of the areas that the person can open. */
+function tabsAmong(permitted: ScreenName[]): TabName[] {
+  const leftOut = middleTabsByUse.filter((tab) => permitted.includes(tab)).slice(MIDDLE_TABS);
+  return tabOrder.filter((tab) => permitted.includes(tab) && !leftOut.includes(tab));
+}
 
 const only = (first: ScreenName, level: ScreenEntry['access']): Layout => ({
   first,
@@ -30,14 +35,15 @@ export function layoutFor(session: Session): Layout {
   const membership = currentMembership(session);
   if (!session.me) return only('SignIn', 'signedOut');
   if (session.me.user.deletionRequestedAt) return only('DeletionPending', 'awaitingDeletion');
-  if (session.invite) return only('AcceptInvite', 'invited');
+  if (session.invite && !isAccepted(session.invite.id, session.me)) return only('AcceptInvite', 'invited');
   if (!membership) return only('BrandPicker', 'signedIn');
 
+  const rights = new Access(membership.grants);
   const permitted = screensWhere((access) => {
     if (access === 'signedOut' || access === 'invited' || access === 'awaitingDeletion') return false;
-    return access === 'signedIn' || can(membership.role, access);
+    return access === 'signedIn' || rights.can(access, session.storeId);
   });
   if (session.storeId === undefined) return { first: 'StorePicker', tabs: [], stack: permitted };
-  const tabs = tabsOf(membership.role).filter((tab) => permitted.includes(tab));
+  const tabs = tabsAmong(permitted);
   return { first: 'Tabs', tabs, stack: permitted.filter((name) => !tabs.some((tab) => tab === name)) };
 }

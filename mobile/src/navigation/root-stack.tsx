@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { ScopeContext, scopeOf } from '@/hooks/use-scope';
-import { currentMembership, useSession } from '@/services/auth/session';
+import { currentMembership, rightsKey, useSession } from '@/services/auth/session';
 import { palette } from '@/theme';
 import { layoutFor } from './layout';
 import { screens } from './screens';
@@ -22,7 +22,7 @@ export function RootStack({ children }: { children: ReactNode }) {
     [membership, session.storeId],
   );
   // A new key discards every open screen, with whatever it was showing under the old rights or store.
-  const key = JSON.stringify([layout.first, membership?.id, membership?.role, membership?.storeIds, session.storeId]);
+  const key = JSON.stringify([layout.first, membership && rightsKey(membership), session.storeId]);
 
   return (
     <ScopeContext value={scope}>

@@ -13,6 +13,7 @@ import { settingsScreens, type SettingsParams } from '@/features/settings/routes
 import { shiftsScreens, type ShiftsParams } from '@/features/shifts/routes';
 import { storeSettingsScreens, type StoreSettingsParams } from '@/features/store-settings/routes';
 import { membersScreens, type MembersParams } from '@/features/members/routes';
+import { tillsScreens, type TillsParams } from '@/features/tills/routes';
 import type { ScreenTable } from './screen-table';
 
 export type ScreenParams = AccountsParams &
@@ -29,7 +30,8 @@ export type ScreenParams = AccountsParams &
   SettingsParams &
   ShiftsParams &
   StoreSettingsParams &
-  MembersParams;
+  MembersParams &
+  TillsParams;
 export type ScreenName = keyof ScreenParams;
 
 export const screens: ScreenTable<ScreenParams> = {
@@ -48,4 +50,5 @@ export const screens: ScreenTable<ScreenParams> = {
   ...shiftsScreens,
   ...storeSettingsScreens,
   ...membersScreens,
+  ...tillsScreens,
 };

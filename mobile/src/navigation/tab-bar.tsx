@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, Tappable, Text } from '@/components/ui';
 import { useSummary } from '@/features/home/use-summary';
 import type { TabName } from './layout';
 
@@ -11,6 +11,7 @@ const icons = {
   Shifts: 'calendar',
   Inventory: 'cube',
   Team: 'people',
+  Reports: 'bar-chart',
   Customers: 'person-circle',
   Settings: 'settings',
 } as const;
@@ -31,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isActive = index === state.index;
           const count = tab === 'Orders' ? unfinished : 0;
           return (
-            <Pressable
+            <Tappable
               key={key}
               role="tab"
               aria-selected={isActive}
@@ -62,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   </Text>
                 </View>
               )}
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

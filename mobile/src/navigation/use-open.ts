@@ -26,6 +26,11 @@ export function useOpen() {
       /** Opens a screen in place of this one, as a new record's detail replaces its form. */
       replace: <Name extends ScreenName>(...[name, params]: Destination<Name>) =>
         navigator.dispatch(StackActions.replace(name, params)),
+      /** Goes back to a screen that is already open, with new parameters. */
+      backTo: <Name extends ScreenName>(...[name, params]: Destination<Name>) =>
+        navigator.dispatch(
+          isTab(name) ? StackActions.popTo('Tabs', { screen: name, params }) : StackActions.popTo(name, params),
+        ),
       /** Goes back by that many screens. */
       back: (screens = 1) => navigator.dispatch(StackActions.pop(screens)),
     };

@@ -1,16 +1,19 @@
+import { heldRoleOf } from '@backoffice/core';
 import { changesBetween } from '@/services/auth/access-changes';
 
-const manager = { id: 'm', role: 'manager', storeIds: ['a', 'b'] };
+const holding = (role, ...storeIds) => ({ id: 'm', grants: [{ ...heldRoleOf(role), storeIds }] });
+const manager = holding('manager', 'a', 'b');
 const changesTo = (...memberships) => changesBetween({ memberships: [manager] }, { memberships });
 
 test('the same rights in another order are no change', () => {
-  expect(changesTo({ ...manager, storeIds: ['b', 'a'] })).toEqual([]);
+  expect(changesTo(holding('manager', 'b', 'a'))).toEqual([]);
 });
 
-test('a new role, a lost store and a removal are each a change', () => {
+test('a new role, a lost store, a further role and a removal are each a change', () => {
   for (const after of [
-    { ...manager, role: 'staff' },
-    { ...manager, storeIds: ['a'] },
+    holding('staff', 'a', 'b'),
+    holding('manager', 'a'),
+    { id: 'm', grants: [...manager.grants, ...holding('staff', 'c').grants] },
   ])
     expect(changesTo(after)).toEqual([{ before: manager, after }]);
   expect(changesTo()).toEqual([{ before: manager, after: undefined }]);

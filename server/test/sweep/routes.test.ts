@@ -12,7 +12,7 @@ const { people, ownStore, otherStore, otherBrand } = await createWorld(server);
 const places = { ownStore, otherStore, otherBrand };
 const { nobody, owner, manager, staff } = people;
 
-const MONEY = /minor|cost|price|amount|total|spend|tax|cash|paid|refund|sales|value/i;
+const MONEY = /minor|cost|price|amount|total|(?<!su)spend|tax|cash|paid|refund|sales|value/i;
 const UUID = /^[0-9a-f-]{36}$/;
 
 /** Every field at any depth, with its path. */
@@ -89,7 +89,7 @@ describe.each(Object.entries(memberCases))('%s', (name, { input }) => {
     const request = await input(ownStore);
     expect(await ask(owner, name, { ...request, backDoor: 1 })).toMatchObject(refused(400, 'invalid_input'));
 
-    const scopeField = ['id', 'storeId', 'brandId'].find((field) => field in request);
+    const scopeField = routes[name].scopedBy?.field ?? ['id', 'storeId', 'brandId'].find((field) => field in request);
     const innerIds = async (place) =>
       fieldsIn(await input(place)).filter(({ path, value }) => path[0] !== scopeField && UUID.test(String(value)));
     for (const { path, value } of await innerIds(otherBrand)) {

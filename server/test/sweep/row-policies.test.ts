@@ -19,7 +19,7 @@ const readable = tables.filter((table) => table.readable).map(({ name }) => name
 
 async function selectAs(person, table) {
   const [{ id }] = await server.query('select id from sign_ins where user_id = $1', [person.id]);
-  const opening = `begin; select * from app.enter('${id}', 'brands', '${ownStore.brandId}', 'none')`;
+  const opening = `begin; select * from app.enter('${id}', 'brands', '${ownStore.brandId}', 'none', now(), null)`;
   return transact(
     server.services.database,
     opening,

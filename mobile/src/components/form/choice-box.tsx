@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { ChoiceSheet, Icon, Text, type IconName, type Option } from '@/components/ui';
+import { ChoiceSheet, Icon, Tappable, Text, type IconName, type Option } from '@/components/ui';
 import { Field, fieldBox, type FieldText } from './field';
 
 /** Looks like a field, and opens a sheet or a picker. */
@@ -14,7 +13,7 @@ export function PickerBox({
   const { t } = useTranslation();
   return (
     <Field {...field}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${field.label}: ${shown ?? t('choose')}`}
         onPress={onPress}
@@ -24,7 +23,7 @@ export function PickerBox({
           {shown ?? t('choose')}
         </Text>
         <Icon name={icon} color="hint" />
-      </Pressable>
+      </Tappable>
     </Field>
   );
 }

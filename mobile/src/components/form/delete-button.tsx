@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, confirm } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useAction, type Send } from '@/hooks/use-save';
 
 interface Props {
@@ -16,9 +16,7 @@ interface Props {
 export function DeleteButton({ question, remove, done, onDeleted, ...button }: Props) {
   const { t } = useTranslation();
   const { run, isSaving } = useAction();
-  async function ask() {
-    const isSure = await confirm({ ...question, icon: 'trash-outline', confirmLabel: t('delete') });
-    if (isSure && (await run(remove, done))) onDeleted();
-  }
+  const ask = () =>
+    run(remove, { question: { ...question, icon: 'trash-outline', confirmLabel: t('delete') }, done, onSaved: onDeleted });
   return <Button {...button} kind="danger" icon="trash-outline" busy={isSaving} onPress={ask} />;
 }

@@ -1,6 +1,7 @@
+import { t } from 'i18next';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { Chips, type Option } from '@/components/ui';
-import type { FieldForm } from '@/hooks/use-save-form';
+import { CONFLICT, type FieldForm } from '@/hooks/use-save-form';
 import { ChoiceBox } from './choice-box';
 import { Field, type FieldText } from './field';
 import { DateOrTimeBox } from './date-or-time-box';
@@ -16,17 +17,31 @@ type Bound<Values extends FieldValues, Valid, Props = unknown> = Binding<Values,
   Omit<FieldText, 'error'> &
   Props;
 
-/** One field of a form, for a control of your own. */
-export function useField<Values extends FieldValues, Valid>({ form, name }: Binding<Values, Valid>) {
+type InWords = (value: unknown) => string | undefined;
+
+function conflictText(theirs: unknown, inWords: InWords | undefined): string {
+  if (theirs === null || theirs === '') return t('emptiedMeanwhile');
+  const value = inWords?.(theirs);
+  return value ? t('changedTo', { value }) : t('conflict');
+}
+
+const labelAmong =
+  (options: Option<unknown>[]): InWords =>
+  (value) =>
+    options.find((option) => option.value === value)?.label;
+
+/** One field of a form, for a control of your own. `inWords` shows the value that a colleague saved meanwhile. */
+export function useField<Values extends FieldValues, Valid>({ form, name }: Binding<Values, Valid>, inWords?: InWords) {
   const { field, fieldState } = useController({ control: form.control, name });
   // Not field.value, which falls back to the starting value once the field is emptied.
   const value: unknown = form.getValues(name);
+  const { type, message } = fieldState.error?.message ? fieldState.error : (fieldState.error?.root ?? {});
   return {
     value,
     onChange: field.onChange as (value: unknown) => void,
     onBlur: field.onBlur,
     attach: field.ref,
-    error: fieldState.error?.message ?? fieldState.error?.root?.message,
+    error: type === CONFLICT && message ? conflictText(JSON.parse(message), inWords) : message,
   };
 }
 
@@ -35,7 +50,7 @@ export function FormText<Values extends FieldValues, Valid>({
   name,
   ...box
 }: Bound<Values, Valid, TextBoxProps>) {
-  const { value, onChange, onBlur, attach, error } = useField({ form, name });
+  const { value, onChange, onBlur, attach, error } = useField({ form, name }, String);
   return (
     <TextBox
       {...box}
@@ -59,7 +74,7 @@ export function FormChoice<Values extends FieldValues, Valid>({
   name,
   ...box
 }: Bound<Values, Valid, { options: Option<unknown>[] }>) {
-  const { value, onChange, error } = useField({ form, name });
+  const { value, onChange, error } = useField({ form, name }, labelAmong(box.options));
   return <ChoiceBox {...box} value={value} onChange={onChange} error={error} />;
 }
 
@@ -70,7 +85,7 @@ export function FormChips<Values extends FieldValues, Valid>({
   options,
   ...field
 }: Bound<Values, Valid, { options: Option<unknown>[] }>) {
-  const { value, onChange, error } = useField({ form, name });
+  const { value, onChange, error } = useField({ form, name }, labelAmong(options));
   return (
     <Field {...field} error={error}>
       <Chips label={field.label} options={options} value={value} onChange={onChange} />
@@ -83,6 +98,6 @@ export function FormDateOrTime<Values extends FieldValues, Valid>({
   name,
   ...box
 }: Bound<Values, Valid, { mode: 'date' | 'time' }>) {
-  const { value, onChange, error } = useField({ form, name });
+  const { value, onChange, error } = useField({ form, name }, String);
   return <DateOrTimeBox {...box} value={String(value)} onChange={onChange} error={error} />;
 }

@@ -39,8 +39,11 @@ export function FormNumber<Values extends FieldValues, Valid>({
 }: Binding<Values, Valid> & Props) {
   const { i18n } = useTranslation();
   const { currency } = useScope();
-  const { decimalMark } = useFormat();
-  const { value, onChange, onBlur, attach, error } = useField({ form, name });
+  const format = useFormat();
+  const { decimalMark } = format;
+  const { value, onChange, onBlur, attach, error } = useField({ form, name }, (theirs) =>
+    (kind === 'money' ? format.money : format.number)(Number(theirs)),
+  );
   const [typed, setTyped] = useState<{ text: string; value: unknown; problem?: string }>();
 
   const read = (text: string) => {

@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Tappable, Text } from '@/components/ui';
 
 export interface SwitchRowProps {
   label: string;
@@ -11,7 +11,7 @@ export interface SwitchRowProps {
 /** The whole row is the switch, so it is easy to hit. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-checked={value}
       aria-label={label}
@@ -25,6 +25,6 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
       <View className={`w-12 rounded-full p-0.5 ${value ? 'items-end bg-brand' : 'items-start bg-hint'}`}>
         <View className="h-6 w-6 rounded-full bg-white" />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

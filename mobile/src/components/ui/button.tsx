@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '@/theme';
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const kinds = {
@@ -25,12 +26,12 @@ interface Props {
 export function Button({ label, onPress, kind = 'main', icon, busy, disabled, className = '' }: Props) {
   const { box, tone } = kinds[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`justify-center overflow-hidden rounded-2xl px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {kind === 'main' && (
@@ -47,7 +48,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled, cl
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -70,17 +71,19 @@ export function IconButton({
   onPress,
   kind = 'plain',
   disabled,
-}: IconAction & { kind?: keyof typeof iconKinds; disabled?: boolean }) {
+  repeats,
+}: IconAction & { kind?: keyof typeof iconKinds; disabled?: boolean; repeats?: boolean }) {
   const { box, color } = iconKinds[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`items-center justify-center active:opacity-60 ${box} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={kind === 'add' ? 28 : 22} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 export interface Option<Value> {
@@ -22,11 +23,11 @@ export function Chip({
   onPress: () => unknown;
 }) {
   return (
-    <Pressable
+    <Tappable
       role={icon ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={icon ? undefined : selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 justify-center active:opacity-60"
     >
       <View
@@ -37,7 +38,7 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,7 @@
 import { fold } from '@backoffice/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { ListReading } from '@/hooks/use-read';
 import { useSearch, type Search } from '@/hooks/use-search';
 import type { Option } from './chips';
@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { Loaded, Placeholder } from './placeholder';
 import { SearchBox } from './search-box';
 import { Sheet } from './sheet';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -28,7 +29,7 @@ export function ChoiceRow({
 }) {
   const marks = many ? (['square-outline', 'checkbox'] as const) : (['ellipse-outline', 'checkmark-circle'] as const);
   return (
-    <Pressable
+    <Tappable
       role={many ? 'checkbox' : 'radio'}
       aria-checked={selected}
       aria-label={label}
@@ -44,7 +45,7 @@ export function ChoiceRow({
         ) : null}
       </View>
       <Icon name={marks[selected ? 1 : 0]} size={24} color={selected ? 'brand' : 'hint'} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { IconCircle, type IconName } from './icon';
 import { Layer } from './layer';
+import { TapShield } from './tappable';
 import { Text } from './text';
 
 interface Props {
@@ -35,6 +36,7 @@ export function Dialog({ icon, title, detail, onClose, children, buttons }: Prop
           <View className="flex-row gap-3">{buttons}</View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Layer>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/theme';
 import { IconCircle, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const LONG_FIGURE = 11;
@@ -27,10 +28,10 @@ export function Figure({
 }) {
   const width = value.length > LONG_FIGURE ? 'basis-full' : value.length > 5 ? 'basis-[44%]' : 'basis-[28%]';
   return (
-    <Pressable
+    <Tappable
       role={onPress ? 'button' : 'group'}
       aria-label={`${label}: ${value}`}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress}
       tabIndex={onPress ? 0 : -1}
       className={`grow items-center gap-1 rounded-2xl border border-line bg-card px-1 py-3 ${width} ${onPress ? 'active:bg-grey-tint' : ''}`}
     >
@@ -44,7 +45,7 @@ export function Figure({
           {value}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

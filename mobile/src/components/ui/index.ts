@@ -1,7 +1,7 @@
 export * from './button';
 export * from './chips';
 export * from './choice-sheet';
-export { confirm } from './confirm';
+export { confirm, type Question } from './confirm';
 export * from './dialog';
 export * from './figure';
 export * from './icon';
@@ -17,5 +17,6 @@ export * from './search-box';
 export * from './section';
 export * from './sheet';
 export * from './step-line';
+export { Tappable } from './tappable';
 export * from './text';
 export { toast } from './toast';

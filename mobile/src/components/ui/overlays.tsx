@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button } from './button';
 import { useOpenQuestion } from './confirm';
 import { Dialog } from './dialog';
 import { Notice } from './notice';
+import { Tappable, TapShield } from './tappable';
 import { useShownToast } from './toast';
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -32,13 +33,13 @@ function ToastView() {
     // Unless it leads somewhere, taps go through to the header beneath.
     <View className="absolute inset-x-4" style={{ top: top + 8, pointerEvents: onPress ? 'auto' : 'none' }}>
       {onPress ? (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={[toast.title, toast.detail].filter(Boolean).join('. ')}
           onPress={() => [hideToast(), onPress()]}
         >
           {notice}
-        </Pressable>
+        </Tappable>
       ) : (
         notice
       )}
@@ -81,6 +82,7 @@ export function Overlays({ id = 'app' }: { id?: string }) {
   return isTopmost ? (
     <>
       <ToastView />
+      <TapShield />
       <QuestionView />
     </>
   ) : null;

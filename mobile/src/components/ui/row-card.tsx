@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 interface Props {
@@ -45,9 +46,9 @@ export function RowCard({ lead, title, detail, note, figure, pills, onPress }: P
   );
   if (!onPress) return <View className={box}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${box} active:bg-grey-tint`}>
+    <Tappable role="button" onPress={onPress} className={`${box} active:bg-grey-tint`}>
       {content}
       <Icon name="chevron-forward" color="hint" />
-    </Pressable>
+    </Tappable>
   );
 }

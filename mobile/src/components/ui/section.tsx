@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/theme';
 import { Icon, IconCircle, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 export function Section({
@@ -62,10 +63,10 @@ export function LinkRow({
   onPress: () => unknown;
 }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={detail ? `${label}, ${detail}` : label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
       <IconCircle name={icon} tone={tone} size="small" />
@@ -78,6 +79,6 @@ export function LinkRow({
         ) : null}
       </View>
       <Icon name="chevron-forward" color="hint" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,11 +1,12 @@
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Layer, type LayerProps } from './layer';
 import { Overlays, useIsCovered } from './overlays';
 import { Scroller, type ScrollerProps } from './scroller';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 export interface SheetProps extends Pick<LayerProps, 'opensSystemSheet'> {
@@ -35,7 +36,7 @@ export function Sheet({
   return (
     <Layer label={title} onClose={onClose} isCovered={isCovered} opensSystemSheet={opensSystemSheet}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-ink/50">
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} className="grow" style={{ minHeight: top + 24 }} />
         <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: bottom }}>
           <View className="flex-row items-center gap-3 border-b border-line py-3 pl-5 pr-4">
             <Text kind="title" role="heading" numberOfLines={2} className="flex-1">

@@ -1,4 +1,4 @@
-import { hasStore } from '@backoffice/core';
+import { Access } from '@backoffice/core';
 import { useEffect } from 'react';
 import { useOpen } from '@/navigation/use-open';
 import { currentMembership, useSession } from '@/services/auth/session';
@@ -13,7 +13,7 @@ export function useOpenTappedAlert(): void {
     if (!target) return;
     const { stockItemId, storeIds } = target;
     const membership = currentMembership({ me, brandId: target.brandId });
-    if (!membership || !hasStore(membership, storeIds[0])) return notifier.clearTap();
+    if (!membership || !new Access(membership.grants).can('stock.read', storeIds[0])) return notifier.clearTap();
 
     const isInView = storeId === null || (storeId !== undefined && (stockItemId || storeIds.includes(storeId)));
     // The screens are then rebuilt, and this runs again.

@@ -13,7 +13,7 @@ export interface CatalogParams {
 }
 
 export const catalogScreens: ScreenTable<CatalogParams> = {
-  Catalog: { component: CatalogScreen, access: 'catalog.edit' },
+  Catalog: { component: CatalogScreen, access: 'catalog.read' },
   Categories: { component: CategoriesScreen, access: 'catalog.edit' },
   ProductEdit: { component: ProductEditScreen, access: 'catalog.edit' },
   MenuPreview: { component: MenuPreviewScreen, access: 'catalog.edit' },

@@ -1,21 +1,28 @@
-import { compareStores, languageOf, roleNames, type AccessLogEntry, type Grant, type Role } from '@backoffice/core';
+import { addDays, hasStore, inZone, languageOf, roleLabel, type Assignment } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/use-format';
+import { useScope } from '@/hooks/use-scope';
 import { useStores } from '@/hooks/use-stores';
+import { hasStarted } from './members';
 
 const MOST_STORES_NAMED = 3;
 
-export function useRoleName(): (role: Role) => string {
+export function useRoleName(): (held: Parameters<typeof roleLabel>[0]) => string {
   const language = languageOf(useTranslation().i18n.language);
-  return (role) => roleNames[role][language];
+  return (held) => roleLabel(held, language);
 }
 
-/** An empty list is an owner's, who has every store. */
+/** The person's own roles in the store on screen. */
+export function useRolesHere(): string {
+  const { access, storeId } = useScope();
+  const names = access.grants.filter((grant) => !storeId || hasStore(grant, storeId)).map(useRoleName());
+  return [...new Set(names)].join(' + ');
+}
+
 export function useStoreNames(most = MOST_STORES_NAMED, separator = ', '): (storeIds: string[]) => string {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation('members');
   const { data: stores = [] } = useStores();
   return (storeIds) => {
-    if (storeIds.length === 0) return t('common:allStores');
     const held = new Set(storeIds);
     const names = stores.filter(({ id }) => held.has(id)).map(({ name }) => name);
     // The stores have not been read yet.
@@ -35,28 +42,30 @@ export function useStoreSummary(): (storeIds: string[]) => string {
     storeIds.length > MOST_STORES_NAMED ? t('storeCount', { count: storeIds.length }) : storeNames(storeIds);
 }
 
-/** An entry of the access log in words: what happened, the role and stores it concerned, and who did it when. */
-export function useLogWording(
-  mostStores?: number,
-): (entry: AccessLogEntry) => { title: string; changes: string[]; signature: string } {
+const WEEKDAY_WITHIN_DAYS = 6;
+
+/** Such as "Manager in Airport until Friday". */
+export function useCoverText(): (cover: Assignment) => string {
   const { t } = useTranslation('members');
-  const [roleName, storeNames, format] = [useRoleName(), useStoreNames(mostStores), useFormat()];
-  const storeIds = (useStores().data ?? []).map(({ id }) => id);
-  const held = (grant: Grant) => `${roleName(grant.role)} · ${storeNames(grant.storeIds)}`;
-
-  function changesBetween(before: Grant, after: Grant): string[] {
-    const { gained, lost } = compareStores(before, after, storeIds);
-    const differences = [
-      before.role !== after.role && t('roleChange', { before: roleName(before.role), after: roleName(after.role) }),
-      gained.length > 0 && t('storesGained', { stores: storeNames(after.storeIds.length > 0 ? gained : []) }),
-      lost.length > 0 && t('storesLost', { stores: storeNames(lost) }),
-    ].filter((line) => line !== false);
-    return differences.length > 0 ? differences : [held(after)];
+  const { timezone } = useScope();
+  const [roleName, storeSummary, format] = [useRoleName(), useStoreSummary(), useFormat()];
+  function when(instant: string, isEnd: boolean): string {
+    const moment = inZone(instant, timezone);
+    const isMidnight = moment.equals(moment.startOf('day'));
+    // Cover that ends at midnight lasts through the day before.
+    const day = addDays(moment.toISODate(), isEnd && isMidnight ? -1 : 0);
+    const name =
+      day <= addDays(format.today(), WEEKDAY_WITHIN_DAYS)
+        ? format.moment(day, { weekday: 'long' })
+        : format.dated(day, { month: 'short', day: 'numeric' });
+    return isMidnight ? name : `${name}, ${format.time(instant)}`;
   }
-
-  return ({ action, at, actorName, before, after }) => ({
-    title: t(`actions.${action}`),
-    changes: before && after ? changesBetween(before, after) : [before, after].filter((grant) => !!grant).map(held),
-    signature: `${format.person(actorName)} · ${format.dateTime(at)}`,
-  });
+  return (cover) =>
+    [
+      t('roleIn', { role: roleName(cover), stores: storeSummary(cover.storeIds) }),
+      cover.startsAt && !hasStarted(cover) && t('from', { when: when(cover.startsAt, false) }),
+      cover.endsAt && t('until', { when: when(cover.endsAt, true) }),
+    ]
+      .filter(Boolean)
+      .join(' ');
 }

@@ -10,7 +10,7 @@ export interface OrdersParams {
 }
 
 export const ordersScreens: ScreenTable<OrdersParams> = {
-  Orders: { component: OrdersScreen, access: 'orders.manage' },
-  OrderDetail: { component: OrderDetailScreen, access: 'orders.manage' },
-  RecordSale: { component: RecordSaleScreen, access: 'orders.manage' },
+  Orders: { component: OrdersScreen, access: 'orders.read' },
+  OrderDetail: { component: OrderDetailScreen, access: 'orders.read' },
+  RecordSale: { component: RecordSaleScreen, access: 'orders.sell' },
 };

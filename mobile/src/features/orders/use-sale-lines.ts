@@ -1,6 +1,7 @@
-import { priceLine, Refusal, totalsOf, type PricedLine, type Product, type WantedLine } from '@backoffice/core';
+import { priceLine, Refusal, routes, totalsOf, type PricedLine, type Product, type WantedLine } from '@backoffice/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { call } from '@/services/api/client';
 import { attempt } from './attempt';
 import type { SaleForm } from './sale-form';
 
@@ -42,6 +43,16 @@ export function useSaleLines(form: SaleForm) {
     else setLines([...lines, added], new Map(products).set(identityOf(added), product));
   }
 
+  /** Reads the lines' products afresh. If that fails the old total stays, and is refused again. */
+  async function reprice() {
+    const ids = new Set(lines.map(({ productId }) => productId));
+    const fresh = await Promise.all([...ids].map((id) => call(routes.getProduct, { id }))).catch(() => []);
+    const renewed = [...products].map(([line, old]) => [line, fresh.find(({ id }) => id === old.id) ?? old] as const);
+    const totals = attempt(() => totalsOf(price(lines, new Map(renewed))));
+    if (totals instanceof Refusal) setRefusal(totals);
+    else setProducts((known) => new Map([...known, ...renewed]));
+  }
+
   const priced = price(lines, products);
-  return { priced, totals: priced.length > 0 ? totalsOf(priced) : undefined, refusal, add, setQty };
+  return { priced, totals: priced.length > 0 ? totalsOf(priced) : undefined, refusal, add, setQty, reprice };
 }

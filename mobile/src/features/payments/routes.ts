@@ -6,5 +6,5 @@ export interface PaymentsParams {
 }
 
 export const paymentsScreens: ScreenTable<PaymentsParams> = {
-  CashDrawer: { component: CashDrawerScreen, access: 'cash.manage' },
+  CashDrawer: { component: CashDrawerScreen, access: 'cash.read' },
 };

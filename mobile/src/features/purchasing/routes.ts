@@ -16,9 +16,9 @@ export interface PurchasingParams {
 }
 
 export const purchasingScreens: ScreenTable<PurchasingParams> = {
-  Purchasing: { component: PurchasingScreen, access: 'purchasing.manage' },
-  PurchaseOrder: { component: PurchaseOrderScreen, access: 'purchasing.manage' },
+  Purchasing: { component: PurchasingScreen, access: 'purchasing.read' },
+  PurchaseOrder: { component: PurchaseOrderScreen, access: 'purchasing.read' },
   PurchaseOrderForm: { component: PurchaseOrderFormScreen, access: 'purchasing.manage' },
   PurchaseReceipt: { component: PurchaseReceiptScreen, access: 'purchasing.manage' },
-  Suppliers: { component: SuppliersScreen, access: 'suppliers.edit' },
+  Suppliers: { component: SuppliersScreen, access: 'suppliers.read' },
 };

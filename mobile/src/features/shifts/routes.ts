@@ -11,7 +11,7 @@ export interface ShiftsParams {
 }
 
 export const shiftsScreens: ScreenTable<ShiftsParams> = {
-  Shifts: { component: ShiftsScreen, access: 'shifts.read' },
+  Shifts: { component: ShiftsScreen, access: 'shifts.readOwn' },
   NewShift: { component: NewShiftScreen, access: 'shifts.edit' },
   EditShift: { component: EditShiftScreen, access: 'shifts.edit' },
 };

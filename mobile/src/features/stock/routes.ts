@@ -10,7 +10,7 @@ export interface StockParams {
 }
 
 export const stockScreens: ScreenTable<StockParams> = {
-  Inventory: { component: InventoryScreen, access: 'stock.count' },
+  Inventory: { component: InventoryScreen, access: 'stock.read' },
   StockItemForm: { component: StockItemFormScreen, access: 'stock.edit' },
-  StockMovements: { component: StockMovementsScreen, access: 'stock.count' },
+  StockMovements: { component: StockMovementsScreen, access: 'stock.read' },
 };

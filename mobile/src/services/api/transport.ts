@@ -1,37 +1,44 @@
 import { requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
 import i18next from 'i18next';
+import { Platform } from 'react-native';
 import { serverAddress } from '@/config/server-address';
 import { reportFailedCall } from '@/services/crash-reports';
 import { isOnline, useConnection } from './connection';
 import { Refused, Unreachable } from './failures';
 
 export type CallArguments<R extends Route> = RouteArguments<R> &
-  (R extends { upload: true } ? { file: Blob } : unknown);
+  (R extends { upload: object } ? { file: Blob } : unknown);
 
 const TIMEOUT_MS = 12_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
 // Long enough for the server to give up on a mail server first.
 const WRITE_TIMEOUT_MS = 30_000;
 
+// Names the sign-in in the person's list of devices. A browser names itself.
+const deviceHeaders = Platform.select<Record<string, string>>({
+  ios: { 'user-agent': 'Backoffice/1 (iPhone)' },
+  android: { 'user-agent': 'Backoffice/1 (Android)' },
+});
+
 async function exchange(route: Route, { file, ...values }: { file?: Blob }, headers: Record<string, string>) {
   const address = serverAddress();
   if (!address) throw new Error('No server address');
   const { url, body } = requestOf(route, values);
   const form = file && new FormData();
-  if (file) form?.append('file', file, 'photo.jpg');
+  if (file) form?.append('file', file, 'upload');
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), file ? UPLOAD_TIMEOUT_MS : body ? WRITE_TIMEOUT_MS : TIMEOUT_MS);
   try {
     const response = await fetch(address + url, {
       method: route.method,
-      headers: { 'accept-language': i18next.language, ...(body && { 'content-type': 'application/json' }), ...headers },
+      headers: { ...deviceHeaders, 'accept-language': i18next.language, ...(body && { 'content-type': 'application/json' }), ...headers },
       body: form ?? (body && JSON.stringify(body)),
       signal: timeout.signal,
     });
     const reply: unknown = response.status === 204 ? undefined : await response.json();
     const reason = response.ok ? undefined : (reply as Partial<ErrorBody>).error;
-    // A proxy or a Wi-Fi sign-in page answered in the server's place.
-    if (!response.ok && (!reason?.code || response.status > 500)) throw new Error('Not the server');
+    // A proxy or a Wi-Fi sign-in page answered in the server's place, or the server has lost its database.
+    if (!response.ok && (reason?.code ?? 'database_unavailable') === 'database_unavailable') throw new Error('Not the server');
     return { status: response.status, reply, reason };
   } finally {
     clearTimeout(timer);

@@ -1,5 +1,6 @@
-import { isSameGrant, type Me, type MyMembership } from '@backoffice/core';
+import type { Me, MyMembership } from '@backoffice/core';
 import { create } from 'zustand';
+import { rightsKey } from './session';
 
 export interface ChangedAccess {
   before: MyMembership;
@@ -10,7 +11,7 @@ export interface ChangedAccess {
 export function changesBetween(before: Me | undefined, after: Me): ChangedAccess[] {
   return (before?.memberships ?? [])
     .map((membership) => ({ before: membership, after: after.memberships.find(({ id }) => id === membership.id) }))
-    .filter((change) => !change.after || !isSameGrant(change.before, change.after));
+    .filter((change) => !change.after || rightsKey(change.before) !== rightsKey(change.after));
 }
 
 /** What the person has yet to be told. */

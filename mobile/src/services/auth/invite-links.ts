@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import { serverAddress, useServerAddress } from '@/config/server-address';
 import { accessEvents } from './events';
-import { isAccepted, useSession } from './session';
+import { useSession } from './session';
 
 export const installedAppLink = (invite: string, code: string, server: string): string =>
   `backoffice://join?${new URLSearchParams({ invite, code, server }).toString()}`;
@@ -14,8 +14,7 @@ function follow(url: string | null): void {
   if (Platform.OS === 'web') history.replaceState(null, '', location.pathname);
   // Anyone can write a link, so one never redirects an app that has its server, and the passwords typed into it.
   if (server && !serverAddress()) useServerAddress.setState({ typed: server });
-  if (isAccepted(id, useSession.getState().me)) return;
-  useSession.setState({ invite: { id, code } });
+  useSession.setState(({ linkCodes }) => ({ invite: { id, openedAt: Date.now() }, linkCodes: { ...linkCodes, [id]: code } }));
   // The invitation may be newer than the last reading.
   accessEvents.onDoubt();
 }

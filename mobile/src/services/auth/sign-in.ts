@@ -1,7 +1,8 @@
-import { hasStore, routes, type Me, type Tokens } from '@backoffice/core';
+import { Access, hasEnded, routes, type Me, type Tokens } from '@backoffice/core';
 import i18next from 'i18next';
 import { eraseCache } from '@/services/api/cache';
 import { call } from '@/services/api/client';
+import { useOpenWrites } from '@/services/api/open-writes';
 import { changesBetween, useAccessNews } from './access-changes';
 import { currentMembership, isAccepted, onlyStoreOf, useSession, type Session } from './session';
 import { forgetTokens, keepTokens, signOutCount } from './tokens';
@@ -14,35 +15,64 @@ let latestApplied = 0;
 function choiceUnder(me: Me, { brandId, storeId }: Session): Session {
   const membership = currentMembership({ me, brandId });
   if (!membership) return { brandId: undefined, storeId: undefined };
-  const isKept = storeId !== undefined && hasStore(membership, storeId ?? 'all');
+  const access = new Access(membership.grants);
+  const isKept = storeId ? access.can('brand.read', storeId) && !membership.shutStoreIds.includes(storeId) : access.hasEveryStore;
   return { brandId, storeId: isKept ? storeId : onlyStoreOf(membership) };
 }
 
-/** Reads the memberships afresh. Where they have changed, drops that brand's data and queues the news. */
-export async function rereadMe({ byOwnHand = false } = {}): Promise<void> {
-  const [read, signOuts] = [++reads, signOutCount()];
-  const me = await call(routes.getMe, {});
-  if (read < latestApplied || signOuts !== signOutCount()) return;
+/** Cover ends by this device's clock too, since the server may be out of reach. */
+function withoutEndedCover(me: Me): Me {
+  const now = new Date().toISOString();
+  const memberships = me.memberships.map((held) => ({ ...held, grants: held.grants.filter((grant) => !hasEnded(grant, now)) }));
+  return { ...me, memberships };
+}
+
+/** Where the rights have changed, drops that brand's data and queues the news. */
+async function adopt(me: Me, rest: Session, { byOwnHand = false } = {}): Promise<void> {
+  const session = useSession.getState();
+  const changes = changesBetween(session.me, me);
+  useSession.setState({ me, ...rest, ...choiceUnder(me, { ...session, ...rest }) });
+  if (!byOwnHand) useAccessNews.setState((news) => ({ changes: [...news.changes, ...changes] }));
+  await Promise.all(changes.map(({ before }) => eraseCache(before.brandId)));
+}
+
+export async function dropEndedCover(): Promise<void> {
+  const { me } = useSession.getState();
+  const now = new Date().toISOString();
+  if (me?.memberships.some(({ grants }) => grants.some((grant) => hasEnded(grant, now))))
+    await adopt(withoutEndedCover(me), {});
+}
+
+function invitationsUnder(me: Me, { me: before, invite: shown, linkCodes = {} }: Session): Session {
+  // A first reading opens a waiting invitation. One that arrives later waits in the brand picker.
+  const invite = shown ?? (before ? undefined : me.invites.map(({ id }) => ({ id }))[0]);
+  const joined = me.memberships.find(({ id }) => id === invite?.id);
+  return {
+    invite: joined ? undefined : invite,
+    linkCodes: Object.fromEntries(Object.entries(linkCodes).filter(([id]) => !isAccepted(id, me))),
+    ...(joined && before && !isAccepted(joined.id, before) && { brandId: joined.brandId, storeId: undefined }),
+  };
+}
+
+async function rereadMe(options?: { byOwnHand: boolean }): Promise<void> {
+  const [read, signOuts, { invite }] = [++reads, signOutCount(), useSession.getState()];
+  const me = withoutEndedCover(await call(routes.getMe, {}));
+  const session = useSession.getState();
+  // A reading from before a link was opened says nothing of its invitation, and the link has asked for another.
+  const isOlderThanLink = session.invite?.openedAt !== undefined && session.invite !== invite;
+  if (read < latestApplied || signOuts !== signOutCount() || (session.me && isOlderThanLink)) return;
   latestApplied = read;
 
-  const session = useSession.getState();
   const syncedAt = Date.now() - (Date.now() % HOUR_MS);
-  if (syncedAt === session.syncedAt && JSON.stringify(me) === JSON.stringify(session.me)) return;
-  const changes = changesBetween(session.me, me);
-  // A first reading opens a waiting invitation. One that arrives later waits in the brand picker.
-  const invite = session.invite ?? (session.me ? undefined : me.invites[0]);
-  useSession.setState({
-    me,
-    syncedAt,
-    invite: invite && !isAccepted(invite.id, me) ? { id: invite.id, code: session.invite?.code } : undefined,
-    ...choiceUnder(me, session),
-  });
-  if (!byOwnHand) useAccessNews.setState((news) => ({ changes: [...news.changes, ...changes] }));
+  if (!session.invite && syncedAt === session.syncedAt && JSON.stringify(me) === JSON.stringify(session.me)) return;
   await Promise.all([
-    ...changes.map(({ before }) => eraseCache(before.brandId)),
+    adopt(me, { syncedAt, ...invitationsUnder(me, session) }, options),
     i18next.language !== me.user.locale && i18next.changeLanguage(me.user.locale),
   ]);
 }
+
+/** Reads the memberships afresh. A failure shows as the offline banner or a sign-out, and the next poll tries again. */
+export const refreshMe = (options?: { byOwnHand: boolean }): Promise<void> => rereadMe(options).catch(() => undefined);
 
 export async function beginSession(tokens: Tokens): Promise<void> {
   await keepTokens(tokens);
@@ -51,17 +81,18 @@ export async function beginSession(tokens: Tokens): Promise<void> {
 }
 
 /** Leaves nothing of the person on the device. */
-export async function forgetSession(kept: Pick<Session, 'invite'> = {}): Promise<void> {
+export async function forgetSession(kept: Pick<Session, 'invite' | 'linkCodes'> = {}): Promise<void> {
   const forgetting = forgetTokens();
   useSession.setState(kept, true);
   useAccessNews.setState({ changes: [] });
+  useOpenWrites.setState({ writes: [] });
   await Promise.all([forgetting, eraseCache()]);
 }
 
 const SIGN_OUT_WAIT_MS = 3000;
 
 /** Works offline too: the tokens are gone from the device even if the server did not hear. */
-export async function signOut(kept?: Pick<Session, 'invite'>): Promise<void> {
+export async function signOut(kept?: Pick<Session, 'invite' | 'linkCodes'>): Promise<void> {
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, SIGN_OUT_WAIT_MS);
     void call(routes.signOut, {})

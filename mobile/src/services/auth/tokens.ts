@@ -1,4 +1,4 @@
-import { routes, type Role, type Tokens } from '@backoffice/core';
+import { routes, type BuiltInRole, type Tokens } from '@backoffice/core';
 import { jwtDecode } from 'jwt-decode';
 import { isRefused, Refused } from '@/services/api/failures';
 import { request } from '@/services/api/transport';
@@ -44,7 +44,7 @@ async function refresh(): Promise<string> {
   if (before !== signOuts) throw signedOut();
   await keepTokens(tokens);
   const shown = currentMembership();
-  if (shown && jwtDecode<{ role: Role | null }>(tokens.accessToken).role !== shown.role) accessEvents.onDoubt();
+  if (shown && jwtDecode<{ role: BuiltInRole | null }>(tokens.accessToken).role !== shown.role) accessEvents.onDoubt();
   return tokens.accessToken;
 }
 

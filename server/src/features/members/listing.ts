@@ -28,13 +28,15 @@ export function shownTo(
 ): Membership {
   const inSharedStores = <Held extends { storeIds: string[] }>(held: Held) =>
     row.id === memberId ? held : { ...held, storeIds: access.storesWith('members.read', held.storeIds) };
+  const mayInvite = row.status !== 'active' && mayOffer(access, row) && mayRehire(access, row);
   return {
     ...inSharedStores(row),
     assignments: assignments
       .filter((assignment) => assignment.memberId === row.id)
       .map(inSharedStores)
       .filter(({ storeIds }) => storeIds.length > 0),
-    mayResend: row.status === 'invited' && mayOffer(access, row) && mayRehire(access, row),
+    mayResend: mayInvite && row.status === 'invited',
+    mayInviteAgain: mayInvite && row.status === 'removed' && row.email !== null,
   };
 }
 

@@ -1,3 +1,5 @@
+import { fresh } from '../world';
+
 /** `right` is the one that the docs ask for, and `input` builds a valid request for a place. */
 export const inStore = (right, input) => ({ right, input, isBrandWide: false });
 export const inBrand = (right, input) => ({ right, input, isBrandWide: true });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components/ui';
 import { ConfirmationDialog } from '@/features/members/components/confirmation-dialog';
+import { LossNotices } from '@/features/members/components/loss-notices';
 import { TransferSheet } from '@/features/members/components/transfer-sheet';
 import { ScopeContext, scopeOf } from '@/hooks/use-scope';
 import { Refused } from '@/services/api/failures';
@@ -48,7 +49,13 @@ export function DeletionButton() {
                 />
               ))
           }
-        />
+        >
+          {memberships.map((membership) => (
+            <ScopeContext key={membership.id} value={scopeOf(membership, null)}>
+              <LossNotices memberId={membership.id} />
+            </ScopeContext>
+          ))}
+        </ConfirmationDialog>
       )}
       {handingOver && (
         <ScopeContext value={scopeOf(handingOver, null)}>

@@ -4,7 +4,7 @@ import { Button, Placeholder, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useAction } from '@/hooks/use-save';
 import { useSession } from '@/services/auth/session';
-import { rereadMe, signOut } from '@/services/auth/sign-in';
+import { refreshMe, signOut } from '@/services/auth/sign-in';
 
 export function DeletionPendingScreen() {
   const { t } = useTranslation('accounts');
@@ -13,7 +13,7 @@ export function DeletionPendingScreen() {
   const user = useSession().me?.user;
   const requestedAt = user?.deletionRequestedAt;
   const erasedAt = requestedAt && inZone(requestedAt, 'UTC').plus({ days: DELETION_DELAY_DAYS }).toISO();
-  const withdraw = () => run((send) => send(routes.withdrawDeletion, {}).then(() => rereadMe()));
+  const withdraw = () => run((send) => send(routes.withdrawDeletion, {}).then(() => refreshMe()));
   return (
     <Screen title={t('profile')} subtitle={user?.email}>
       <Placeholder

@@ -1,7 +1,7 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormText } from '@/components/form';
-import { Section, toast } from '@/components/ui';
+import { Section } from '@/components/ui';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useOpen } from '@/navigation/use-open';
 
@@ -12,10 +12,8 @@ export function PasswordScreen() {
     schema: routes.changePassword.input,
     values: { password: '', newPassword: '' },
     save: (valid, send) => send(routes.changePassword, valid),
-    onSaved: () => {
-      toast({ title: t('passwordChanged') });
-      back();
-    },
+    done: t('passwordChanged'),
+    onSaved: () => back(),
   });
   return (
     <FormScreen form={form} title={t('changePassword')}>

@@ -1,12 +1,12 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormScreen, FormText } from '@/components/form';
-import { confirm, LinkRow, Section } from '@/components/ui';
+import { LinkRow, Section } from '@/components/ui';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useAction } from '@/hooks/use-save';
-import { useSaveForm } from '@/hooks/use-save-form';
 import { useOpen } from '@/navigation/use-open';
 import { useSession } from '@/services/auth/session';
-import { forgetSession, rereadMe, signOut } from '@/services/auth/sign-in';
+import { forgetSession, refreshMe, signOut } from '@/services/auth/sign-in';
 import { DeletionButton } from '../components/deletion-button';
 
 const languageOptions = [
@@ -16,24 +16,23 @@ const languageOptions = [
 
 export function ProfileScreen() {
   const { t } = useTranslation(['accounts', 'common']);
-  const { open, back } = useOpen();
+  const { open, back, canOpen } = useOpen();
   const user = useSession().me?.user;
   const { run } = useAction();
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema: routes.updateMe.input,
-    values: { name: user?.name, locale: user?.locale },
-    save: (valid, send) => send(routes.updateMe, valid).then(() => rereadMe()),
+    record: user,
+    valuesOf: (saved) => ({ name: saved?.name, locale: saved?.locale }),
+    save(valid, send, onlyChanged) {
+      const { name, locale } = onlyChanged(valid);
+      return send(routes.updateMe, { name, locale }).then(() => refreshMe());
+    },
     onSaved: () => back(),
   });
-  const signOutEverywhere = async () => {
-    const isSure = await confirm({
-      icon: 'phone-portrait-outline',
-      title: t('everywhere'),
-      detail: t('everywhereDetail'),
-      confirmLabel: t('signOut'),
+  const signOutEverywhere = () =>
+    run((send) => send(routes.signOut, { everywhere: true }).then(() => forgetSession()), {
+      question: { icon: 'phone-portrait-outline', title: t('everywhere'), detail: t('everywhereDetail'), confirmLabel: t('signOut') },
     });
-    if (isSure) await run((send) => send(routes.signOut, { everywhere: true }).then(() => forgetSession()));
-  };
   return (
     <FormScreen form={form} title={t('profile')} subtitle={user?.email}>
       <Section>
@@ -42,6 +41,7 @@ export function ProfileScreen() {
       </Section>
       <Section>
         <LinkRow icon="lock-closed-outline" tone="blue" label={t('changePassword')} onPress={() => open('Password')} />
+        {canOpen('Devices') && <LinkRow icon="phone-portrait-outline" tone="teal" label={t('devices')} onPress={() => open('Devices')} />}
         <LinkRow icon="log-out-outline" tone="grey" label={t('signOut')} onPress={signOut} />
         <LinkRow icon="phone-portrait-outline" tone="grey" label={t('everywhere')} onPress={signOutEverywhere} />
       </Section>

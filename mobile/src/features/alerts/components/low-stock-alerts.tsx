@@ -58,5 +58,5 @@ export function LowStockAlerts() {
   const scope = useContext(ScopeContext);
   const isActive = useAlerts(({ isOn, isBlocked }) => isOn && !isBlocked);
   useOpenTappedAlert();
-  return isActive && scope?.can('stock.count') ? <Watcher key={scope.brandId} /> : null;
+  return isActive && scope?.access.can('stock.read') ? <Watcher key={scope.brandId} /> : null;
 }

@@ -7,9 +7,10 @@ import { useSession } from '@/services/auth/session';
 /** An invitation's link opens in the browser, since no app can claim every server's address. This hands it on. */
 export function OpenInAppButton() {
   const { t } = useTranslation('auth');
-  const { invite } = useSession();
-  if (Platform.OS !== 'web' || !invite?.code) return null;
-  const link = installedAppLink(invite.id, invite.code, location.origin);
+  const { invite, linkCodes } = useSession();
+  const code = invite && linkCodes?.[invite.id];
+  if (Platform.OS !== 'web' || !code) return null;
+  const link = installedAppLink(invite.id, code, location.origin);
   return (
     <Button kind="link" icon="phone-portrait-outline" label={t('openInApp')} onPress={() => location.assign(link)} />
   );

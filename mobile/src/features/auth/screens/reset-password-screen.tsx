@@ -2,7 +2,7 @@ import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText, SaveBar } from '@/components/form';
-import { Button, Notice, toast } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/use-save';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useOpen } from '@/navigation/use-open';
@@ -17,14 +17,12 @@ export function ResetPasswordScreen() {
     schema: routes.resetPassword.input,
     values: { email: '', code: '', newPassword: '' },
     save: (valid, send) => send(routes.resetPassword, valid),
-    onSaved: () => {
-      toast({ title: t('passwordSet') });
-      back();
-    },
+    done: t('passwordSet'),
+    onSaved: () => back(),
   });
   const mailCode = async () => {
     if (await form.trigger('email'))
-      setIsMailed(await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') })));
+      await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') }), { onSaved: () => setIsMailed(true) });
   };
   return (
     <WelcomePage title={t('forgot')}>

@@ -15,7 +15,8 @@ export function SignInScreen() {
   const form = useSaveForm({
     schema: routes.signIn.input,
     values: { email: '', password: '' },
-    save: async (valid, send) => beginSession(await send(routes.signIn, valid)),
+    save: (valid, send) => send(routes.signIn, valid),
+    onSaved: beginSession,
     failureTitle: t('signInFailed'),
   });
   return (

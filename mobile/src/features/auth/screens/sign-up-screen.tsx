@@ -1,6 +1,6 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { FormText, SaveBar } from '@/components/form';
+import { FormText, SaveBar, useCloseWhenSpent } from '@/components/form';
 import { Button } from '@/components/ui';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useOpen } from '@/navigation/use-open';
@@ -13,8 +13,10 @@ export function SignUpScreen() {
   const form = useSaveForm({
     schema: routes.signUp.input,
     values: { name: '', email: '', password: '' },
-    save: async (valid, send) => beginSession(await send(routes.signUp, valid)),
+    save: (valid, send) => send(routes.signUp, valid),
+    onSaved: beginSession,
   });
+  useCloseWhenSpent(form, back);
   return (
     <WelcomePage title={t('newAccount')}>
       <FormText form={form} name="name" kind="name" icon="person-outline" label={t('common:name')} />

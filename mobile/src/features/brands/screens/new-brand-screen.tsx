@@ -3,19 +3,26 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form';
 import { useSaveForm } from '@/hooks/use-save-form';
+import { useOpen } from '@/navigation/use-open';
 import { chooseBrand } from '@/services/auth/session';
-import { rereadMe } from '@/services/auth/sign-in';
+import { refreshMe } from '@/services/auth/sign-in';
 import { BrandFields } from '../components/brand-fields';
 
 export function NewBrandScreen() {
   const { t } = useTranslation('brands');
+  const { back } = useOpen();
   const timezone = getCalendars()[0]?.timeZone ?? 'UTC';
   const form = useSaveForm({
     schema: routes.createBrand.input,
     values: { name: '', currency: getLocales()[0]?.currencyCode ?? 'USD', timezone },
     async save(valid, send) {
-      const { id } = await send(routes.createBrand, valid);
-      await rereadMe();
+      const brand = await send(routes.createBrand, valid);
+      await refreshMe();
+      return brand;
+    },
+    onSaved({ id }) {
+      // If the memberships could not be reread, the picker shows until they are.
+      back();
       chooseBrand(id);
     },
   });

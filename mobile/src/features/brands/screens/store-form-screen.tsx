@@ -2,7 +2,7 @@ import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormSwitch, FormText } from '@/components/form';
 import { Section } from '@/components/ui';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useOpen, useParams } from '@/navigation/use-open';
 
@@ -10,16 +10,12 @@ export function StoreFormScreen() {
   const { t } = useTranslation(['brands', 'common']);
   const { back } = useOpen();
   const store = useParams<'StoreForm'>()?.store;
-  const form = useSaveForm({
+  const { brandId } = useScope();
+  const form = useRecordForm({
     schema: routes.createStore.input,
-    values: {
-      brandId: useScope().brandId,
-      name: store?.name ?? '',
-      address: store?.address ?? '',
-      onlineOrdering: store?.onlineOrdering ?? false,
-    },
-    save: ({ brandId, ...fields }, send) =>
-      store ? send(routes.updateStore, { id: store.id, ...fields }) : send(routes.createStore, { brandId, ...fields }),
+    record: store,
+    valuesOf: (saved) => ({ brandId, name: saved?.name ?? '', address: saved?.address ?? '', onlineOrdering: saved?.onlineOrdering ?? false }),
+    save: (valid, send, onlyChanged) => (store ? send(routes.updateStore, onlyChanged(valid)) : send(routes.createStore, valid)),
     onSaved: () => back(),
   });
   return (

@@ -1,4 +1,4 @@
-import { fold, reachOf } from '@backoffice/core';
+import { fold } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { IconCircle, ListScreen, RowCard } from '@/components/ui';
 import { useScope } from '@/hooks/use-scope';
@@ -10,12 +10,12 @@ import { useSession } from '@/services/auth/session';
 export function StorePickerScreen() {
   const { t } = useTranslation(['brands', 'common']);
   const { open, back, canOpen } = useOpen();
-  const { membership, role } = useScope();
+  const { membership, access } = useScope();
   const stores = useStores();
   const search = useSearch();
   const choose = (storeId: string | null) =>
     storeId === useSession.getState().storeId ? back() : useSession.setState({ storeId });
-  const offersAll = reachOf(role, 'brand.read') === 'brand' && Boolean(stores.data?.length);
+  const offersAll = access.hasEveryStore && Boolean(stores.data?.length);
   return (
     <ListScreen
       title={t('stores')}

@@ -25,9 +25,13 @@ export function PhotoField({ form, upload }: ProductFormProps & { upload: Return
     setIsDenied(file === 'denied');
     if (typeof file !== 'object') return;
     if (file.size > limits.photoBytes) return setFailure({ title: t('errors:photo_too_large') });
-    const outcome = await upload.save((send) => send(routes.uploadPhoto, { brandId, file }));
-    if (outcome?.saved) onChange(outcome.result.photoUrl);
-    else if (outcome) setFailure(describeFailure(outcome.error, t('common:saveFailed')));
+    const fail = (error?: unknown) => setFailure(describeFailure(error, t('common:saveFailed')));
+    await upload.save({
+      work: (send) => send(routes.uploadPhoto, { brandId, file }),
+      onSaved: ({ photoUrl }) => onChange(photoUrl),
+      onSavedWithoutReply: fail,
+      onFailed: fail,
+    });
   }
 
   return (

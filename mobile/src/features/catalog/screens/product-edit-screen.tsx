@@ -1,12 +1,12 @@
-import { routes } from '@backoffice/core';
+import { routes, type Product } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import type { DefaultValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormNumber, FormScreen, FormSwitch, FormText } from '@/components/form';
-import { Loaded, Notice, Screen, Section, toast } from '@/components/ui';
+import { Loaded, Notice, Screen, Section } from '@/components/ui';
 import { useRead } from '@/hooks/use-read';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useSave } from '@/hooks/use-save';
-import { useSaveForm } from '@/hooks/use-save-form';
 import { useScope } from '@/hooks/use-scope';
 import { useStores } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
@@ -17,25 +17,26 @@ import { RecipeSection } from '../components/recipe-section';
 import type { ProductValues } from '../product-form';
 import { useSavedItems } from '../use-catalog';
 
-function ProductForm({ id, values }: { id?: string; values: DefaultValues<ProductValues> }) {
+const fieldsOf = ({ id, ...fields }: Product) => fields;
+
+function ProductForm({ product, blank = {} }: { product?: Product; blank?: DefaultValues<ProductValues> }) {
   const { t } = useTranslation(['catalog', 'common']);
   const { back } = useOpen();
   const upload = useSave();
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema: routes.createProduct.input,
-    values,
-    save: ({ brandId, ...fields }, send) =>
-      id ? send(routes.updateProduct, { id, ...fields }) : send(routes.createProduct, { brandId, ...fields }),
-    onSaved() {
-      toast({ title: t('common:saved') });
-      back();
-    },
+    record: product,
+    valuesOf: (saved) => (saved ? fieldsOf(saved) : blank),
+    save: (valid, send, onlyChanged) =>
+      product ? send(routes.updateProduct, onlyChanged(valid)) : send(routes.createProduct, valid),
+    done: t('common:saved'),
+    onSaved: () => back(),
   });
   return (
     // Saving waits for the photo, which would otherwise be left out.
     <FormScreen
       form={{ ...form, isSaving: form.isSaving || upload.isSaving }}
-      title={t(id ? 'editProduct' : 'addProduct')}
+      title={t(product ? 'editProduct' : 'addProduct')}
     >
       <Notice title={t('everyStore')} />
       <Section>
@@ -51,7 +52,7 @@ function ProductForm({ id, values }: { id?: string; values: DefaultValues<Produc
           </View>
         </View>
         <FormSwitch form={form} name="onlineVisible" label={t('onlineVisible')} hint={t('onlineVisibleHint')} />
-        {id ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
+        {product ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
       </Section>
       <AddonGroups form={form} />
       <RecipeSection form={form} />
@@ -74,7 +75,7 @@ function NewProduct({ categoryId }: { categoryId?: string }) {
     recipe: [],
     addonGroups: [],
   };
-  return <ProductForm values={values} />;
+  return <ProductForm blank={values} />;
 }
 
 function SavedProduct({ id }: { id: string }) {
@@ -88,8 +89,7 @@ function SavedProduct({ id }: { id: string }) {
         <Loaded reading={product}>{() => null}</Loaded>
       </Screen>
     );
-  const { id: savedId, ...values } = product.data;
-  return <ProductForm id={savedId} values={values} />;
+  return <ProductForm product={product.data} />;
 }
 
 export function ProductEditScreen() {

@@ -1,8 +1,7 @@
 import { routes, type Customer } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, FormSwitch, FormText } from '@/components/form';
-import { toast } from '@/components/ui';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 
 interface Props {
@@ -13,24 +12,24 @@ interface Props {
 
 export function CustomerSheet({ customer, onSaved, onClose }: Props) {
   const { t } = useTranslation(['customers', 'common']);
-  const form = useSaveForm({
+  const { brandId } = useScope();
+  const form = useRecordForm({
     schema: routes.createCustomer.input,
-    values: {
-      brandId: useScope().brandId,
-      name: customer?.name ?? '',
-      phone: customer?.phone ?? '',
-      email: customer?.email ?? '',
-      notes: customer?.notes ?? '',
-      marketingConsent: customer?.marketingConsent ?? false,
-    },
-    save: ({ brandId, ...fields }, send) =>
-      customer
-        ? send(routes.updateCustomer, { id: customer.id, ...fields })
-        : send(routes.createCustomer, { brandId, ...fields }),
+    record: customer,
+    valuesOf: (saved) => ({
+      brandId,
+      name: saved?.name ?? '',
+      phone: saved?.phone ?? '',
+      email: saved?.email ?? '',
+      notes: saved?.notes ?? '',
+      marketingConsent: saved?.marketingConsent ?? false,
+    }),
+    save: (valid, send, onlyChanged) =>
+      customer ? send(routes.updateCustomer, onlyChanged(valid)) : send(routes.createCustomer, valid),
+    done: t('common:saved'),
     onSaved(saved) {
       onClose();
       onSaved?.(saved);
-      toast({ title: t('common:saved') });
     },
   });
   return (

@@ -2,7 +2,7 @@ import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, confirm, ListScreen, Loaded, Screen, Text, type FrameProps } from '@/components/ui';
+import { Button, ListScreen, Loaded, Screen, Text, type FrameProps } from '@/components/ui';
 import { OrderRow } from '@/features/orders/components/order-row';
 import { useList, useRead } from '@/hooks/use-read';
 import { useAction } from '@/hooks/use-save';
@@ -23,30 +23,29 @@ export function CustomerDetailScreen() {
   const storeName = useStoreName();
   const [isErased, setIsErased] = useState(false);
   const reading = useRead(routes.getCustomer, { id }, { enabled: !isErased });
+  const seesOrders = can('customers.history') && can('orders.read');
   const orders = useList(
     routes.listOrders,
     { brandId, customerId: id },
-    { enabled: !isErased && can('customers.history') },
+    { enabled: !isErased && seesOrders },
   );
   const [sheet, setSheet] = useState<'edit' | 'points'>();
   const customer = reading.data;
   const close = () => setSheet(undefined);
 
-  async function erase(name: string) {
-    const isConfirmed = await confirm({
-      icon: 'trash-outline',
-      title: t('eraseTitle', { name }),
-      detail: t('eraseDetail'),
-      confirmLabel: t('erase'),
-    });
-    if (!isConfirmed) return;
-    await run(async (send) => {
-      await send(routes.eraseCustomer, { id });
-      setIsErased(true);
-      forgetCustomer(id);
-      back();
-    }, t('erased'));
-  }
+  const erase = (name: string) =>
+    run(
+      async (send) => {
+        await send(routes.eraseCustomer, { id });
+        setIsErased(true);
+        forgetCustomer(id);
+      },
+      {
+        question: { icon: 'trash-outline', title: t('eraseTitle', { name }), detail: t('eraseDetail'), confirmLabel: t('erase') },
+        done: t('erased'),
+        onSaved: back,
+      },
+    );
 
   const mayEdit = customer && can('customers.edit');
   const frame: FrameProps = {
@@ -66,7 +65,7 @@ export function CustomerDetailScreen() {
   const OpenSheet = sheet === 'edit' ? CustomerSheet : PointsSheet;
   const openSheet = sheet && customer && <OpenSheet customer={customer} onClose={close} />;
 
-  if (!customer || !can('customers.history'))
+  if (!customer || !seesOrders)
     return (
       <Screen {...frame} onRefresh={reading.refetch}>
         {summary}

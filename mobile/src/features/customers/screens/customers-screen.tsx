@@ -17,7 +17,7 @@ export function CustomersScreen() {
   const search = useSearch();
   const customers = useList(routes.listCustomers, { brandId, q: search.q });
   const [isAdding, setIsAdding] = useState(false);
-  const add = can('customers.edit') ? { label: t('addCustomer'), onPress: () => setIsAdding(true) } : undefined;
+  const add = can('customers.add') ? { label: t('addCustomer'), onPress: () => setIsAdding(true) } : undefined;
   return (
     <ListScreen
       title={t('common:screens.Customers')}

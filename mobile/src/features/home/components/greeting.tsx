@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, IconButton, Initial, Pill, Text } from '@/components/ui';
-import { useRoleName } from '@/features/members/wording';
+import { View } from 'react-native';
+import { Icon, IconButton, Initial, Pill, Tappable, Text } from '@/components/ui';
+import { useRolesHere } from '@/features/members/wording';
 import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen } from '@/navigation/use-open';
@@ -10,9 +10,9 @@ import { useSession } from '@/services/auth/session';
 export function Greeting() {
   const { t } = useTranslation(['home', 'common', 'brands']);
   const { open } = useOpen();
-  const { membership, role, storeId } = useScope();
+  const { membership, storeId } = useScope();
   const name = useSession().me?.user.name ?? '';
-  const [roleName, storeName] = [useRoleName(), useStoreName()];
+  const [rolesHere, storeName] = [useRolesHere(), useStoreName()];
   const place = [storeId ? storeName(storeId) : t('common:allStores'), membership.brandName]
     .filter(Boolean)
     .join(' · ');
@@ -27,7 +27,7 @@ export function Greeting() {
           <Text kind="heading" tone="white" role="heading" numberOfLines={1}>
             {name.split(' ')[0]}
           </Text>
-          <Pill tone="gold" label={roleName(role)} />
+          <Pill tone="gold" label={rolesHere} />
         </View>
         <IconButton
           kind="onBrand"
@@ -36,7 +36,7 @@ export function Greeting() {
           onPress={() => open('BrandPicker')}
         />
       </View>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${t('switchStore')}: ${place}`}
         onPress={() => open('StorePicker')}
@@ -47,7 +47,7 @@ export function Greeting() {
           {place}
         </Text>
         <Icon name="chevron-down" color="white" />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

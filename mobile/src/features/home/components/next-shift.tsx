@@ -1,4 +1,4 @@
-import { reachOf, type Shift } from '@backoffice/core';
+import type { Shift } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { IconCircle, Pill, RowCard } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
@@ -8,12 +8,12 @@ import { useOpen } from '@/navigation/use-open';
 
 export function NextShift({ shift }: { shift: Shift | null }) {
   const { t } = useTranslation('home');
-  const { role } = useScope();
+  const { can } = useScope();
   const { open } = useOpen();
   const { moment, time } = useFormat();
   const storeName = useStoreName();
   // Those who plan the shifts often have none of their own.
-  if (!shift && reachOf(role, 'shifts.read') !== 'self') return null;
+  if (!shift && can('shifts.read')) return null;
   const store = shift && storeName(shift.storeId);
   const when = ({ start, end }: Shift) =>
     `${moment(start, { weekday: 'short', month: 'short', day: 'numeric' })} · ${time(start)} – ${time(end)}`;

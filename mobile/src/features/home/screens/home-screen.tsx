@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { IconCircle, Loaded, Screen, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { IconCircle, Loaded, Screen, Tappable, Text } from '@/components/ui';
 import { useOpen } from '@/navigation/use-open';
 import { Greeting } from '../components/greeting';
 import { NextShift } from '../components/next-shift';
@@ -38,7 +38,7 @@ export function HomeScreen() {
           .filter(([name]) => canOpen(name))
           .map(([name, icon, tone]) => (
             <View key={name} className="w-1/3 p-1.5">
-              <Pressable
+              <Tappable
                 role="button"
                 aria-label={t(`screens.${name}`)}
                 onPress={() => open(name)}
@@ -46,7 +46,7 @@ export function HomeScreen() {
               >
                 <IconCircle name={icon} tone={tone} />
                 <Text kind="tag">{t(`screens.${name}`)}</Text>
-              </Pressable>
+              </Tappable>
             </View>
           ))}
       </View>

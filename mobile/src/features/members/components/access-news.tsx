@@ -1,26 +1,24 @@
-import { compareRoles, type MyMembership } from '@backoffice/core';
+import { isOwner, type MyMembership } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, Text } from '@/components/ui';
 import { ScopeContext, scopeOf } from '@/hooks/use-scope';
 import { useAccessNews } from '@/services/auth/access-changes';
+import { useSession } from '@/services/auth/session';
 import { useRoleName, useStoreNames } from '../wording';
-import { Rights } from './rights';
+import { GrantChanges } from './grant-changes';
 
-function NewGrant({ before, after }: { before: MyMembership; after: MyMembership }) {
-  const { t } = useTranslation('members');
+function NewGrants({ before, after }: { before: MyMembership; after: MyMembership }) {
+  const { t } = useTranslation(['members', 'common']);
   const [roleName, storeNames] = [useRoleName(), useStoreNames()];
-  const { gained, lost } = compareRoles(before.role, after.role);
+  const roles = after.grants.map((grant) =>
+    isOwner(grant) ? roleName(grant) : t('roleIn', { role: roleName(grant), stores: storeNames(grant.storeIds) }),
+  );
   return (
     <>
       <Text tone="muted" className="text-center">
-        {t(before.role === after.role ? 'nowHasStores' : 'nowHasRole', {
-          brand: after.brandName,
-          role: roleName(after.role),
-          stores: storeNames(after.storeIds),
-        })}
+        {t('nowHas', { brand: after.brandName, roles: roles.join('; ') })}
       </Text>
-      <Rights title={t('youGain')} role={after.role} rights={gained} />
-      <Rights areLost title={t('youLose')} role={before.role} rights={lost} />
+      <GrantChanges isOwn before={before.grants} after={after.grants} />
     </>
   );
 }
@@ -29,6 +27,7 @@ function NewGrant({ before, after }: { before: MyMembership; after: MyMembership
 export function AccessNews() {
   const { t } = useTranslation(['members', 'common']);
   const [change, ...later] = useAccessNews().changes;
+  const isSuspended = useSession(({ me }) => me?.suspensions.some(({ id }) => id === change?.before.id));
   if (!change) return null;
   const { before, after } = change;
   const dismiss = () => useAccessNews.setState({ changes: later });
@@ -36,13 +35,13 @@ export function AccessNews() {
     <Dialog
       icon="key-outline"
       title={t('changed')}
-      detail={after ? undefined : t('ended', { brand: before.brandName })}
+      detail={after ? undefined : t(isSuspended ? 'nowSuspended' : 'ended', { brand: before.brandName })}
       onClose={dismiss}
       buttons={<Button label={t('common:ok')} onPress={dismiss} className="flex-1" />}
     >
       {after && (
         <ScopeContext value={scopeOf(after, null)}>
-          <NewGrant before={before} after={after} />
+          <NewGrants before={before} after={after} />
         </ScopeContext>
       )}
     </Dialog>

@@ -1,4 +1,4 @@
-import { rightsOf, type Grant } from '@backoffice/core';
+import { isOwner, type Grant } from '@backoffice/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form';
@@ -21,16 +21,16 @@ export function GrantSection({
   const { t } = useTranslation('members');
   const [isOpen, setIsOpen] = useState(startsOpen);
   const [roleName, storeNames] = [useRoleName(), useStoreNames(isOpen ? Infinity : MOST_STORES_NAMED, '\n')];
-  const { role, storeIds } = grant;
+  const { role, roleId, storeIds } = grant;
   return (
-    <Section title={roleName(role)} detail={t(`roleHints.${role}`)}>
+    <Section title={roleName(grant)} detail={roleId ? undefined : t(`roleHints.${role}`)}>
       <Field label={t('stores')}>
-        <Text>{storeIds.length > 0 ? storeNames(storeIds) : t('everyStore')}</Text>
+        <Text>{isOwner(grant) ? t('everyStore') : storeIds.length > 0 ? storeNames(storeIds) : t('otherStores')}</Text>
       </Field>
       {children}
       {isOpen ? (
         <Field label={t('rights')}>
-          <Rights role={role} rights={rightsOf(role)} />
+          <Rights rights={grant.permissions} />
         </Field>
       ) : (
         <Button kind="link" label={t('showRights')} onPress={() => setIsOpen(true)} className="-my-2" />

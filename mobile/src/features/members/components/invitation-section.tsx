@@ -2,7 +2,7 @@ import { needsPassword, routes, type Invitation, type Membership } from '@backof
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Section, toast } from '@/components/ui';
+import { Button, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useOpen } from '@/navigation/use-open';
 import { hasExpired } from '../members';
@@ -15,7 +15,7 @@ export function InvitationSection({ member }: { member: Membership }) {
   const format = useFormat();
   const [asking, setAsking] = useState<'resend' | 'revoke'>();
   const [resent, setResent] = useState<Invitation>();
-  const { id, role, expiresAt, mayResend } = member;
+  const { id, role, roleId, storeIds, expiresAt, mayResend } = member;
   const close = () => setAsking(undefined);
   return (
     <Section
@@ -35,7 +35,8 @@ export function InvitationSection({ member }: { member: Membership }) {
           detail={t('resendDetail')}
           confirmLabel={t('resend')}
           asksPassword={needsPassword({ before: null, after: role, ofSelf: false })}
-          act={async (send, password) => setResent(await send(routes.resendInvite, { id, password }))}
+          act={(send, password) => send(routes.resendInvite, { id, password, expected: { role, roleId, storeIds } })}
+          onDone={setResent}
           onClose={close}
         />
       )}
@@ -45,11 +46,9 @@ export function InvitationSection({ member }: { member: Membership }) {
           title={t('revokeTitle')}
           detail={t('revokeDetail')}
           confirmLabel={t('revoke')}
-          act={async (send) => {
-            await send(routes.revokeInvite, { id });
-            toast({ title: t('actions.revoked') });
-            back();
-          }}
+          act={(send) => send(routes.revokeInvite, { id })}
+          done={t('actions.revoked')}
+          onDone={() => back()}
           onClose={close}
         />
       )}

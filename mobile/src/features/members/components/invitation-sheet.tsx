@@ -36,6 +36,7 @@ export function InvitationSheet({ invitation, onClose }: { invitation: Invitatio
       )}
       {LOOPBACK.test(link) && <Notice title={t('loopback')} />}
       {mail === 'sent' && <Notice tone="green" title={t('mailSent')} />}
+      {mail === 'limited' && <Notice title={t('mailLimited')} />}
       {mail === 'failed' && <Notice tone="red" title={t('mailFailed')} />}
     </Sheet>
   );

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useScope } from '@/hooks/use-scope';
 import { Refused } from '@/services/api/failures';
-import { rereadMe } from '@/services/auth/sign-in';
+import { refreshMe } from '@/services/auth/sign-in';
 import { ConfirmationDialog } from './confirmation-dialog';
+import { LossNotices } from './loss-notices';
 import { TransferSheet } from './transfer-sheet';
 
 export function LeaveButton() {
@@ -22,7 +23,8 @@ export function LeaveButton() {
           title={t('leaveTitle', { brand })}
           detail={t('leaveDetail')}
           confirmLabel={t('confirmLeave')}
-          act={(send) => send(routes.removeMembership, { id }).then(() => rereadMe({ byOwnHand: true }))}
+          act={(send) => send(routes.removeMembership, { id }).then(() => refreshMe({ byOwnHand: true }))}
+          done={t('left', { brand })}
           onClose={close}
           remedy={(error) =>
             error instanceof Refused &&
@@ -30,7 +32,9 @@ export function LeaveButton() {
               <Button kind="outline" label={t('transfer')} onPress={() => setStep('transfer')} />
             )
           }
-        />
+        >
+          <LossNotices memberId={id} />
+        </ConfirmationDialog>
       )}
       {step === 'transfer' && <TransferSheet onClose={close} />}
     </>

@@ -5,7 +5,7 @@ import { useRead } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useOpen } from '@/navigation/use-open';
 import { actionMarks } from '../members';
-import { useLogWording } from '../wording';
+import { useLogWording } from '../use-log-wording';
 
 const LATEST_ENTRIES = 4;
 

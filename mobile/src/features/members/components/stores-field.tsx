@@ -1,19 +1,19 @@
+import type { Store } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PickerBox } from '@/components/form';
 import { Button, ChoiceSheet } from '@/components/ui';
-import { useStores } from '@/hooks/use-stores';
 import { useStoreSummary } from '../wording';
 
 interface Choice {
+  stores: Store[];
   storeIds: string[];
   onChange: (storeIds: string[]) => void;
 }
 
-function StoresSheet({ storeIds, onChange, onClose }: Choice & { onClose: () => void }) {
+function StoresSheet({ stores, storeIds, onChange, onClose }: Choice & { onClose: () => void }) {
   const { t } = useTranslation(['members', 'common']);
-  const { data: stores = [] } = useStores();
   // What was chosen before comes first, and rows stay in place while they are ticked.
   const [earlier] = useState(() => new Set(storeIds));
   const options = [...stores]

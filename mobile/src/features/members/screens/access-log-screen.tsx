@@ -1,21 +1,19 @@
 import { routes, type AccessLogEntry } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { IconCircle, ListScreen, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { View } from 'react-native';
+import { IconCircle, ListScreen, Tappable, Text } from '@/components/ui';
 import { useList } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useParams } from '@/navigation/use-open';
-import { actionMarks, nameOf } from '../members';
-import { useLogWording } from '../wording';
+import { actionMarks } from '../members';
+import { useLogWording } from '../use-log-wording';
 
 /** A long list of stores opens out on a tap. */
 function LogCard({ entry }: { entry: AccessLogEntry }) {
   const { t } = useTranslation('members');
-  const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const { title, changes, signature } = useLogWording()(entry);
+  const { title, subject, changes, signature } = useLogWording()(entry);
   const inFull = useLogWording(Infinity)(entry).changes.join('\n');
   const { icon, tone } = actionMarks[entry.action];
   const isCut = !isOpen && inFull !== changes.join('\n');
@@ -23,13 +21,13 @@ function LogCard({ entry }: { entry: AccessLogEntry }) {
     <View className="flex-row gap-3 rounded-2xl border border-line bg-card p-4">
       <IconCircle name={icon} tone={tone} size="small" />
       <View className="flex-1 gap-0.5">
-        <Text kind="strong">{`${title}: ${format.person(nameOf(entry))}`}</Text>
+        <Text kind="strong">{`${title}: ${subject}`}</Text>
         <Text kind="small" tone="ink">
           {isCut ? changes.join('\n') : inFull}
         </Text>
         <Text kind="caption">{signature}</Text>
         {isCut && (
-          <Pressable
+          <Tappable
             role="button"
             onPress={() => setIsOpen(true)}
             className="-mb-3 min-h-11 justify-center active:opacity-60"
@@ -37,7 +35,7 @@ function LogCard({ entry }: { entry: AccessLogEntry }) {
             <Text kind="label" tone="red">
               {t('showStores')}
             </Text>
-          </Pressable>
+          </Tappable>
         )}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { invitableRoles, routes, type Membership } from '@backoffice/core';
+import { routes, type Membership } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useRead } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useOpen, useParams } from '@/navigation/use-open';
 import { ChangeGrantSheet } from '../components/change-grant-sheet';
+import { CoverSection } from '../components/cover-section';
 import { GrantSection } from '../components/grant-section';
 import { InvitationSection } from '../components/invitation-section';
 import { LeaveButton } from '../components/leave-button';
@@ -15,6 +16,7 @@ import { MemberHistory } from '../components/member-history';
 import { MemberPills } from '../components/member-pills';
 import { OwnerActions } from '../components/owner-actions';
 import { nameOf } from '../members';
+import { useRoles } from '../use-roles';
 
 function Identity({ member }: { member: Membership }) {
   const name = useFormat().person(nameOf(member));
@@ -40,10 +42,11 @@ function Identity({ member }: { member: Membership }) {
 
 function MemberDetail({ member }: { member: Membership }) {
   const { t } = useTranslation('members');
-  const { open } = useOpen();
+  const { open, canOpen } = useOpen();
   const scope = useScope();
   const [isChanging, setIsChanging] = useState(false);
-  const { id, status, email, role, storeIds } = member;
+  const { id, status, email, role, roleId, storeIds } = member;
+  const { grantOf } = useRoles();
   const manages = scope.can('members.manage');
   const isSelf = id === scope.membership.id;
   return (
@@ -51,15 +54,16 @@ function MemberDetail({ member }: { member: Membership }) {
       <Identity member={member} />
       {status === 'invited' && <InvitationSection member={member} />}
       {status !== 'removed' && (
-        <GrantSection grant={member}>
+        <GrantSection grant={grantOf(member)}>
           {manages && <Button label={t('change')} onPress={() => setIsChanging(true)} />}
         </GrantSection>
       )}
-      {status === 'removed' && email && invitableRoles(scope.role).includes(role) && (
+      {status === 'active' && <CoverSection member={member} />}
+      {status === 'removed' && email && member.mayInviteAgain && canOpen('Invite') && (
         <Button
           icon="mail-outline"
           label={t('inviteAgain')}
-          onPress={() => open('Invite', { email, role, storeIds })}
+          onPress={() => open('Invite', { email, role, roleId, storeIds })}
         />
       )}
       {manages && <MemberHistory membershipId={id} />}

@@ -1,37 +1,36 @@
-import { roles, routes, type Membership, type Role } from '@backoffice/core';
+import { builtInRoles, isOwner, routes, type Membership } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips, ChoiceSheet, Initial, ListScreen, RowCard } from '@/components/ui';
+import { Initial, ListScreen, RowCard } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useList } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useSearch } from '@/hooks/use-search';
-import { useStores } from '@/hooks/use-stores';
 import { useOpen } from '@/navigation/use-open';
 import { MemberPills } from '../components/member-pills';
+import { listedStatuses, TeamFilters, type TeamFilter } from '../components/team-filters';
 import { TeamLinks } from '../components/team-links';
 import { nameOf } from '../members';
-import { useRoleName, useStoreSummary } from '../wording';
-
-const statuses = ['invited', 'removed'] as const;
-type Group = Role | (typeof statuses)[number];
+import { useRoles } from '../use-roles';
+import { useCoverText, useStoreSummary } from '../wording';
 
 export function TeamScreen() {
   const { t } = useTranslation(['members', 'common']);
-  const { open } = useOpen();
-  const [roleName, summaryOf, format] = [useRoleName(), useStoreSummary(), useFormat()];
-  const { data: stores = [] } = useStores();
+  const { open, canOpen } = useOpen();
+  const [summaryOf, coverText, format] = [useStoreSummary(), useCoverText(), useFormat()];
+  const { roles, offerable } = useRoles();
   const search = useSearch();
-  const [group, setGroup] = useState<Group>();
-  const [storeId, setStoreId] = useState<string>();
-  const [isPicking, setIsPicking] = useState(false);
+  const [filter, setFilter] = useState<TeamFilter>({});
+  const { group, storeId, permission } = filter;
   const members = useList(
     routes.listMemberships,
     {
       brandId: useScope().brandId,
-      role: roles.find((role) => role === group),
-      status: statuses.find((status) => status === group),
+      role: builtInRoles.find((role) => role === group),
+      roleId: roles.some(({ roleId }) => roleId === group) ? group : undefined,
+      status: listedStatuses.find((status) => status === group),
       storeId,
+      permission,
       q: search.q,
     },
     { live: true },
@@ -39,11 +38,13 @@ export function TeamScreen() {
 
   function card(member: Membership) {
     const name = format.person(nameOf(member));
+    const stores = member.storeIds.length > 0 ? summaryOf(member.storeIds) : t('otherStores');
     return (
       <RowCard
         lead={<Initial of={name} />}
         title={name}
-        detail={summaryOf(member.storeIds)}
+        detail={isOwner(member) ? t('common:allStores') : stores}
+        note={member.assignments.map(coverText).join('\n')}
         pills={<MemberPills member={member} />}
         onPress={() => open('Member', { id: member.id })}
       />
@@ -56,48 +57,11 @@ export function TeamScreen() {
       list={members}
       row={card}
       search={search}
-      isFiltered={Boolean(group ?? storeId)}
+      isFiltered={Boolean(group ?? storeId ?? permission)}
       lead={search.q ? undefined : <TeamLinks />}
-      add={{ label: t('invite'), onPress: () => open('Invite') }}
+      add={canOpen('Invite') && offerable.length > 0 && { label: t('invite'), onPress: () => open('Invite') }}
       empty={{ icon: 'people-outline', title: t('empty') }}
-      filters={
-        <>
-          {stores.length > 1 && (
-            <Chip
-              icon="storefront-outline"
-              label={storeId ? summaryOf([storeId]) : t('common:store')}
-              selected={Boolean(storeId)}
-              onPress={() => setIsPicking(true)}
-            />
-          )}
-          <Chips<Group | undefined>
-            label={t('role')}
-            value={group}
-            onChange={setGroup}
-            options={[
-              { value: undefined, label: t('common:all') },
-              ...roles.map((value) => ({ value, label: roleName(value) })),
-              ...statuses.map((value) => ({ value, label: t(`groups.${value}`) })),
-            ]}
-          />
-        </>
-      }
-    >
-      {isPicking && (
-        <ChoiceSheet<string | undefined>
-          title={t('common:store')}
-          options={[
-            { value: undefined, label: t('common:allStores') },
-            ...stores.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          isSelected={(id) => id === storeId}
-          onPick={(id) => {
-            setStoreId(id);
-            setIsPicking(false);
-          }}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </ListScreen>
+      filters={<TeamFilters filter={filter} onChange={setFilter} />}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { routes, stillToPay, type Order } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormNumber, FormSheet, useField } from '@/components/form';
-import { Fact, toast } from '@/components/ui';
+import { Fact } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { MethodChips, useEnabledMethods } from './method-chips';
@@ -13,11 +13,9 @@ export function PaymentSheet({ order, onClose }: { order: Order; onClose: () => 
   const form = useSaveForm({
     schema: routes.payOrder.input,
     values: { methodId: first && !second ? first.id : '', amountMinor: stillToPay(order) },
-    save: (payment, send) => send(routes.payOrder, { id: order.id, ...payment }),
-    onSaved: () => {
-      onClose();
-      toast({ title: t('paymentTaken') });
-    },
+    save: (payment, send) => send(routes.payOrder, { id: order.id, ...payment, expected: { paidMinor: order.paidMinor } }),
+    done: t('paymentTaken'),
+    onSaved: onClose,
   });
   const method = useField({ form, name: 'methodId' });
   return (

@@ -1,8 +1,8 @@
 import type { Product } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View } from 'react-native';
-import { Button, ChipRow, Icon, Loaded, Pill, Placeholder, SearchBox, Sheet, Text } from '@/components/ui';
+import { FlatList, View } from 'react-native';
+import { Button, ChipRow, Icon, Loaded, Pill, Placeholder, SearchBox, Sheet, Tappable, Text } from '@/components/ui';
 import { CategoryChips } from '@/features/catalog/components/category-chips';
 import { ProductPhoto } from '@/features/catalog/components/product-photo';
 import { useProductsForSale } from '@/features/catalog/use-catalog';
@@ -15,7 +15,7 @@ import { RefusalNotice } from './refusal-notice';
 function PickerRow({ product, count, onPress }: { product: Product; count: number; onPress: () => void }) {
   const { money, number } = useFormat();
   return (
-    <Pressable role="button" onPress={onPress} className="flex-row items-center gap-3 px-5 py-2 active:bg-grey-tint">
+    <Tappable role="button" repeats={product.addonGroups.length === 0} onPress={onPress} className="flex-row items-center gap-3 px-5 py-2 active:bg-grey-tint">
       <ProductPhoto url={product.photoUrl} side={48} />
       <View className="flex-1">
         <Text kind={count > 0 ? 'strong' : 'body'} numberOfLines={2}>
@@ -25,7 +25,7 @@ function PickerRow({ product, count, onPress }: { product: Product; count: numbe
       </View>
       <View aria-live="polite">{count > 0 && <Pill tone="red" label={`× ${number(count)}`} />}</View>
       <Icon name="add-circle" size={28} color="brand" />
-    </Pressable>
+    </Tappable>
   );
 }
 

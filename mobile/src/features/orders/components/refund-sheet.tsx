@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldError, FormNumber, FormSheet } from '@/components/form';
-import { Chips, Fact, Text, toast } from '@/components/ui';
+import { Chips, Fact, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { UnitsRow } from './units-row';
@@ -18,11 +18,9 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
   const form = useSaveForm({
     schema: routes.refundOrder.input,
     values: {},
-    save: (refund, send) => send(routes.refundOrder, { id: order.id, ...refund }),
-    onSaved: () => {
-      onClose();
-      toast({ title: t('refundDone') });
-    },
+    save: (refund, send) => send(routes.refundOrder, { id: order.id, ...refund, expected: { paidMinor: order.paidMinor, refundedMinor: order.refundedMinor } }),
+    done: t('refundDone'),
+    onSaved: onClose,
   });
   const [lines = [], amountMinor] = useWatch({ control: form.control, name: ['lines', 'amountMinor'] });
   const units = new Map(lines.map(({ lineId, qty }) => [lineId, qty]));

@@ -1,4 +1,4 @@
-import type { OrderLine } from '@backoffice/core';
+import { readTypedNumber, type OrderLine } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -29,10 +29,9 @@ export function UnitsRow({ line: { name, addons }, detail, error, qty, most, rem
     onChange(next);
   }
   function type(text: string) {
-    if (!/^\d*$/.test(text)) return;
-    const typed = Math.min(Number(text), most);
-    if (typed === 0 && removable) setIsEmptied(true);
-    else change(typed);
+    const typed = readTypedNumber(text, 0);
+    if (text.trim() === '') return removable ? setIsEmptied(true) : change(0);
+    if ('value' in typed && typed.value >= 0) change(Math.min(typed.value, most));
   }
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
@@ -48,6 +47,7 @@ export function UnitsRow({ line: { name, addons }, detail, error, qty, most, rem
           icon={removable && qty === 1 ? 'trash-outline' : 'remove'}
           label={t('fewer', { name })}
           disabled={qty === 0}
+          repeats={!removable || qty > 1}
           onPress={() => change(qty - 1)}
         />
         <TextInput
@@ -64,6 +64,7 @@ export function UnitsRow({ line: { name, addons }, detail, error, qty, most, rem
           icon="add"
           label={t('more', { name })}
           disabled={qty >= most}
+          repeats
           onPress={() => change(qty + 1)}
         />
       </View>

@@ -1,8 +1,8 @@
-import { routes } from '@backoffice/core';
+import { routes, type FullOrder } from '@backoffice/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormSwitch, StoreField } from '@/components/form';
-import { Section, toast } from '@/components/ui';
+import { Section } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useScope } from '@/hooks/use-scope';
@@ -30,11 +30,10 @@ export function RecordSaleScreen() {
       employeeId: scope.membership.id,
       complete: true,
     },
-    save: (sale, send) => send(routes.createOrder, sale),
-    onSaved: ({ id }) => {
-      toast({ title: t('saleDone') });
-      replace('OrderDetail', { id });
-    },
+    save: (sale, send): Promise<FullOrder> => send(routes.createOrder, { ...sale, expectedTotalMinor: lines.totals?.totalMinor }),
+    onRefused: ({ code }): unknown => code === 'total_changed' && lines.reprice(),
+    done: t('saleDone'),
+    onSaved: ({ id }) => replace('OrderDetail', { id }),
   });
   const storeId = useWatch({ control: form.control, name: 'storeId' });
   const lines = useSaleLines(form);

@@ -1,6 +1,6 @@
 import { purchaseAllows, routes, type PurchaseOrder } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useAction } from '@/hooks/use-save';
 
 const steps = {
@@ -24,7 +24,8 @@ export function PurchaseStepButton({ order, step }: { order: PurchaseOrder; step
       confirmLabel: label,
       cancelLabel: t('keep'),
     };
-    if (await confirm(question)) await run((send) => send(route, { id: order.id }), t(`${step}.done`));
+    const { id, supplierId, lines } = order;
+    await run((send) => send(route, { id, expected: { supplierId, lines } }), { question, done: t(`${step}.done`) });
   }
   return (
     <Button

@@ -1,8 +1,7 @@
 import { routes, type Supplier } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton, FormSheet, FormText } from '@/components/form';
-import { toast } from '@/components/ui';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 
 interface Props {
@@ -15,20 +14,20 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
   const { t } = useTranslation('purchasing');
   const { t: common } = useTranslation();
   const { brandId } = useScope();
-  const form = useSaveForm({
-    schema: routes.createSupplier.input.omit({ brandId: true }),
-    values: {
-      name: supplier?.name ?? '',
-      phone: supplier?.phone ?? '',
-      email: supplier?.email ?? '',
-      notes: supplier?.notes ?? '',
-    },
-    save: (valid, send) =>
-      supplier
-        ? send(routes.updateSupplier, { ...valid, id: supplier.id })
-        : send(routes.createSupplier, { ...valid, brandId }),
+  const form = useRecordForm({
+    schema: routes.createSupplier.input,
+    record: supplier,
+    valuesOf: (saved) => ({
+      brandId,
+      name: saved?.name ?? '',
+      phone: saved?.phone ?? '',
+      email: saved?.email ?? '',
+      notes: saved?.notes ?? '',
+    }),
+    save: (valid, send, onlyChanged) =>
+      supplier ? send(routes.updateSupplier, onlyChanged(valid)) : send(routes.createSupplier, valid),
+    done: common('saved'),
     onSaved: (saved) => {
-      toast({ title: common('saved') });
       onSaved?.(saved);
       onClose();
     },

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FieldError, FormChoice, FormScreen, StoreField } from '@/components/form';
 import { Button, Fact, Loaded, Section, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useAll } from '@/hooks/use-read';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useAll, useRead } from '@/hooks/use-read';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
@@ -17,32 +17,27 @@ import { SupplierSheet } from '../components/supplier-sheet';
 export function PurchaseOrderFormScreen() {
   const { t } = useTranslation('purchasing');
   const { t: common } = useTranslation();
-  const order = useParams<'PurchaseOrderForm'>()?.order;
+  const opened = useParams<'PurchaseOrderForm'>()?.order;
+  const order = useRead(routes.getPurchaseOrder, { id: opened?.id ?? '' }, { enabled: !!opened }).data ?? opened;
   const scope = useScope();
   const { back, replace } = useOpen();
   const { money } = useFormat();
   const storeName = useStoreName();
   const suppliers = useAll(routes.listSuppliers, { brandId: scope.brandId });
   const [sheet, setSheet] = useState<'item' | 'supplier'>();
-  const [items, setItems] = useState(
-    () => new Map<string, LineItem>(order?.lines.map((line) => [line.stockItemId, line])),
-  );
-  const form = useSaveForm({
+  const [pickedItems, setPickedItems] = useState<[string, LineItem][]>([]);
+  const savedLines = [...(opened?.lines ?? []), ...(order?.lines ?? [])];
+  const items = new Map([...savedLines.map((line): [string, LineItem] => [line.stockItemId, line]), ...pickedItems]);
+  const form = useRecordForm({
     schema: routes.createPurchaseOrder.input,
-    values: {
-      storeId: order?.storeId ?? scope.storeId ?? undefined,
-      supplierId: order?.supplierId,
-      lines:
-        order?.lines.map(({ stockItemId, qtyOrdered, unitCostMinor }) => ({
-          stockItemId,
-          qtyOrdered,
-          unitCostMinor,
-        })) ?? [],
-    },
-    save: ({ storeId, ...valid }, send) =>
-      order
-        ? send(routes.updatePurchaseOrder, { ...valid, id: order.id })
-        : send(routes.createPurchaseOrder, { ...valid, storeId }),
+    record: order,
+    valuesOf: (saved) => ({
+      storeId: saved?.storeId ?? scope.storeId ?? undefined,
+      supplierId: saved?.supplierId,
+      lines: (saved?.lines ?? []).map(({ stockItemId, qtyOrdered, unitCostMinor }) => ({ stockItemId, qtyOrdered, unitCostMinor })),
+    }),
+    save: (valid, send, onlyChanged) =>
+      order ? send(routes.updatePurchaseOrder, onlyChanged(valid)) : send(routes.createPurchaseOrder, valid),
     onSaved: ({ id }) => (order ? back() : replace('PurchaseOrder', { id })),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
@@ -57,7 +52,7 @@ export function PurchaseOrderFormScreen() {
     setSheet(undefined);
     if (fields.some(({ stockItemId }) => stockItemId === item.id))
       return toast({ tone: 'amber', title: t('alreadyAdded', { name: item.name }) });
-    setItems(new Map(items).set(item.id, item));
+    setPickedItems([...pickedItems, [item.id, item]]);
     // NaN shows as an empty field, which has to be filled in.
     append({ stockItemId: item.id, qtyOrdered: NaN, unitCostMinor: item.avgUnitCostMinor || NaN });
   }

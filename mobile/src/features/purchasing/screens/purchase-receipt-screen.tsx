@@ -1,8 +1,8 @@
-import { field, leftToReceive, routes } from '@backoffice/core';
+import { field, leftToReceive, routes, type PurchaseOrder } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FieldError, FormScreen } from '@/components/form';
-import { Text, toast } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useUnits } from '@/features/stock/use-units';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useOpen, useParams } from '@/navigation/use-open';
@@ -12,10 +12,13 @@ const receiptLine = routes.receivePurchaseOrder.input.shape.lines.element;
 
 export function PurchaseReceiptScreen() {
   const { t } = useTranslation('purchasing');
-  const { order } = useParams<'PurchaseReceipt'>();
+  const opened = useParams<'PurchaseReceipt'>().order;
+  const [order, setOrder] = useState(opened);
   const { back } = useOpen();
   const { quantity } = useUnits();
-  const awaited = order.lines.filter((line) => leftToReceive(line) > 0);
+  // The same rows throughout, so that a colleague's receipt cannot shift what is being typed.
+  const awaitedIds = opened.lines.filter((line) => leftToReceive(line) > 0).map(({ id }) => id);
+  const awaited = order.lines.filter(({ id }) => awaitedIds.includes(id));
   const form = useSaveForm({
     // The route takes only what arrived. The form lists every line, with 0 for one that did not.
     schema: z.object({
@@ -27,13 +30,12 @@ export function PurchaseReceiptScreen() {
       lines: awaited.map((line) => ({ lineId: line.id, qty: leftToReceive(line), unitCostMinor: line.unitCostMinor })),
     },
     save: ({ lines }, send) =>
-      send(routes.receivePurchaseOrder, { id: order.id, lines: lines.filter(({ qty }) => qty > 0) }),
+      send(routes.receivePurchaseOrder, { id: order.id, lines: lines.filter(({ qty }) => qty > 0), expected: { lines: order.lines } }),
+    onRefused: ({ current }) => current && setOrder(current as PurchaseOrder),
     fieldOf: (sentField, { lines }) =>
       sentField.replace(/\d+/, (at) => String(lines.flatMap(({ qty }, index) => (qty > 0 ? [index] : []))[Number(at)])),
-    onSaved: () => {
-      toast({ title: t('addedToStock') });
-      back();
-    },
+    done: t('addedToStock'),
+    onSaved: () => back(),
   });
   const { lines: linesError } = form.formState.errors;
   return (

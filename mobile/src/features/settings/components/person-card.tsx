@@ -1,13 +1,11 @@
 import { View } from 'react-native';
 import { Initial, Pill, Text } from '@/components/ui';
-import { useRoleName } from '@/features/members/wording';
-import { useScope } from '@/hooks/use-scope';
+import { useRolesHere } from '@/features/members/wording';
 import { useSession } from '@/services/auth/session';
 
 export function PersonCard() {
   const user = useSession().me?.user;
-  const { role } = useScope();
-  const roleName = useRoleName();
+  const rolesHere = useRolesHere();
   if (!user) return null;
   return (
     <View className="flex-row items-center gap-3 border-b border-line pb-4">
@@ -19,7 +17,7 @@ export function PersonCard() {
         <Text kind="small" numberOfLines={1}>
           {user.email}
         </Text>
-        <Pill tone="gold" label={roleName(role)} />
+        <Pill tone="gold" label={rolesHere} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import { PersonCard } from '../components/person-card';
 import { StoreSection } from '../components/store-section';
 
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'common', 'accounts', 'members', 'payments', 'storeSettings']);
+  const { t } = useTranslation(['settings', 'common', 'accounts', 'members', 'payments', 'storeSettings', 'tills']);
   const { open, canOpen } = useOpen();
   const { brandName, currency } = useScope().membership;
   return (
@@ -32,6 +32,7 @@ export function SettingsScreen() {
           {canOpen('CashDrawer') && (
             <LinkRow icon="cash-outline" tone="teal" label={t('payments:title')} onPress={() => open('CashDrawer')} />
           )}
+          {canOpen('Tills') && <LinkRow icon="calculator-outline" tone="green" label={t('tills:title')} onPress={() => open('Tills')} />}
           {canOpen('BrandDetails') && (
             <LinkRow
               icon="business-outline"

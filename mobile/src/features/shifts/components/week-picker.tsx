@@ -17,7 +17,7 @@ export function WeekPicker({ monday, detail, onChange }: Props) {
   return (
     <View className="rounded-2xl border border-line bg-card p-2">
       <View className="flex-row items-center gap-2">
-        <IconButton
+        <IconButton repeats
           kind="soft"
           icon="chevron-back"
           label={t('previousWeek')}
@@ -33,7 +33,7 @@ export function WeekPicker({ monday, detail, onChange }: Props) {
             </Text>
           ) : null}
         </View>
-        <IconButton
+        <IconButton repeats
           kind="soft"
           icon="chevron-forward"
           label={t('nextWeek')}

@@ -1,14 +1,13 @@
 import { dayOf, field, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DeleteButton, FormChoice, FormDateOrTime, FormScreen, FormText, StoreField } from '@/components/form';
-import { Fact, Loaded, Section, toast } from '@/components/ui';
+import { Fact, Loaded, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useAll } from '@/hooks/use-read';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useAll, useRead } from '@/hooks/use-read';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
@@ -28,31 +27,27 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const { t } = useTranslation('shifts');
   const { t: common } = useTranslation();
   const { brandId, storeId: chosenStoreId, timezone } = useScope();
-  const { back } = useOpen();
-  const navigation = useNavigation();
+  const { backTo } = useOpen();
   const format = useFormat();
   const hoursText = useHoursText();
   const storeName = useStoreName();
   const [isDeleted, setIsDeleted] = useState(false);
-  const saved = shift && clockValues(shift, timezone);
 
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema,
-    values: shift
-      ? { storeId: shift.storeId, memberId: shift.memberId, note: shift.note ?? '', ...saved }
-      : { storeId: chosenStoreId ?? undefined, day, start: '09:00', end: '17:00', note: '' },
-    save({ storeId, day, start, end, ...rest }, send) {
-      const times = shiftTimesOn(day, start, end, timezone);
-      if (!shift) return send(routes.createShift, { storeId, ...rest, ...times });
-      // Untouched times are not sent: on the night the clocks go back, one clock time names two moments.
-      const isMoved = day !== saved?.day || start !== saved.start || end !== saved.end;
-      return send(routes.updateShift, { id: shift.id, ...rest, ...(isMoved && times) });
+    record: shift,
+    valuesOf: (saved) =>
+      saved
+        ? { storeId: saved.storeId, memberId: saved.memberId, note: saved.note ?? '', ...clockValues(saved, timezone) }
+        : { storeId: chosenStoreId ?? undefined, day, start: '09:00', end: '17:00', note: '' },
+    together: [['day', 'start', 'end']],
+    save({ day, start, end, ...rest }, send, onlyChanged) {
+      const fields = { ...rest, ...shiftTimesOn(day, start, end, timezone) };
+      return shift ? send(routes.updateShift, onlyChanged(fields)) : send(routes.createShift, fields);
     },
-    onSaved({ start }) {
-      toast({ title: common('saved') });
-      // The shift may be in another week than the one that the form was opened from.
-      navigation.dispatch(StackActions.popTo('Shifts', { day: dayOf(start, timezone) }));
-    },
+    done: common('saved'),
+    // The shift may be in another week than the one that the form was opened from.
+    onSaved: ({ start }) => backTo('Shifts', { day: dayOf(start, timezone) }),
   });
   const [storeId, chosenDay, start, end] = useWatch({
     control: form.control,
@@ -70,15 +65,10 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   if (shift && !memberOptions.some(({ value }) => value === shift.memberId))
     memberOptions.push({ value: shift.memberId, label: format.person(shift.memberName), detail: undefined });
 
-  // Leaves after the render in which the form stops guarding what was typed.
-  useEffect(() => {
-    if (isDeleted) back();
-  }, [isDeleted, back]);
-
   return (
     <FormScreen
       title={t(shift ? 'editShift' : 'newShift')}
-      form={{ ...form, wasSaved: () => isDeleted || form.wasSaved() }}
+      form={form} isDeleted={isDeleted}
     >
       <Section>
         {shift ? (
@@ -118,7 +108,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
             title: t('deleteTitle'),
             detail: t('deleteDetail', { name: format.person(shift.memberName), day: format.date(shift.start) }),
           }}
-          remove={(send) => send(routes.deleteShift, { id: shift.id })}
+          remove={(send) => send(routes.deleteShift, { id: shift.id, expected: { memberId: shift.memberId, start: shift.start } })}
           done={t('deleted')}
           onDeleted={() => setIsDeleted(true)}
         />
@@ -128,4 +118,8 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
 }
 
 export const NewShiftScreen = () => <ShiftForm day={useParams<'NewShift'>().day} />;
-export const EditShiftScreen = () => <ShiftForm shift={useParams<'EditShift'>().shift} />;
+
+export function EditShiftScreen() {
+  const { shift } = useParams<'EditShift'>();
+  return <ShiftForm shift={useRead(routes.getShift, { id: shift.id }).data ?? shift} />;
+}

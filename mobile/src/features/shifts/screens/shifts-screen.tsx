@@ -1,4 +1,4 @@
-import { addDays, dayOf, reachOf, routes, weekOf, type Shift } from '@backoffice/core';
+import { addDays, dayOf, routes, weekOf, type Shift } from '@backoffice/core';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/ui';
@@ -24,14 +24,14 @@ function rowsOf(monday: string, shifts: Shift[], timezone: string, isWhole: bool
 
 export function ShiftsScreen() {
   const { t } = useTranslation('shifts');
-  const { membership, role, brandId, storeId, storeFilter, timezone } = useScope();
+  const { membership, can, brandId, storeId, storeFilter, timezone } = useScope();
   const { open, canOpen } = useOpen();
   const storeName = useStoreName();
   const hoursText = useHoursText();
   const today = useFormat().today();
   const navigation = useNavigation();
   const monday = weekOf(useParams<'Shifts'>()?.day ?? today);
-  const isOwn = reachOf(role, 'shifts.read') === 'self';
+  const isOwn = !can('shifts.read');
   // Someone who works in several stores would otherwise read "No shifts" on a day they are due in another.
   const stores = isOwn ? { brandId } : storeFilter;
   const namesStores = isOwn ? membership.storeIds.length > 1 : !storeId;

@@ -2,8 +2,8 @@ import { field, routes, type StockItem } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormNumber, FormSheet, FormText } from '@/components/form';
-import { toast } from '@/components/ui';
 import { useSaveForm } from '@/hooks/use-save-form';
+import { call } from '@/services/api/client';
 import { useUnits } from '../use-units';
 
 const [count, , correction] = routes.createMovement.input.options;
@@ -20,22 +20,35 @@ export function AdjustmentSheet({
   reason: Adjustment;
   onClose: () => void;
 }) {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation(['stock', 'common']);
   const { quantity, unitName } = useUnits();
+  const deltaOf = (amount: number) => (reason === 'waste' ? -amount : amount);
   const form = useSaveForm({
     schema: z.object({ amount: amounts[reason], note: count.shape.note }),
     values: { amount: undefined, note: '' },
-    save: ({ amount, note }, send) =>
-      send(
-        routes.createMovement,
-        reason === 'count'
-          ? { id: item.id, reason, note, counted: amount }
-          : { id: item.id, reason, note, delta: reason === 'waste' ? -amount : amount },
-      ),
-    onSaved: () => {
-      toast({ title: t('updated') });
-      onClose();
+    async question({ amount }) {
+      if (reason === 'count' || deltaOf(amount) > 0) return false;
+      const [{ onHand, unit }, taken] = [await call(routes.getStockItem, { id: item.id }), Math.abs(amount)];
+      const [held, left] = [quantity(onHand, unit), quantity(onHand - taken, unit)];
+      return (
+        taken > onHand && {
+          icon: 'warning-outline',
+          title: t('overdrawTitle'),
+          detail: t('overdrawDetail', { held, amount: quantity(taken, unit), left }),
+          confirmLabel: t('common:saveAnyway'),
+          cancelLabel: t('common:keepEditing'),
+        }
+      );
     },
+    save: ({ amount, note }, send) =>
+      send(routes.createMovement, {
+        id: item.id,
+        note,
+        expected: { unit: item.unit },
+        ...(reason === 'count' ? { reason, counted: amount } : { reason, delta: deltaOf(amount) }),
+      }),
+    done: t('updated'),
+    onSaved: onClose,
   });
   return (
     <FormSheet form={form} title={t(`adjust.${reason}.title`)} onClose={onClose}>

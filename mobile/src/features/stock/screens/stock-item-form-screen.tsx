@@ -2,9 +2,9 @@ import { routes, units, type Item, type StockItem } from '@backoffice/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormNumber, FormScreen, FormText, StoreField } from '@/components/form';
-import { Loaded, Screen, Section, toast } from '@/components/ui';
+import { Loaded, Screen, Section } from '@/components/ui';
 import { useRead } from '@/hooks/use-read';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useSettled } from '@/hooks/use-search';
 import { useOpen, useParams } from '@/navigation/use-open';
@@ -25,26 +25,21 @@ function StockItemForm({ item }: { item?: StockItem }) {
   const { storeId } = useScope();
   const { back } = useOpen();
   const { unitName, costUnit } = useUnits();
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema,
-    values: {
-      storeId: item?.storeId ?? storeId ?? undefined,
-      name: item?.name ?? '',
-      unit: item?.unit ?? 'pcs',
-      reorderLevel: item?.reorderLevel ?? 0,
-      avgUnitCostMinor: item?.avgUnitCostMinor,
-    },
-    save: (valid, send) => {
-      const { name, unit, reorderLevel } = valid;
-      if (!item) return send(routes.createStockItem, { ...valid, costPer });
-      // An untouched cost is left out, since a delivery may have moved it meanwhile.
-      const avgUnitCostMinor = valid.avgUnitCostMinor === item.avgUnitCostMinor ? undefined : valid.avgUnitCostMinor;
-      return send(routes.updateStockItem, { id: item.id, name, unit, reorderLevel, costPer, avgUnitCostMinor });
-    },
-    onSaved: () => {
-      toast({ title: common('saved') });
-      back();
-    },
+    record: item,
+    valuesOf: (saved) => ({
+      storeId: saved?.storeId ?? storeId ?? undefined,
+      name: saved?.name ?? '',
+      unit: saved?.unit ?? 'pcs',
+      reorderLevel: saved?.reorderLevel ?? 0,
+      avgUnitCostMinor: saved?.avgUnitCostMinor,
+    }),
+    together: [['unit', 'costPer']],
+    save: (valid, send, onlyChanged): Promise<StockItem> =>
+      item ? send(routes.updateStockItem, onlyChanged({ ...valid, costPer })) : send(routes.createStockItem, { ...valid, costPer }),
+    done: common('saved'),
+    onSaved: () => back(),
   });
   const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
   const shared = useNamesake(item ? '' : name);

@@ -2,9 +2,9 @@ import { paymentMethodTypes, routes, type PaymentMethod } from '@backoffice/core
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeleteButton, FormChips, FormSheet, FormText } from '@/components/form';
-import { Button, Fact, Text, toast } from '@/components/ui';
+import { Button, Fact, Text } from '@/components/ui';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useAction } from '@/hooks/use-save';
-import { useSaveForm } from '@/hooks/use-save-form';
 
 interface ActionsProps {
   method: PaymentMethod;
@@ -15,10 +15,8 @@ interface ActionsProps {
 function MethodActions({ method: { id, name, enabled, used }, onToggled, onDeleted }: ActionsProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
   const { run, isSaving } = useAction();
-  async function toggle() {
-    if (await run((send) => send(routes.updatePaymentMethod, { id, enabled: !enabled }), t('common:saved')))
-      onToggled();
-  }
+  const toggle = () =>
+    run((send) => send(routes.updatePaymentMethod, { id, enabled: !enabled }), { done: t('common:saved'), onSaved: onToggled });
   return (
     <View className="gap-2">
       <View className="flex-row gap-3">
@@ -55,17 +53,14 @@ export function MethodSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation(['storeSettings', 'common']);
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema: routes.createPaymentMethod.input,
-    values: { storeId, name: method?.name ?? '', type: method?.type ?? 'card_terminal' },
-    save: ({ name, type }, send) =>
-      method
-        ? send(routes.updatePaymentMethod, { id: method.id, name, ...(!method.used && { type }) })
-        : send(routes.createPaymentMethod, { storeId, name, type }),
-    onSaved() {
-      toast({ title: t('common:saved') });
-      onClose();
-    },
+    record: method,
+    valuesOf: (saved) => ({ storeId, name: saved?.name ?? '', type: saved?.type ?? 'card_terminal' }),
+    save: (valid, send, onlyChanged) =>
+      method ? send(routes.updatePaymentMethod, onlyChanged(valid)) : send(routes.createPaymentMethod, valid),
+    done: t('common:saved'),
+    onSaved: onClose,
   });
   return (
     <FormSheet form={form} title={t(method ? 'editMethod' : 'addMethod')} onClose={onClose}>

@@ -1,28 +1,23 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form';
-import { toast } from '@/components/ui';
 import { BrandFields } from '@/features/brands/components/brand-fields';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useOpen } from '@/navigation/use-open';
-import { rereadMe } from '@/services/auth/sign-in';
+import { refreshMe } from '@/services/auth/sign-in';
 
 export function BrandDetailsScreen() {
   const { t } = useTranslation(['storeSettings', 'common']);
   const { brandId, brandName, currency, timezone } = useScope().membership;
   const { back } = useOpen();
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema: routes.updateBrand.input,
-    values: { name: brandName, currency, timezone },
-    async save(fields, send) {
-      await send(routes.updateBrand, { id: brandId, ...fields });
-      await rereadMe();
-    },
-    onSaved() {
-      toast({ title: t('common:saved') });
-      back();
-    },
+    record: { id: brandId, name: brandName, currency, timezone },
+    valuesOf: (saved) => ({ name: saved.name, currency: saved.currency, timezone: saved.timezone }),
+    save: (valid, send, onlyChanged) => send(routes.updateBrand, onlyChanged(valid)).then(() => refreshMe()),
+    done: t('common:saved'),
+    onSaved: () => back(),
   });
   return (
     <FormScreen form={form} title={t('screens.BrandDetails')}>

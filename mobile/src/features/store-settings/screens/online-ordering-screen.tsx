@@ -17,7 +17,7 @@ function OnlineOrdering({ title, store }: StorePageProps) {
           hint={t(store.onlineOrdering ? 'orderingOn' : 'orderingOff')}
           value={store.onlineOrdering}
           onChange={(onlineOrdering) =>
-            run((send) => send(routes.updateStore, { id: store.id, onlineOrdering }), t('common:saved'))
+            run((send) => send(routes.updateStore, { id: store.id, onlineOrdering }), { done: t('common:saved') })
           }
         />
       </Section>

@@ -1,22 +1,21 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { FormNumber, FormScreen, FormText } from '@/components/form';
-import { Section, toast } from '@/components/ui';
-import { useSaveForm } from '@/hooks/use-save-form';
+import { Section } from '@/components/ui';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useOpen } from '@/navigation/use-open';
 import { StorePage, type StorePageProps } from '../components/store-page';
 
 function ReceiptDefaults({ title, store }: StorePageProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
   const { back } = useOpen();
-  const form = useSaveForm({
+  const form = useRecordForm({
     schema: routes.updateStore.input,
-    values: { receiptFooter: store.receiptFooter, defaultTaxRatePct: store.defaultTaxRatePct },
-    save: (fields, send) => send(routes.updateStore, { id: store.id, ...fields }),
-    onSaved() {
-      toast({ title: t('common:saved') });
-      back();
-    },
+    record: store,
+    valuesOf: ({ receiptFooter, defaultTaxRatePct }) => ({ receiptFooter, defaultTaxRatePct }),
+    save: (valid, send, onlyChanged) => send(routes.updateStore, onlyChanged(valid)),
+    done: t('common:saved'),
+    onSaved: () => back(),
   });
   return (
     <FormScreen form={form} title={title} subtitle={store.name}>
