@@ -8,6 +8,7 @@ export * from './contract/limits';
 export * from './contract/lists';
 export * from './contract/problems';
 export * from './contract/route';
+export { idempotencyKey } from './contract/service';
 export * from './money/currency';
 export * from './money/typed-numbers';
 export * from './refusal';

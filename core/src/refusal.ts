@@ -37,7 +37,13 @@ export type ErrorCode = keyof typeof table;
 export const errorTable: Record<ErrorCode, ErrorDefinition> = table;
 
 export interface ErrorBody {
-  error: { code: ErrorCode; message: string; fields?: Record<string, string>; details?: WordingValues; current?: object };
+  error: {
+    code: ErrorCode;
+    message: string;
+    fields?: Record<string, string>;
+    details?: WordingValues;
+    current?: object;
+  };
 }
 
 interface RefusalAbout {

@@ -68,7 +68,11 @@ const grantableOf = (role: BuiltInRole) => builtInRights[role].filter((right) =>
 
 /** What a new named role can start from. */
 export const roleTemplates: { name: Wording; about: Wording; permissions: Permission[]; isBuiltIn?: true }[] = [
-  { name: { en: 'Cashier', es: 'Cajero' }, about: { en: 'Sells and takes payments. No refunds, no costs', es: 'Vende y cobra. Sin reembolsos ni costos' }, permissions: ['orders.sell', 'stock.read', 'customers.add'] },
+  {
+    name: { en: 'Cashier', es: 'Cajero' },
+    about: { en: 'Sells and takes payments. No refunds, no costs', es: 'Vende y cobra. Sin reembolsos ni costos' },
+    permissions: ['orders.sell', 'stock.read', 'customers.add'],
+  },
   {
     name: { en: 'Accountant', es: 'Contable' },
     about: { en: 'Reads and exports figures, and changes nothing', es: 'Lee y exporta cifras, y no cambia nada' },
@@ -84,8 +88,18 @@ export const roleTemplates: { name: Wording; about: Wording; permissions: Permis
       'shifts.read',
     ],
   },
-  { name: builtInRoleNames.manager, about: { en: 'A manager’s rights, to take some away', es: 'Los permisos de un gerente, para quitar algunos' }, isBuiltIn: true, permissions: grantableOf('manager') },
-  { name: builtInRoleNames.staff, about: { en: 'The rights of staff, to add some', es: 'Los permisos del personal, para añadir algunos' }, isBuiltIn: true, permissions: grantableOf('staff') },
+  {
+    name: builtInRoleNames.manager,
+    about: { en: 'A manager’s rights, to take some away', es: 'Los permisos de un gerente, para quitar algunos' },
+    isBuiltIn: true,
+    permissions: grantableOf('manager'),
+  },
+  {
+    name: builtInRoleNames.staff,
+    about: { en: 'The rights of staff, to add some', es: 'Los permisos del personal, para añadir algunos' },
+    isBuiltIn: true,
+    permissions: grantableOf('staff'),
+  },
 ];
 
 /** What gives a right, as the database finds it in a grant: built-in roles, and rights that a named role may list. */

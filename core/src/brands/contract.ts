@@ -96,7 +96,8 @@ export const brandsRoutes = {
   listStores: stores.list(brandList({ q: searchText })),
   getStore: stores.get,
   createStore: stores.create(storeFields.extend({ brandId: id })),
-  updateStore: route({ ...stores.update(
-    storeFields.extend({ orderFlow, receiptFooter: note, defaultTaxRatePct: percentage }).partial(),
-  ), openWhenShut: true }),
+  updateStore: route({
+    ...stores.update(storeFields.extend({ orderFlow, receiptFooter: note, defaultTaxRatePct: percentage }).partial()),
+    openWhenShut: true,
+  }),
 };

@@ -53,6 +53,11 @@ export const generalErrors = {
     en: 'This store is shut. An owner can reopen it',
     es: 'Esta tienda está cerrada. Un propietario puede reabrirla',
   },
+  quota_reached: {
+    status: 409,
+    en: 'There can be at most {{limit}} {{what}}',
+    es: 'Puede haber como máximo {{limit}} {{what}}',
+  },
   body_too_large: {
     status: 413,
     en: 'A request can be at most 1 MB',
@@ -65,7 +70,11 @@ export const generalErrors = {
     es: 'Demasiadas solicitudes: el límite es {{limit}} en {{minutes}} min. Inténtalo más tarde',
   },
   server_error: { status: 500, en: 'Something went wrong on the server', es: 'Algo falló en el servidor' },
-  storage_full: { status: 503, en: 'The server’s disk is full, so nothing can be saved. Tell whoever runs it', es: 'El disco del servidor está lleno y no se puede guardar nada. Avisa a quien lo administra' },
+  storage_full: {
+    status: 503,
+    en: 'The server’s disk is full, so nothing can be saved. Tell whoever runs it',
+    es: 'El disco del servidor está lleno y no se puede guardar nada. Avisa a quien lo administra',
+  },
   database_unavailable: {
     status: 503,
     en: 'The server is busy or restarting. Try again in a moment',

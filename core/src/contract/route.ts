@@ -71,7 +71,8 @@ export type RouteArguments<R extends Route> = PathValues<R['path']> & Named<z.in
 export type RouteInput<R extends Route> = PathValues<R['path']> & Named<z.output<R['input']>>;
 export type RouteOutput<R extends Route> = R extends { output: z.ZodType } ? z.output<R['output']> : void;
 
-export const takesQuery = (definition: Route): boolean => definition.method === 'GET' || definition.upload !== undefined;
+export const takesQuery = (definition: Route): boolean =>
+  definition.method === 'GET' || definition.upload !== undefined;
 
 /** Whether `reader` answers with the record that `write` changes. Such a write takes `expected`. */
 export const readsRecordOf = (reader: Route, write: Route): boolean =>

@@ -7,7 +7,13 @@ import { email, id, nothing, searchText } from '../contract/fields';
 import { brandList, pageOf, paging } from '../contract/lists';
 import { route } from '../contract/route';
 import { assignmentEntity, assignmentRoutes } from './assignments-contract';
-import { builtInRole as role, confirmingPassword as password, grantFields, shownGrant, storeIdList } from './grant-fields';
+import {
+  builtInRole as role,
+  confirmingPassword as password,
+  grantFields,
+  shownGrant,
+  storeIdList,
+} from './grant-fields';
 import { roleRoutes } from './roles-contract';
 
 export const INVITATION_DAYS = 7;

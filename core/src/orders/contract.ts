@@ -152,6 +152,9 @@ export const ordersRoutes = {
     z.strictObject({ from: orderStatus.optional() }),
   ),
   payOrder: orders.action('payments', 'Take a payment', paymentFields),
-  refundOrder: route({ ...orders.action('refund', 'Refund everything, chosen lines or an amount', refund), access: 'orders.refund' }),
+  refundOrder: route({
+    ...orders.action('refund', 'Refund everything, chosen lines or an amount', refund),
+    access: 'orders.refund',
+  }),
   cancelOrder: route({ ...orders.action('cancel', 'Cancel an order', nothing), access: 'orders.refund' }),
 };

@@ -8,7 +8,10 @@ import { useSaveForm, type FormOptions } from './use-save-form';
 /** Turns a PATCH's fields into its request: the record's id, only the fields that were edited, and what they were. */
 type OnlyChanged = <Fields extends object>(fields: Fields) => Partial<Fields> & { id: string; expected: object };
 
-interface Options<Saved, Values extends FieldValues, Valid, Result> extends Omit<FormOptions<Values, Valid, Result>, 'values' | 'save'> {
+interface Options<Saved, Values extends FieldValues, Valid, Result> extends Omit<
+  FormOptions<Values, Valid, Result>,
+  'values' | 'save'
+> {
   /** The record as last read. Undefined in a form that adds one. */
   record: Saved;
   valuesOf: (record: Saved) => NoInfer<DefaultValues<Values>>;
@@ -54,7 +57,9 @@ export function useRecordForm<Saved extends { id: string } | undefined, Values e
   function onlyChanged<Fields extends object>(fields: Fields) {
     const [seen, before]: [FieldValues, FieldValues] = [base.current ?? {}, valuesOf(base.current)];
     const isEdited = (key: string) =>
-      (together.find((keys) => keys.includes(key)) ?? [key]).some((part) => !isSameValue(form.getValues()[part], before[part]));
+      (together.find((keys) => keys.includes(key)) ?? [key]).some(
+        (part) => !isSameValue(form.getValues()[part], before[part]),
+      );
     const edited = Object.entries<unknown>(fields as FieldValues).filter(([key]) => isEdited(key));
     return {
       ...(Object.fromEntries(edited) as Partial<Fields>),

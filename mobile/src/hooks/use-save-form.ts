@@ -32,7 +32,10 @@ export type FieldForm<Values extends FieldValues, Valid = unknown> = Pick<
 /** The type of a field's error whose message is a colleague's value, as JSON, for the field to put into words. */
 export const CONFLICT = 'conflict';
 
-export interface FormOptions<Values extends FieldValues, Valid, Result> extends Pick<SaveSteps<Result>, 'done' | 'onSaved'> {
+export interface FormOptions<Values extends FieldValues, Valid, Result> extends Pick<
+  SaveSteps<Result>,
+  'done' | 'onSaved'
+> {
   /** The route's own input schema, so that the form checks what the server checks. */
   schema: z.ZodType<Valid, Values>;
   /** The starting values. If they change, untouched fields follow. A saved record's go in `useRecordForm`. */
@@ -68,7 +71,10 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>(
     if (error instanceof EditConflict) {
       for (const { path, theirs = null } of error.conflicts)
         form.setError(path as Path<Values>, { type: CONFLICT, message: JSON.stringify(theirs) });
-      return setFailure({ title: error.message ? t('changedTo', { value: error.message }) : t('conflict'), detail: t('conflictDetail') });
+      return setFailure({
+        title: error.message ? t('changedTo', { value: error.message }) : t('conflict'),
+        detail: t('conflictDetail'),
+      });
     }
     setFailure({ ...describeFailure(error, options.failureTitle ?? t('saveFailed')), error });
     if (!(error instanceof Refused)) return;

@@ -79,7 +79,8 @@ export function useSave() {
       return toast({ tone: 'red', ...describeFailure(outcome.reason, t('lastChangeNotSaved')) });
     }
     if (done || !isInView || outcome.status === 'rejected') toast({ title: done ?? t('saved') });
-    if (isInView) await (outcome.status === 'fulfilled' ? steps.onSaved?.(outcome.value) : steps.onSavedWithoutReply?.());
+    if (isInView)
+      await (outcome.status === 'fulfilled' ? steps.onSaved?.(outcome.value) : steps.onSavedWithoutReply?.());
   }
 
   async function save<Result>(steps: SaveSteps<Result>): Promise<void> {

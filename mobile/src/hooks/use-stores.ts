@@ -9,7 +9,12 @@ export function useStores(permission?: Permission) {
   const { data: stores, error, fetchStatus, refetch } = useAll(routes.listStores, { brandId });
   const data = useMemo(() => {
     if (!stores || !permission) return stores;
-    const held = new Set(access.storesWith(permission, stores.map(({ id }) => id)));
+    const held = new Set(
+      access.storesWith(
+        permission,
+        stores.map(({ id }) => id),
+      ),
+    );
     return stores.filter(({ id }) => held.has(id));
   }, [stores, access, permission]);
   return { data, error, fetchStatus, refetch };

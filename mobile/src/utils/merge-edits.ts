@@ -82,7 +82,8 @@ export function mergeEdits(base: Fields, mine: Fields, theirs: Fields, together:
     const differ = (a: Fields, b: Fields) => group?.some((part) => !isSameValue(a[part], b[part]));
     if (!group) merged[key] = merge(base[key], mine[key], theirs[key], key, conflicts);
     else if (!differ(mine, base)) merged[key] = theirs[key];
-    else if (differ(theirs, base) && !isSameValue(mine[key], theirs[key])) conflicts.push({ path: key, theirs: theirs[key] });
+    else if (differ(theirs, base) && !isSameValue(mine[key], theirs[key]))
+      conflicts.push({ path: key, theirs: theirs[key] });
   }
   return { merged, conflicts };
 }

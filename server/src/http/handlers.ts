@@ -11,7 +11,11 @@ import { replyShaperOf } from './replies';
 export interface Handler {
   route: Route;
   /** Answers with the reply's body. A write gets `readRecord` if the record in its path can be read. */
-  answer: (request: IncomingRequest & Partial<MemberRequest>, input: object, readRecord?: RecordReader) => Promise<unknown>;
+  answer: (
+    request: IncomingRequest & Partial<MemberRequest>,
+    input: object,
+    readRecord?: RecordReader,
+  ) => Promise<unknown>;
   /** Runs a GET of one record inside another request's transaction. */
   read?: RecordReader;
 }
@@ -79,7 +83,7 @@ export function handle<R extends Route & { access: Permission }, Prepared = unde
     route,
     async read(context, id) {
       requireRight(context, route.access);
-      return bodyOf(await steps.run(context, { id } as RouteInput<R>, undefined as Prepared), context);
+      return bodyOf(await steps.run(context, { id } as object as RouteInput<R>, undefined as Prepared), context);
     },
     async answer(anyRequest, anyInput, readRecord) {
       const [request, input] = [anyRequest as MemberRequest, anyInput as RouteInput<R>];

@@ -23,7 +23,8 @@ export async function checkExpected(
   const unknown = fields.find((field) => !Object.hasOwn(current, field));
   if (unknown !== undefined) throw new Refusal('invalid_input', { field: `expected.${unknown}` });
   const changed = fields.filter(
-    (field) => ![expected[field], Reflect.get(written, field)].some((value) => isDeepStrictEqual(current[field], value)),
+    (field) =>
+      ![expected[field], Reflect.get(written, field)].some((value) => isDeepStrictEqual(current[field], value)),
   );
   if (changed.length > 0) throw new Refusal('changed_meanwhile', { field: changed, current });
 }

@@ -17,6 +17,10 @@ export function DeleteButton({ question, remove, done, onDeleted, ...button }: P
   const { t } = useTranslation();
   const { run, isSaving } = useAction();
   const ask = () =>
-    run(remove, { question: { ...question, icon: 'trash-outline', confirmLabel: t('delete') }, done, onSaved: onDeleted });
+    run(remove, {
+      question: { ...question, icon: 'trash-outline', confirmLabel: t('delete') },
+      done,
+      onSaved: onDeleted,
+    });
   return <Button {...button} kind="danger" icon="trash-outline" busy={isSaving} onPress={ask} />;
 }

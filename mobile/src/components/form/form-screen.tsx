@@ -49,12 +49,19 @@ export function SaveBar({ form, submitLabel }: Saving) {
 }
 
 /** A page of sections over one button. It asks before dropping what was typed, and closes once `isDeleted`. */
-export function FormScreen({ form, submitLabel, footer, isDeleted, ...screen }: Saving & FrameProps & { isDeleted?: boolean }) {
+export function FormScreen({
+  form,
+  submitLabel,
+  footer,
+  isDeleted,
+  ...screen
+}: Saving & FrameProps & { isDeleted?: boolean }) {
   const navigation = useNavigation();
   useCloseWhenSpent({ isSpent: form.isSpent || !!isDeleted }, navigation.goBack);
   usePreventRemove(
     form.isDirty || form.isSaving,
-    ({ data }) => void Promise.resolve(isDeleted || mayLeave(form)).then((may) => may && navigation.dispatch(data.action)),
+    ({ data }) =>
+      void Promise.resolve(isDeleted || mayLeave(form)).then((may) => may && navigation.dispatch(data.action)),
   );
   return (
     <Screen

@@ -24,7 +24,8 @@ function tapOf(control: string, event: GestureResponderEvent | undefined): Tap |
 }
 
 const isEcho = (tap: Tap, last: Tap): boolean =>
-  tap.at - last.at < ECHO_MS && (tap.control === last.control || Math.hypot(tap.x - last.x, tap.y - last.y) < ECHO_REACH);
+  tap.at - last.at < ECHO_MS &&
+  (tap.control === last.control || Math.hypot(tap.x - last.x, tap.y - last.y) < ECHO_REACH);
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?: () => unknown;

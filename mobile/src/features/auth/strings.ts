@@ -34,8 +34,8 @@ export const authStrings = defineStrings(
     noInvite: 'No open invitation',
     noInviteDetail: 'It has expired, was withdrawn, or is for an address other than {{email}}.',
     otherAccount: 'Use another account',
-    joined: "You have joined {{brand}}",
-    hideDetail: "Without its code it is only hidden from this account, until it is sent again. You are signed out.",
+    joined: 'You have joined {{brand}}',
+    hideDetail: 'Without its code it is only hidden from this account, until it is sent again. You are signed out.',
   },
   {
     welcome: 'Te damos la bienvenida',
@@ -70,7 +70,7 @@ export const authStrings = defineStrings(
     noInvite: 'No hay invitación vigente',
     noInviteDetail: 'Caducó, se retiró o es para un correo distinto de {{email}}.',
     otherAccount: 'Usar otra cuenta',
-    joined: "Te has unido a {{brand}}",
-    hideDetail: "Sin su código solo se oculta en esta cuenta, hasta que la reenvíen. Se cerrará tu sesión.",
+    joined: 'Te has unido a {{brand}}',
+    hideDetail: 'Sin su código solo se oculta en esta cuenta, hasta que la reenvíen. Se cerrará tu sesión.',
   },
 );

@@ -27,8 +27,8 @@ export const customersStrings = defineStrings(
     eraseTitle: 'Erase {{name}}?',
     eraseDetail: 'Their details and points are erased for good. Their orders stay in your reports.',
     erased: 'Customer erased',
-    overdrawTitle: "Take off more points than there are?",
-    overdrawDetail: "The balance is {{held}}. Taking off {{amount}} leaves 0, since points stop at zero.",
+    overdrawTitle: 'Take off more points than there are?',
+    overdrawDetail: 'The balance is {{held}}. Taking off {{amount}} leaves 0, since points stop at zero.',
   },
   {
     customer: 'Cliente',
@@ -56,7 +56,7 @@ export const customersStrings = defineStrings(
     eraseTitle: '¿Borrar a {{name}}?',
     eraseDetail: 'Sus datos y puntos se borran para siempre. Sus pedidos siguen en tus informes.',
     erased: 'Cliente borrado',
-    overdrawTitle: "¿Quitar más puntos de los que hay?",
-    overdrawDetail: "El saldo es {{held}}. Al quitar {{amount}} quedará en 0, porque los puntos no bajan de cero.",
+    overdrawTitle: '¿Quitar más puntos de los que hay?',
+    overdrawDetail: 'El saldo es {{held}}. Al quitar {{amount}} quedará en 0, porque los puntos no bajan de cero.',
   },
 );

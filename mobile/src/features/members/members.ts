@@ -7,7 +7,8 @@ export const nameOf = ({ name, email }: Pick<Membership, 'name' | 'email'>): str
 
 export const hasExpired = (invitation: Membership): boolean => !isInvitationOpen(invitation, new Date().toISOString());
 
-export const hasStarted = ({ startsAt }: Pick<Assignment, 'startsAt'>): boolean => !startsAt || Date.parse(startsAt) <= Date.now();
+export const hasStarted = ({ startsAt }: Pick<Assignment, 'startsAt'>): boolean =>
+  !startsAt || Date.parse(startsAt) <= Date.now();
 
 /** Someone suspended or awaiting deletion cannot receive the brand. */
 export const mayInherit = ({ suspended, erasesAt }: Membership): boolean => !suspended && !erasesAt;

@@ -1,4 +1,11 @@
-import { isOwner, languageOf, permissionTable, withBroughtRights, type AccessLogEntry, type LoggedGrant } from '@backoffice/core';
+import {
+  isOwner,
+  languageOf,
+  permissionTable,
+  withBroughtRights,
+  type AccessLogEntry,
+  type LoggedGrant,
+} from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/use-format';
 import { nameOf } from './members';
@@ -26,16 +33,25 @@ export function useLogWording(mostStores?: number) {
     if (isOwner(after)) return [!isOwner(before) && t('gained', { what: storesOf(after) })];
     if (isOwner(before)) return [t('keptOnly', { stores: storesOf(after) })];
     const [gained, lost] = [beyond(after.storeIds, before.storeIds), beyond(before.storeIds, after.storeIds)];
-    return [gained.length > 0 && t('gained', { what: storeNames(gained) }), lost.length > 0 && t('lost', { what: storeNames(lost) })];
+    return [
+      gained.length > 0 && t('gained', { what: storeNames(gained) }),
+      lost.length > 0 && t('lost', { what: storeNames(lost) }),
+    ];
   }
 
   function rightChanges(before: LoggedGrant | null, after: LoggedGrant | null) {
     const line = (change: 'gained' | 'lost', holder: LoggedGrant | null, other: LoggedGrant | null) => {
-      const words = beyond(rightsIn(holder), rightsIn(other)).map((right) => permissionTable[right][languageOf(i18n.language)]);
+      const words = beyond(rightsIn(holder), rightsIn(other)).map(
+        (right) => permissionTable[right][languageOf(i18n.language)],
+      );
       return words.length > 0 && t(change, { what: words.join('; ') });
     };
     const [was, is] = [before, after].map((role) => Boolean(role?.managersMayInvite));
-    return [line('gained', after, before), line('lost', before, after), was !== is && t(is ? 'gained' : 'lost', { what: t('managersMayInvite') })];
+    return [
+      line('gained', after, before),
+      line('lost', before, after),
+      was !== is && t(is ? 'gained' : 'lost', { what: t('managersMayInvite') }),
+    ];
   }
 
   function linesOf({ action, before, after, exported }: AccessLogEntry): (string | false | undefined)[] {
@@ -45,7 +61,8 @@ export function useLogWording(mostStores?: number) {
       return [exported.storeId ? storeNames([exported.storeId]) : t('common:allStores'), days.join(' – ')];
     }
     if (!grant) return [];
-    if (action.startsWith('till_')) return [storesOf(grant), grant.permissions?.includes('orders.refund') && t('tillMayRefund')];
+    if (action.startsWith('till_'))
+      return [storesOf(grant), grant.permissions?.includes('orders.refund') && t('tillMayRefund')];
     const [oldName, newName] = [roleName(before ?? grant), roleName(grant)];
     const renaming = oldName !== newName && t('roleChange', { before: oldName, after: newName });
     if (action.startsWith('role_')) return after ? [renaming, ...rightChanges(before, after)] : [];

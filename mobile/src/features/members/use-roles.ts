@@ -1,4 +1,12 @@
-import { builtInRoles, heldRoleOf, routes, storesToOffer, type Grant, type HeldRole, type Membership } from '@backoffice/core';
+import {
+  builtInRoles,
+  heldRoleOf,
+  routes,
+  storesToOffer,
+  type Grant,
+  type HeldRole,
+  type Membership,
+} from '@backoffice/core';
 import { useAll } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { hasStarted } from './members';

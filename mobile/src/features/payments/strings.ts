@@ -15,8 +15,8 @@ export const paymentsStrings = defineStrings(
       sale_cash: 'Cash sale',
       refund_cash: 'Cash refund',
     },
-    overdrawTitle: "Pay out more than the drawer holds?",
-    overdrawDetail: "The drawer holds {{held}}. Paying out {{amount}} leaves {{left}}.",
+    overdrawTitle: 'Pay out more than the drawer holds?',
+    overdrawDetail: 'The drawer holds {{held}}. Paying out {{amount}} leaves {{left}}.',
   },
   {
     title: 'Caja',
@@ -32,7 +32,7 @@ export const paymentsStrings = defineStrings(
       sale_cash: 'Venta en efectivo',
       refund_cash: 'Reembolso en efectivo',
     },
-    overdrawTitle: "¿Retirar más de lo que hay en caja?",
-    overdrawDetail: "En caja hay {{held}}. Al retirar {{amount}} quedarán {{left}}.",
+    overdrawTitle: '¿Retirar más de lo que hay en caja?',
+    overdrawDetail: 'En caja hay {{held}}. Al retirar {{amount}} quedarán {{left}}.',
   },
 );

@@ -26,39 +26,35 @@ export function useReportTables(): (report: Report) => ReportTable[] {
     ...amount(label, minor),
     share: whole > 0 ? Math.min(1, Math.max(0, minor / whole)) : 0,
   });
-  return ({
-    salesTotalMinor,
-    byPaymentMethod,
-    unpaidMinor,
-    topProducts,
-    cashFlow,
-    floatsMinor,
-    inventoryValueMinor,
-  }) => [
-    {
-      title: t('byPaymentMethod'),
-      rows: [
-        ...byPaymentMethod.map(({ name, totalMinor }) => part(name, totalMinor, salesTotalMinor)),
-        ...(unpaidMinor ? [part(t('unpaid'), unpaidMinor, salesTotalMinor)] : []),
-      ],
-    },
-    {
-      title: t('topProducts'),
-      detail: t('beforeTax'),
-      rows: topProducts.map(({ name, qty, totalMinor }) => ({
-        ...part(name, totalMinor, topProducts[0]?.totalMinor ?? 0),
-        detail: t('sold', { number: format.number(qty) }),
-      })),
-    },
-    {
-      title: t('cashFlow'),
-      rows: [
-        amount(t('cashIn'), cashFlow.inMinor),
-        ...(floatsMinor ? [amount(t('floats'), floatsMinor)] : []),
-        amount(t('cashOut'), cashFlow.outMinor),
-        amount(t('cashNet'), cashFlow.netMinor, true),
-      ],
-    },
-    { title: t('inventoryValue'), rows: [amount(t('stockToday'), inventoryValueMinor)] },
-  ];
+  return ({ salesTotalMinor, byPaymentMethod, unpaidMinor, topProducts, cashFlow, floatsMinor, inventoryValueMinor }) =>
+    [
+      {
+        title: t('byPaymentMethod'),
+        rows: [
+          ...byPaymentMethod.map(({ name, totalMinor }) => part(name, totalMinor, salesTotalMinor)),
+          ...(unpaidMinor ? [part(t('unpaid'), unpaidMinor, salesTotalMinor)] : []),
+        ],
+      },
+      {
+        title: t('topProducts'),
+        detail: t('beforeTax'),
+        rows: topProducts.map(({ name, qty, totalMinor }) => ({
+          ...part(name, totalMinor, topProducts[0]?.totalMinor ?? 0),
+          detail: t('sold', { number: format.number(qty) }),
+        })),
+      },
+      cashFlow !== undefined && {
+        title: t('cashFlow'),
+        rows: [
+          amount(t('cashIn'), cashFlow.inMinor),
+          ...(floatsMinor ? [amount(t('floats'), floatsMinor)] : []),
+          amount(t('cashOut'), cashFlow.outMinor),
+          amount(t('cashNet'), cashFlow.netMinor, true),
+        ],
+      },
+      inventoryValueMinor !== undefined && {
+        title: t('inventoryValue'),
+        rows: [amount(t('stockToday'), inventoryValueMinor)],
+      },
+    ].filter((table) => table !== false);
 }

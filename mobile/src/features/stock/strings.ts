@@ -49,8 +49,8 @@ export const stockStrings = defineStrings(
     },
     why: 'Note (optional)',
     updated: 'Stock updated',
-    overdrawTitle: "Take off more than is on record?",
-    overdrawDetail: "On record: {{held}}. Taking off {{amount}} leaves {{left}}.",
+    overdrawTitle: 'Take off more than is on record?',
+    overdrawDetail: 'On record: {{held}}. Taking off {{amount}} leaves {{left}}.',
   },
   {
     addItem: 'Añadir artículo',
@@ -100,7 +100,7 @@ export const stockStrings = defineStrings(
     },
     why: 'Nota (opcional)',
     updated: 'Stock actualizado',
-    overdrawTitle: "¿Restar más de lo registrado?",
-    overdrawDetail: "Hay {{held}} en el registro; al restar {{amount}} quedarán {{left}}",
+    overdrawTitle: '¿Restar más de lo registrado?',
+    overdrawDetail: 'Hay {{held}} en el registro; al restar {{amount}} quedarán {{left}}',
   },
 );

@@ -31,14 +31,20 @@ async function exchange(route: Route, { file, ...values }: { file?: Blob }, head
   try {
     const response = await fetch(address + url, {
       method: route.method,
-      headers: { ...deviceHeaders, 'accept-language': i18next.language, ...(body && { 'content-type': 'application/json' }), ...headers },
+      headers: {
+        ...deviceHeaders,
+        'accept-language': i18next.language,
+        ...(body && { 'content-type': 'application/json' }),
+        ...headers,
+      },
       body: form ?? (body && JSON.stringify(body)),
       signal: timeout.signal,
     });
     const reply: unknown = response.status === 204 ? undefined : await response.json();
     const reason = response.ok ? undefined : (reply as Partial<ErrorBody>).error;
     // A proxy or a Wi-Fi sign-in page answered in the server's place, or the server has lost its database.
-    if (!response.ok && (reason?.code ?? 'database_unavailable') === 'database_unavailable') throw new Error('Not the server');
+    if (!response.ok && (reason?.code ?? 'database_unavailable') === 'database_unavailable')
+      throw new Error('Not the server');
     return { status: response.status, reply, reason };
   } finally {
     clearTimeout(timer);

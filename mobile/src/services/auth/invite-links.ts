@@ -14,7 +14,10 @@ function follow(url: string | null): void {
   if (Platform.OS === 'web') history.replaceState(null, '', location.pathname);
   // Anyone can write a link, so one never redirects an app that has its server, and the passwords typed into it.
   if (server && !serverAddress()) useServerAddress.setState({ typed: server });
-  useSession.setState(({ linkCodes }) => ({ invite: { id, openedAt: Date.now() }, linkCodes: { ...linkCodes, [id]: code } }));
+  useSession.setState(({ linkCodes }) => ({
+    invite: { id, openedAt: Date.now() },
+    linkCodes: { ...linkCodes, [id]: code },
+  }));
   // The invitation may be newer than the last reading.
   accessEvents.onDoubt();
 }

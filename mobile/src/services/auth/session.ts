@@ -47,7 +47,10 @@ export const isAccepted = (inviteId: string, me: Me | undefined): boolean =>
 
 /** Names a person's rights in a brand. What the device remembers under one key is never shown under another. */
 export const rightsKey = ({ id, grants }: MyMembership): string =>
-  JSON.stringify([id, ...grants.map(({ role, roleId, permissions, storeIds }) => [roleId ?? role, permissions, [...storeIds].sort()])]);
+  JSON.stringify([
+    id,
+    ...grants.map(({ role, roleId, permissions, storeIds }) => [roleId ?? role, permissions, [...storeIds].sort()]),
+  ]);
 
 /** Someone with a single open store has nothing to pick. */
 export function onlyStoreOf({ grants, shutStoreIds }: MyMembership): string | undefined {

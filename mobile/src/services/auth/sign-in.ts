@@ -16,14 +16,19 @@ function choiceUnder(me: Me, { brandId, storeId }: Session): Session {
   const membership = currentMembership({ me, brandId });
   if (!membership) return { brandId: undefined, storeId: undefined };
   const access = new Access(membership.grants);
-  const isKept = storeId ? access.can('brand.read', storeId) && !membership.shutStoreIds.includes(storeId) : access.hasEveryStore;
+  const isKept = storeId
+    ? access.can('brand.read', storeId) && !membership.shutStoreIds.includes(storeId)
+    : access.hasEveryStore;
   return { brandId, storeId: isKept ? storeId : onlyStoreOf(membership) };
 }
 
 /** Cover ends by this device's clock too, since the server may be out of reach. */
 function withoutEndedCover(me: Me): Me {
   const now = new Date().toISOString();
-  const memberships = me.memberships.map((held) => ({ ...held, grants: held.grants.filter((grant) => !hasEnded(grant, now)) }));
+  const memberships = me.memberships.map((held) => ({
+    ...held,
+    grants: held.grants.filter((grant) => !hasEnded(grant, now)),
+  }));
   return { ...me, memberships };
 }
 

@@ -4,7 +4,7 @@ import type { Db } from '../../db/query-builder';
 import { asSystem, lockBrands } from '../../db/system';
 import type { Services } from '../../services';
 import { endMembership, followLossOfRights } from '../members/changes';
-import { memberSearchKey } from '../members/rows';
+import { loadMember, memberSearchKey } from '../members/rows';
 import { lockMemberships } from './deletion';
 import { daysBefore } from './expiry';
 
@@ -20,7 +20,7 @@ async function eraseAccount(db: Db, user: { id: string; email: string }, now: st
   }
   for (const membership of await traces.where('status', '!=', 'removed').execute()) {
     const change = { db, now, brandId: membership.brandId, actorId: membership.id };
-    await endMembership(change, membership, 'erased');
+    await endMembership(change, await loadMember(change, membership.id), 'erased');
     await followLossOfRights(change);
   }
   await db

@@ -5,4 +5,11 @@ import { profileHandlers } from './profile';
 import { signInHandlers } from './sign-ins';
 import { outcomeHandlers } from './writes';
 
-export const accountsHandlers = [...signInHandlers, ...passwordHandlers, ...profileHandlers, ...deviceHandlers, ...deletionHandlers, ...outcomeHandlers];
+export const accountsHandlers = [
+  ...signInHandlers,
+  ...passwordHandlers,
+  ...profileHandlers,
+  ...deviceHandlers,
+  ...deletionHandlers,
+  ...outcomeHandlers,
+];

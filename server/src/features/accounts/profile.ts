@@ -17,7 +17,11 @@ function readAccount(db: Db, userId: string, now: string) {
     .innerJoin('brands', 'brands.id', 'memberships.brandId')
     .select(['memberships.id', 'brandId', 'brands.name as brandName', 'currency', 'timezone'])
     .select(['status', 'suspended', 'expiresAt', 'hiddenFromInvitee', currentGrants(now)])
-    .select(sql<string[]>`array(select id from stores where brand_id = brands.id and archived order by id)`.as('shutStoreIds'))
+    .select(
+      sql<string[]>`array(select id from stores where brand_id = brands.id and archived order by id)`.as(
+        'shutStoreIds',
+      ),
+    )
     .whereRef('memberships.email', '=', sql.ref('users.email'))
     .where('status', '!=', 'removed')
     .orderBy('brands.name')
@@ -38,7 +42,10 @@ async function readMe({ services, caller }: SignedInRequest): Promise<Me> {
     memberships: places
       .filter(({ status, suspended }) => status === 'active' && !suspended)
       .map(withGrants)
-      .map((place) => ({ ...place, shutStoreIds: new Access(place.grants).storesWith('brand.read', place.shutStoreIds) })),
+      .map((place) => ({
+        ...place,
+        shutStoreIds: new Access(place.grants).storesWith('brand.read', place.shutStoreIds),
+      })),
     invites: places
       .filter(({ status, hiddenFromInvitee }) => status === 'invited' && !hiddenFromInvitee)
       .map((place) => ({ ...withGrants(place), expiresAt: new Date(place.expiresAt ?? 0).toISOString() }))

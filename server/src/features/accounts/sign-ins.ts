@@ -37,7 +37,12 @@ async function tokensFor(
 async function startSignIn({ services, userAgent }: IncomingRequest, db: Db, user: User): Promise<Tokens> {
   const signIn = await db
     .insertInto('signIns')
-    .values({ userId: user.id, device: deviceKindOf(userAgent), createdAt: services.now(), refreshedAt: services.now() })
+    .values({
+      userId: user.id,
+      device: deviceKindOf(userAgent),
+      createdAt: services.now(),
+      refreshedAt: services.now(),
+    })
     .returning(['id', 'generation'])
     .executeTakeFirstOrThrow();
   return tokensFor(services, db, user, signIn);

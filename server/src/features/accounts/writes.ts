@@ -19,12 +19,18 @@ export function writeAccount<Result>(
 ): Promise<Result> {
   const { services, keyedWrite } = request;
   const callerId = 'email' in request ? callerIdOfAddress(services, request.email) : request.caller.userId;
-  return asSystem(services.database, (db) => runOncePerKey({ db, now: services.now(), callerId }, keyedWrite, write(db)));
+  return asSystem(services.database, (db) =>
+    runOncePerKey({ db, now: services.now(), callerId }, keyedWrite, write(db)),
+  );
 }
 
 const routesByName = new Map<string, Route>(Object.entries(routes));
 
-function settle({ database, now }: Services, callerId: string, { operationId, key }: { operationId: string; key: string }) {
+function settle(
+  { database, now }: Services,
+  callerId: string,
+  { operationId, key }: { operationId: string; key: string },
+) {
   const route = routesByName.get(operationId);
   if (!route || route.method === 'GET') throw new Refusal('invalid_input', { field: 'operationId' });
   return asSystem(database, (db) => settleKey({ db, now: now(), callerId }, route, key));

@@ -26,15 +26,23 @@ async function dropUnworkableShifts({ db, now }: AccessChange, memberId: string)
     .deleteFrom('shifts')
     .where('memberId', '=', memberId)
     .where('startsAt', '>', now)
-    .where(sql<boolean>`not exists (select from memberships where id = ${memberId} and status = 'active' and ${hasTheStore})`)
+    .where(
+      sql<boolean>`not exists (select from memberships where id = ${memberId} and status = 'active' and ${hasTheStore})`,
+    )
     .execute();
 }
 
 /** Ends a member's assignments, or one of them. */
 export async function endAssignments(change: AccessChange, which: { memberId: string; id?: string }): Promise<void> {
-  for (const assignment of await assignmentRows(change).where((where) => where.and(which)).orderBy('seq').execute())
+  for (const assignment of await assignmentRows(change)
+    .where((where) => where.and(which))
+    .orderBy('seq')
+    .execute())
     await logAccess(change, 'unassigned', which.memberId, assignment, null);
-  await change.db.deleteFrom('assignments').where((where) => where.and(which)).execute();
+  await change.db
+    .deleteFrom('assignments')
+    .where((where) => where.and(which))
+    .execute();
   await dropUnworkableShifts(change, which.memberId);
 }
 

@@ -7,4 +7,13 @@ import { membershipHandlers } from './memberships';
 import { roleHandlers } from './roles';
 import { suspensionHandlers } from './suspension';
 
-export const membersHandlers = [...invitationHandlers, ...answerHandlers, ...listingHandlers, ...membershipHandlers, ...suspensionHandlers, ...roleHandlers, ...assignmentHandlers, ...accessLogHandlers];
+export const membersHandlers = [
+  ...invitationHandlers,
+  ...answerHandlers,
+  ...listingHandlers,
+  ...membershipHandlers,
+  ...suspensionHandlers,
+  ...roleHandlers,
+  ...assignmentHandlers,
+  ...accessLogHandlers,
+];

@@ -1,4 +1,4 @@
-import { INVITATION_DAYS, roleNames, fillWording, type Invitation } from '@backoffice/core';
+import { INVITATION_DAYS, roleLabel, fillWording, type Invitation } from '@backoffice/core';
 import type { SignedInRequest } from '../../http/context';
 
 const subject = { en: 'You are invited to {{brand}}', es: 'Te invitaron a {{brand}}' };
@@ -16,7 +16,7 @@ export async function mailInvitation(
   if (!code || !link || !email) return invitation;
   const values = {
     brand: brandName,
-    role: roleNames[invitation.role][language],
+    role: roleLabel(invitation, language),
     email,
     link,
     code,

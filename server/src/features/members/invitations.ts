@@ -1,4 +1,13 @@
-import { endOfOffer, INVITATION_DAYS, isInvitationOpen, mayOffer, Refusal, routes, type Grant, type Invitation } from '@backoffice/core';
+import {
+  endOfOffer,
+  INVITATION_DAYS,
+  isInvitationOpen,
+  mayOffer,
+  Refusal,
+  routes,
+  type Grant,
+  type Invitation,
+} from '@backoffice/core';
 import type { MemberContext, MemberRequest } from '../../http/context';
 import { fromPerson, handle } from '../../http/handlers';
 import { makeCode } from '../../security/codes';
@@ -101,7 +110,11 @@ export const invitationHandlers = [
     async run(context, { id }, { isConfirmed, code, codeHash }) {
       const invitation = await loadInvitation(context, id);
       requirePassword(isConfirmed, { before: null, after: invitation.role, ofSelf: false });
-      await context.db.updateTable('memberships').set(openInvitation(context, invitation, codeHash)).where('id', '=', id).execute();
+      await context.db
+        .updateTable('memberships')
+        .set(openInvitation(context, invitation, codeHash))
+        .where('id', '=', id)
+        .execute();
       await logAccess(changeBy(context), 'resent', id, invitation, invitation);
       return withCode(context, id, code);
     },

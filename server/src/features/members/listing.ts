@@ -77,7 +77,10 @@ export const listingHandlers = [
     if (permission) members = members.where(holdsRight(permission, seesTeam ? teamStoreIds : context.storeIds, now));
 
     const { items, nextCursor } = await fetchPage(members, page, { by: { searchKey: 'text', id: 'uuid' } });
-    const assignments = await assignmentsOf(context, items.map(({ id }) => id));
+    const assignments = await assignmentsOf(
+      context,
+      items.map(({ id }) => id),
+    );
     return { items: items.map((row) => shownTo(context, withGrants(row), assignments)), nextCursor };
   }),
 

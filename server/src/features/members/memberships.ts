@@ -1,4 +1,14 @@
-import { Access, compareAccess, heldRoleOf, mayOffer, Refusal, roleAndStores, routes, type Grant, type RouteInput } from '@backoffice/core';
+import {
+  Access,
+  compareAccess,
+  heldRoleOf,
+  mayOffer,
+  Refusal,
+  roleAndStores,
+  routes,
+  type Grant,
+  type RouteInput,
+} from '@backoffice/core';
 import type { MemberContext } from '../../http/context';
 import { checkIds, requireRight } from '../../http/guard';
 import { handle } from '../../http/handlers';

@@ -5,8 +5,6 @@ import type { Memberships } from '../../db/tables';
 import type { MemberContext } from '../../http/context';
 import { checkIds, grantOf, type StoredGrant } from '../../http/guard';
 
-type StoredMember = Selectable<Memberships> & { currentGrants: [StoredGrant, ...StoredGrant[]] };
-
 /** A membership with its own grant spelled out, and all that it holds now if nothing stands in the way. */
 export type MemberRow = Selectable<Memberships> & Grant & { grants: Grant[] };
 
@@ -14,14 +12,15 @@ export const memberSearchKey = (name: string | null, email: string): string => f
 
 /** The grants of a row of `memberships`, its own first. */
 export const currentGrants = (now: string) =>
-  sql<StoredMember['currentGrants']>`(
+  sql<StoredGrant[]>`(
     select json_agg(described order by seq) from app.grants_at(memberships.id, ${now}))`.as('currentGrants');
 
 export const memberRows = ({ db, now }: { db: Db; now: string }) =>
   db.selectFrom('memberships').selectAll('memberships').select(currentGrants(now));
 
-export function withGrants<Row extends Pick<StoredMember, 'currentGrants'>>(row: Row): Row & Grant & { grants: Grant[] } {
-  return { ...row, ...grantOf(row.currentGrants[0]), grants: row.currentGrants.map(grantOf) };
+export function withGrants<Row extends { currentGrants: StoredGrant[] }>(row: Row): Row & Grant & { grants: Grant[] } {
+  const grants = row.currentGrants.map(grantOf) as [Grant, ...Grant[]];
+  return { ...row, ...grants[0], grants };
 }
 
 export const loadMember = async (context: { db: Db; now: string }, id: string): Promise<MemberRow> =>

@@ -1,4 +1,4 @@
-import { Refusal, routes } from '@backoffice/core';
+import { routes } from '@backoffice/core';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';

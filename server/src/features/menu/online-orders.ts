@@ -21,9 +21,13 @@ const readReceipt = ({ db }: MenuContext, id: string) =>
 export const onlineOrderHandler = handlePublic(routes.placeOnlineOrder, async (request, order) => {
   await countAttempt(request.services, 'publicOrder', request.address);
   return asMenuVisitor(request, { slug: order.slug, lock: 'shared' }, (context) =>
-    runOncePerKey<{ number: number; totalMinor: number }>({ ...context, callerId: context.storeId }, request.keyedWrite, {
-      run: () => placeOnlineOrder(context, order),
-      replay: (id) => readReceipt(context, id),
-    }),
+    runOncePerKey<{ number: number; totalMinor: number }>(
+      { ...context, callerId: context.storeId },
+      request.keyedWrite,
+      {
+        run: () => placeOnlineOrder(context, order),
+        replay: (id) => readReceipt(context, id),
+      },
+    ),
   );
 });

@@ -1,12 +1,4 @@
-import {
-  channels,
-  endOfDay,
-  startOfDay,
-  type Order,
-  type Page,
-  type RouteInput,
-  type routes,
-} from '@backoffice/core';
+import { channels, endOfDay, startOfDay, type Order, type Page, type RouteInput, type routes } from '@backoffice/core';
 import { sql } from 'kysely';
 import { hiddenFromPlanner } from '../../db/filters';
 import { fetchPage, limitToPage, type Ordering } from '../../db/paging';

@@ -1,11 +1,4 @@
-import {
-  checkAddonChoices,
-  priceLine,
-  Refusal,
-  type NewSale,
-  type Order,
-  type PricedLine,
-} from '@backoffice/core';
+import { checkAddonChoices, priceLine, Refusal, type NewSale, type Order, type PricedLine } from '@backoffice/core';
 import { isAnyOf } from '../../db/filters';
 import type { BrandContext } from '../../http/context';
 import { checkIds } from '../../http/guard';

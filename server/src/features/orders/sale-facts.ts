@@ -13,8 +13,13 @@ export interface SaleFacts {
   methods: MethodFacts[];
   customerName: string | null;
   sellerName: string | null;
-  employee:
-    { name: string | null; isActive: boolean; isSeenByCaller: boolean; worksHere: boolean; hasWorkedHere: boolean } | null;
+  employee: {
+    name: string | null;
+    isActive: boolean;
+    isSeenByCaller: boolean;
+    worksHere: boolean;
+    hasWorkedHere: boolean;
+  } | null;
 }
 
 /** Everything that a sale is checked and priced against, in one statement and so from one moment. */

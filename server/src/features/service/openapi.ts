@@ -64,10 +64,7 @@ function operation(operationId: string, route: Route) {
     'x-access': route.access,
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     parameters: [...inPath, ...inQuery],
-    requestBody:
-      route.method === 'POST' || route.method === 'PATCH'
-        ? requestBodyOf(route, input)
-        : undefined,
+    requestBody: route.method === 'POST' || route.method === 'PATCH' ? requestBodyOf(route, input) : undefined,
     responses: {
       [successStatus(route)]: { description: 'Done', content },
       default: { $ref: '#/components/responses/Error' },

@@ -1,12 +1,4 @@
-import {
-  endOfDay,
-  Refusal,
-  routes,
-  shiftFault,
-  startOfDay,
-  type Shift,
-  type ShiftTimes,
-} from '@backoffice/core';
+import { endOfDay, Refusal, routes, shiftFault, startOfDay, type Shift, type ShiftTimes } from '@backoffice/core';
 import { refuseOn } from '../../db/errors';
 import { inStores, isAnyOf } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
@@ -18,7 +10,8 @@ import { shiftRows } from './rows';
 
 async function readShift(context: MemberContext, id: string): Promise<Shift> {
   const shift = await shiftRows(context).where('shifts.id', '=', id).executeTakeFirstOrThrow(notFound);
-  if (shift.memberId !== context.memberId && !context.access.can('shifts.read', shift.storeId)) throw new Refusal('forbidden');
+  if (shift.memberId !== context.memberId && !context.access.can('shifts.read', shift.storeId))
+    throw new Refusal('forbidden');
   return shift;
 }
 
@@ -27,7 +20,10 @@ function checkTimes(times: ShiftTimes): void {
   if (fault) throw new Refusal(fault, { field: 'end' });
 }
 
-async function checkMayWork(context: MemberContext, { memberId, storeId, start, end }: Pick<Shift, 'memberId' | 'storeId' | 'start' | 'end'>): Promise<void> {
+async function checkMayWork(
+  context: MemberContext,
+  { memberId, storeId, start, end }: Pick<Shift, 'memberId' | 'storeId' | 'start' | 'end'>,
+): Promise<void> {
   const about = { field: 'memberId' };
   const member = await context.db
     .selectFrom('memberships')
@@ -84,7 +80,8 @@ export const shiftsHandlers = [
       .executeTakeFirstOrThrow(notFound);
     const { memberId = before.memberId, start = before.start, end = before.end, note } = changes;
     // A past shift can be corrected after its member has left.
-    if (memberId !== before.memberId || start > context.now) await checkMayWork(context, { ...before, memberId, start, end });
+    if (memberId !== before.memberId || start > context.now)
+      await checkMayWork(context, { ...before, memberId, start, end });
     checkTimes({ start, end });
     await context.db
       .updateTable('shifts')

@@ -31,7 +31,12 @@ export function ProfileScreen() {
   });
   const signOutEverywhere = () =>
     run((send) => send(routes.signOut, { everywhere: true }).then(() => forgetSession()), {
-      question: { icon: 'phone-portrait-outline', title: t('everywhere'), detail: t('everywhereDetail'), confirmLabel: t('signOut') },
+      question: {
+        icon: 'phone-portrait-outline',
+        title: t('everywhere'),
+        detail: t('everywhereDetail'),
+        confirmLabel: t('signOut'),
+      },
     });
   return (
     <FormScreen form={form} title={t('profile')} subtitle={user?.email}>
@@ -41,7 +46,9 @@ export function ProfileScreen() {
       </Section>
       <Section>
         <LinkRow icon="lock-closed-outline" tone="blue" label={t('changePassword')} onPress={() => open('Password')} />
-        {canOpen('Devices') && <LinkRow icon="phone-portrait-outline" tone="teal" label={t('devices')} onPress={() => open('Devices')} />}
+        {canOpen('Devices') && (
+          <LinkRow icon="phone-portrait-outline" tone="teal" label={t('devices')} onPress={() => open('Devices')} />
+        )}
         <LinkRow icon="log-out-outline" tone="grey" label={t('signOut')} onPress={signOut} />
         <LinkRow icon="phone-portrait-outline" tone="grey" label={t('everywhere')} onPress={signOutEverywhere} />
       </Section>

@@ -7,7 +7,7 @@ import { useRoleName } from '@/features/members/wording';
 import { useAction } from '@/hooks/use-save';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { useSession } from '@/services/auth/session';
-import { signOut } from '@/services/auth/sign-in';
+import { refreshMe, signOut } from '@/services/auth/sign-in';
 import { OpenInAppButton } from '../components/open-in-app-button';
 
 function Invitation({ id }: { id: string }) {

@@ -22,7 +22,9 @@ export function ResetPasswordScreen() {
   });
   const mailCode = async () => {
     if (await form.trigger('email'))
-      await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') }), { onSaved: () => setIsMailed(true) });
+      await mail.run((send) => send(routes.forgotPassword, { email: form.getValues('email') }), {
+        onSaved: () => setIsMailed(true),
+      });
   };
   return (
     <WelcomePage title={t('forgot')}>

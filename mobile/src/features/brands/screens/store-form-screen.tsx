@@ -14,8 +14,14 @@ export function StoreFormScreen() {
   const form = useRecordForm({
     schema: routes.createStore.input,
     record: store,
-    valuesOf: (saved) => ({ brandId, name: saved?.name ?? '', address: saved?.address ?? '', onlineOrdering: saved?.onlineOrdering ?? false }),
-    save: (valid, send, onlyChanged) => (store ? send(routes.updateStore, onlyChanged(valid)) : send(routes.createStore, valid)),
+    valuesOf: (saved) => ({
+      brandId,
+      name: saved?.name ?? '',
+      address: saved?.address ?? '',
+      onlineOrdering: saved?.onlineOrdering ?? false,
+    }),
+    save: (valid, send, onlyChanged) =>
+      store ? send(routes.updateStore, onlyChanged(valid)) : send(routes.createStore, valid),
     onSaved: () => back(),
   });
   return (

@@ -24,11 +24,7 @@ export function CustomerDetailScreen() {
   const [isErased, setIsErased] = useState(false);
   const reading = useRead(routes.getCustomer, { id }, { enabled: !isErased });
   const seesOrders = can('customers.history') && can('orders.read');
-  const orders = useList(
-    routes.listOrders,
-    { brandId, customerId: id },
-    { enabled: !isErased && seesOrders },
-  );
+  const orders = useList(routes.listOrders, { brandId, customerId: id }, { enabled: !isErased && seesOrders });
   const [sheet, setSheet] = useState<'edit' | 'points'>();
   const customer = reading.data;
   const close = () => setSheet(undefined);
@@ -41,7 +37,12 @@ export function CustomerDetailScreen() {
         forgetCustomer(id);
       },
       {
-        question: { icon: 'trash-outline', title: t('eraseTitle', { name }), detail: t('eraseDetail'), confirmLabel: t('erase') },
+        question: {
+          icon: 'trash-outline',
+          title: t('eraseTitle', { name }),
+          detail: t('eraseDetail'),
+          confirmLabel: t('erase'),
+        },
         done: t('erased'),
         onSaved: back,
       },

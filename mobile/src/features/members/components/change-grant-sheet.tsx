@@ -22,7 +22,8 @@ export function ChangeGrantSheet({ member, onClose }: { member: Membership; onCl
     record: member,
     valuesOf: ({ role, roleId, storeIds }) => ({ role, roleId, storeIds }),
     together: [['role', 'roleId', 'storeIds']],
-    describe: (theirs) => (isOwner(theirs) ? roleName(theirs) : t('roleIn', { role: roleName(theirs), stores: storeNames(theirs.storeIds) })),
+    describe: (theirs) =>
+      isOwner(theirs) ? roleName(theirs) : t('roleIn', { role: roleName(theirs), stores: storeNames(theirs.storeIds) }),
     async save({ password, ...grant }, send, onlyChanged) {
       await send(routes.updateMembership, { ...onlyChanged(grant), password });
       if (ofSelf) await refreshMe();
@@ -33,10 +34,16 @@ export function ChangeGrantSheet({ member, onClose }: { member: Membership; onCl
   const [before, after] = [grantOf(member), grantOf(useWatch({ control: form.control }))];
   const cover = coverOf(member);
   // Someone whose account is about to be erased can be given nothing more.
-  const choices = roles.filter(({ permissions }) => !member.erasesAt || permissions.every((right) => before.permissions.includes(right)));
+  const choices = roles.filter(
+    ({ permissions }) => !member.erasesAt || permissions.every((right) => before.permissions.includes(right)),
+  );
   return (
     <FormSheet form={form} title={nameOf(member)} onClose={onClose}>
-      <GrantFields form={form} roles={choices} asksPassword={needsPassword({ before: member.role, after: after.role, ofSelf })} />
+      <GrantFields
+        form={form}
+        roles={choices}
+        asksPassword={needsPassword({ before: member.role, after: after.role, ofSelf })}
+      />
       <LossNotices memberId={member.id} leftWith={[after, ...cover]} />
       <GrantChanges before={[before, ...cover]} after={[after, ...cover]} />
     </FormSheet>

@@ -24,7 +24,16 @@ interface Props<Result> {
 }
 
 /** Confirms a change of access with its consequences, and stays open with the reason if it is refused. */
-export function ConfirmationDialog<Result>({ confirmLabel, asksPassword, act, done, onDone, remedy, children, ...dialog }: Props<Result>) {
+export function ConfirmationDialog<Result>({
+  confirmLabel,
+  asksPassword,
+  act,
+  done,
+  onDone,
+  remedy,
+  children,
+  ...dialog
+}: Props<Result>) {
   const { t } = useTranslation(['members', 'common']);
   const form = useSaveForm({
     schema: routes.removeMembership.input,
@@ -46,13 +55,20 @@ export function ConfirmationDialog<Result>({ confirmLabel, asksPassword, act, do
       detail={isCrowded ? undefined : dialog.detail}
       buttons={
         <>
-          <Button kind="outline" label={t(isSaving ? 'common:close' : 'common:cancel')} onPress={dialog.onClose} className="flex-1" />
+          <Button
+            kind="outline"
+            label={t(isSaving ? 'common:close' : 'common:cancel')}
+            onPress={dialog.onClose}
+            className="flex-1"
+          />
           <Button label={confirmLabel} onPress={form.submit} busy={isSaving} className="flex-1" />
         </>
       }
     >
       {!isCrowded && children}
-      {asksPassword && <FormText form={form} name="password" kind="password" label={t('password')} onSubmitEditing={form.submit} />}
+      {asksPassword && (
+        <FormText form={form} name="password" kind="password" label={t('password')} onSubmitEditing={form.submit} />
+      )}
       {!form.formState.errors.password && <SaveNotice form={form} />}
       {failure && remedy?.(failure.error)}
     </Dialog>

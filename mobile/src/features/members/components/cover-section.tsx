@@ -27,7 +27,14 @@ export function CoverSection({ member }: { member: Membership }) {
       {member.assignments.map((assignment) => (
         <View key={assignment.id} className="flex-row items-center gap-2">
           <Text className="flex-1">{coverText(assignment)}</Text>
-          {manages && <IconButton kind="soft" icon="close" label={t('endCoverOf', { cover: coverText(assignment) })} onPress={() => setEnding(assignment)} />}
+          {manages && (
+            <IconButton
+              kind="soft"
+              icon="close"
+              label={t('endCoverOf', { cover: coverText(assignment) })}
+              onPress={() => setEnding(assignment)}
+            />
+          )}
         </View>
       ))}
       {mayAdd && <Button kind="outline" icon="add" label={t('addCover')} onPress={() => setIsAdding(true)} />}

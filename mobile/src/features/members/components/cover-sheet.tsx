@@ -15,7 +15,10 @@ const schema = roleAndStores
   .safeExtend({ firstDay: field.day, hasEnd: z.boolean(), lastDay: field.day })
   .refine(
     ({ firstDay, hasEnd, lastDay }) => !hasEnd || firstDay <= lastDay,
-    problem({ en: 'The last day cannot be before the first', es: 'El último día no puede ser anterior al primero' }, 'lastDay'),
+    problem(
+      { en: 'The last day cannot be before the first', es: 'El último día no puede ser anterior al primero' },
+      'lastDay',
+    ),
   );
 
 export function CoverSheet({ member, onClose }: { member: Membership; onClose: () => void }) {

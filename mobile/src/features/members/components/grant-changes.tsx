@@ -15,18 +15,30 @@ function Difference({ title, of, areLost }: { title: string; of: AccessDifferenc
   // Where a whole store comes or goes, its rights go without saying. An owner's narrow in more than today's stores.
   const partly = of.rightsInStores
     .filter((part) => (futureStores ? areLost : part.storeIds.some((id) => !storeIds.includes(id))))
-    .map((part) => ({ ...part, place: futureStores ? t('outsideTheirStores') : t('inStores', { stores: storeNames(part.storeIds) }) }));
+    .map((part) => ({
+      ...part,
+      place: futureStores ? t('outsideTheirStores') : t('inStores', { stores: storeNames(part.storeIds) }),
+    }));
   if (rights.length + partly.length + storeIds.length === 0 && !futureStores) return null;
 
   const wholeStores = storeIds.length > 0 && storeNames(storeIds);
-  const stores = areLost ? wholeStores && t('withShifts', { stores: wholeStores }) : futureStores ? t('everyStore') : wholeStores;
+  const stores = areLost
+    ? wholeStores && t('withShifts', { stores: wholeStores })
+    : futureStores
+      ? t('everyStore')
+      : wholeStores;
   return (
     <View role="group" aria-label={title} className="gap-2">
       <Text kind="strong">{title}</Text>
       <Rights areLost rights={[]} stores={areLost && futureStores && t('futureStores')} />
       <Rights areLost={areLost} rights={rights} stores={stores} />
       {[...new Set(partly.map(({ place }) => place))].map((place) => (
-        <Rights key={place} areLost={areLost} stores={place} rights={partly.filter((part) => part.place === place).map(({ right }) => right)} />
+        <Rights
+          key={place}
+          areLost={areLost}
+          stores={place}
+          rights={partly.filter((part) => part.place === place).map(({ right }) => right)}
+        />
       ))}
     </View>
   );

@@ -36,7 +36,13 @@ export function GrantFields<Values extends FieldValues, Valid>({ form, roles, as
   const roleIdField = useField({ form, name: 'roleId' as Path<Values> });
   const storesField = useField({ form, name: 'storeIds' as Path<Values> });
   const grant = useRoles().grantOf(form.getValues());
-  const offerable = new Set(storesToOffer(access, grant, stores.map(({ id }) => id)));
+  const offerable = new Set(
+    storesToOffer(
+      access,
+      grant,
+      stores.map(({ id }) => id),
+    ),
+  );
 
   // An owner lists no stores, but a look at that role must not lose the choice.
   const [setAside, setSetAside] = useState<string[]>([]);

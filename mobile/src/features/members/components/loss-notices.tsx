@@ -14,7 +14,11 @@ export function LossNotices({ memberId, leftWith = [] }: { memberId: string; lef
   const storeName = useStoreName();
   const left = new Access(leftWith);
   const { data: invitations = [] } = useAll(routes.listMemberships, { brandId, invitedBy: memberId });
-  const { data: tills = [] } = useAll(routes.listTills, { brandId, keyedBy: memberId }, { enabled: can('tills.manage') });
+  const { data: tills = [] } = useAll(
+    routes.listTills,
+    { brandId, keyedBy: memberId },
+    { enabled: can('tills.manage') },
+  );
   const revoked = invitations.filter((invitation) => !mayOffer(left, grantOf(invitation)));
   const stopped = left.can('tills.manage') ? [] : tills.filter(({ revokedAt }) => !revokedAt);
   return (
@@ -25,7 +29,9 @@ export function LossNotices({ memberId, leftWith = [] }: { memberId: string; lef
           detail={stopped.map(({ name, storeId }) => [name, storeName(storeId)].filter(Boolean).join(' · ')).join('\n')}
         />
       )}
-      {revoked.length > 0 && <Notice title={t('invitationsWillEnd')} detail={revoked.map(({ email }) => email).join('\n')} />}
+      {revoked.length > 0 && (
+        <Notice title={t('invitationsWillEnd')} detail={revoked.map(({ email }) => email).join('\n')} />
+      )}
     </>
   );
 }

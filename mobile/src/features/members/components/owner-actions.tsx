@@ -45,11 +45,23 @@ export function OwnerActions({ member }: { member: Membership }) {
   const offered: Step[] = ['signOut', member.suspended ? 'resume' : 'suspend', 'remove'];
   return (
     <>
-      {mayInherit(member) && <Button kind="outline" icon="key-outline" label={t('transfer')} onPress={() => setStep('transfer')} />}
+      {mayInherit(member) && (
+        <Button kind="outline" icon="key-outline" label={t('transfer')} onPress={() => setStep('transfer')} />
+      )}
       {offered.map((name) => (
-        <Button key={name} kind={name === 'remove' ? 'danger' : 'outline'} icon={steps[name].icon} label={t(`steps.${name}.label`)} onPress={() => setStep(name)} />
+        <Button
+          key={name}
+          kind={name === 'remove' ? 'danger' : 'outline'}
+          icon={steps[name].icon}
+          label={t(`steps.${name}.label`)}
+          onPress={() => setStep(name)}
+        />
       ))}
-      {step === 'transfer' ? <TransferSheet to={member} onClose={close} /> : step && <StepDialog member={member} step={step} onClose={close} />}
+      {step === 'transfer' ? (
+        <TransferSheet to={member} onClose={close} />
+      ) : (
+        step && <StepDialog member={member} step={step} onClose={close} />
+      )}
     </>
   );
 }

@@ -1,4 +1,12 @@
-import { grantableRights, languageOf, permissionTable, rightGroups, withBroughtRights, type Permission, type RightGroup } from '@backoffice/core';
+import {
+  grantableRights,
+  languageOf,
+  permissionTable,
+  rightGroups,
+  withBroughtRights,
+  type Permission,
+  type RightGroup,
+} from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow, Section } from '@/components/ui';
@@ -28,7 +36,11 @@ export function RightsField({ rights, onChange }: { rights: Permission[]; onChan
               key={right}
               many
               label={wordsOf(right)}
-              detail={neededBy(right).slice(0, 1).map((other) => t('comesWith', { right: wordsOf(other) }))[0]}
+              detail={
+                neededBy(right)
+                  .slice(0, 1)
+                  .map((other) => t('comesWith', { right: wordsOf(other) }))[0]
+              }
               selected={held.includes(right)}
               onPress={() => toggle(right)}
             />

@@ -10,6 +10,7 @@ import { useOpen, useParams } from '@/navigation/use-open';
 import { GrantFields } from '../components/grant-fields';
 import { InvitationSheet } from '../components/invitation-sheet';
 import { Rights } from '../components/rights';
+import { useRoles } from '../use-roles';
 import { useStoreNames } from '../wording';
 
 export function InviteScreen() {
@@ -22,7 +23,14 @@ export function InviteScreen() {
   const [invitation, setInvitation] = useState<Invitation>();
   const form = useSaveForm({
     schema: routes.invite.input,
-    values: { brandId, email: '', role, roleId, storeIds: storesToOffer(access, grantOf({ role, roleId }), storeId ? [storeId] : []), ...useParams<'Invite'>() },
+    values: {
+      brandId,
+      email: '',
+      role,
+      roleId,
+      storeIds: storesToOffer(access, grantOf({ role, roleId }), storeId ? [storeId] : []),
+      ...useParams<'Invite'>(),
+    },
     save: (valid, send) => send(routes.invite, valid),
     onSaved: (made) => setInvitation(made),
   });
@@ -31,7 +39,11 @@ export function InviteScreen() {
     <FormScreen form={form} title={t('invite')} submitLabel={t('invite')}>
       <Section>
         <FormText form={form} name="email" kind="email" label={t('common:email')} />
-        <GrantFields form={form} roles={offerable} asksPassword={needsPassword({ before: null, after: offer.role, ofSelf: false })} />
+        <GrantFields
+          form={form}
+          roles={offerable}
+          asksPassword={needsPassword({ before: null, after: offer.role, ofSelf: false })}
+        />
       </Section>
       <Section title={t('able')}>
         <Rights

@@ -1,4 +1,11 @@
-import { languageOf, permissionTable, routes, withBroughtRights, type NamedRole, type Permission } from '@backoffice/core';
+import {
+  languageOf,
+  permissionTable,
+  routes,
+  withBroughtRights,
+  type NamedRole,
+  type Permission,
+} from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton, FormScreen, FormSwitch, FormText, useField } from '@/components/form';
@@ -25,7 +32,9 @@ export function RoleFormScreen() {
     const list = (heading: string, these: Permission[], those: Permission[]) => {
       const others = withBroughtRights(those);
       const rights = withBroughtRights(these).filter((right) => !others.includes(right));
-      return rights.length > 0 ? `${heading}: ${rights.map((right) => permissionTable[right][languageOf(i18n.language)]).join('; ')}` : [];
+      return rights.length > 0
+        ? `${heading}: ${rights.map((right) => permissionTable[right][languageOf(i18n.language)]).join('; ')}`
+        : [];
     };
     return [list(t('gains'), after, before), list(t('loses'), before, after)].flat();
   }
@@ -33,7 +42,11 @@ export function RoleFormScreen() {
   async function whoIsAffected(saved: NamedRole, permissions: Permission[]): Promise<Question | false> {
     const changes = changesInWords(saved.permissions, permissions);
     if (changes.length === 0) return false;
-    const { items, nextCursor } = await call(routes.listMemberships, { brandId, roleId: saved.id, limit: MOST_HOLDERS_NAMED });
+    const { items, nextCursor } = await call(routes.listMemberships, {
+      brandId,
+      roleId: saved.id,
+      limit: MOST_HOLDERS_NAMED,
+    });
     const names = items.map(nameOf).join(', ') + (nextCursor ? '…' : '');
     return (
       items.length > 0 && {
@@ -57,7 +70,8 @@ export function RoleFormScreen() {
     }),
     describe: (theirs) => changesInWords(opened?.permissions, theirs?.permissions ?? []).join('. '),
     question: ({ permissions }) => role && whoIsAffected(role, permissions),
-    save: (valid, send, onlyChanged) => (role ? send(routes.updateRole, onlyChanged(valid)) : send(routes.createRole, valid)),
+    save: (valid, send, onlyChanged) =>
+      role ? send(routes.updateRole, onlyChanged(valid)) : send(routes.createRole, valid),
     done: t(role ? 'changeSaved' : 'common:saved'),
     onSaved: () => back(),
   });
@@ -67,7 +81,12 @@ export function RoleFormScreen() {
     <FormScreen form={form} isDeleted={isDeleted} title={role?.name ?? t('newRole')}>
       <Section>
         <FormText form={form} name="name" kind="name" label={t('common:name')} hint={t('everyRoleHas')} />
-        <FormSwitch form={form} name="managersMayInvite" label={t('managersMayInvite')} hint={t('managersMayInviteHint')} />
+        <FormSwitch
+          form={form}
+          name="managersMayInvite"
+          label={t('managersMayInvite')}
+          hint={t('managersMayInviteHint')}
+        />
       </Section>
       <RightsField rights={form.getValues('permissions')} onChange={rights.onChange} />
       {role && (

@@ -21,7 +21,9 @@ export function RolesScreen() {
         <RowCard
           lead={<IconCircle name="ribbon-outline" tone="green" />}
           title={role.name}
-          detail={withBroughtRights(role.permissions).map((right) => permissionTable[right][language]).join(' · ')}
+          detail={withBroughtRights(role.permissions)
+            .map((right) => permissionTable[right][language])
+            .join(' · ')}
           pills={role.managersMayInvite && <Pill tone="blue" label={t('managersMayInvite')} />}
           onPress={() => open('RoleForm', { role })}
         />
@@ -30,7 +32,11 @@ export function RolesScreen() {
       {isStarting && (
         <ChoiceSheet
           title={t('startFrom')}
-          options={roleTemplates.map((value) => ({ value, label: value.name[language], detail: value.about[language] }))}
+          options={roleTemplates.map((value) => ({
+            value,
+            label: value.name[language],
+            detail: value.about[language],
+          }))}
           isSelected={() => false}
           onPick={({ name, permissions, isBuiltIn }) => {
             setIsStarting(false);

@@ -13,7 +13,8 @@ export function PaymentSheet({ order, onClose }: { order: Order; onClose: () => 
   const form = useSaveForm({
     schema: routes.payOrder.input,
     values: { methodId: first && !second ? first.id : '', amountMinor: stillToPay(order) },
-    save: (payment, send) => send(routes.payOrder, { id: order.id, ...payment, expected: { paidMinor: order.paidMinor } }),
+    save: (payment, send) =>
+      send(routes.payOrder, { id: order.id, ...payment, expected: { paidMinor: order.paidMinor } }),
     done: t('paymentTaken'),
     onSaved: onClose,
   });

@@ -15,7 +15,12 @@ import { RefusalNotice } from './refusal-notice';
 function PickerRow({ product, count, onPress }: { product: Product; count: number; onPress: () => void }) {
   const { money, number } = useFormat();
   return (
-    <Tappable role="button" repeats={product.addonGroups.length === 0} onPress={onPress} className="flex-row items-center gap-3 px-5 py-2 active:bg-grey-tint">
+    <Tappable
+      role="button"
+      repeats={product.addonGroups.length === 0}
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-5 py-2 active:bg-grey-tint"
+    >
       <ProductPhoto url={product.photoUrl} side={48} />
       <View className="flex-1">
         <Text kind={count > 0 ? 'strong' : 'body'} numberOfLines={2}>

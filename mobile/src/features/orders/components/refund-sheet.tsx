@@ -18,7 +18,12 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
   const form = useSaveForm({
     schema: routes.refundOrder.input,
     values: {},
-    save: (refund, send) => send(routes.refundOrder, { id: order.id, ...refund, expected: { paidMinor: order.paidMinor, refundedMinor: order.refundedMinor } }),
+    save: (refund, send) =>
+      send(routes.refundOrder, {
+        id: order.id,
+        ...refund,
+        expected: { paidMinor: order.paidMinor, refundedMinor: order.refundedMinor },
+      }),
     done: t('refundDone'),
     onSaved: onClose,
   });

@@ -30,7 +30,8 @@ export function RecordSaleScreen() {
       employeeId: scope.membership.id,
       complete: true,
     },
-    save: (sale, send): Promise<FullOrder> => send(routes.createOrder, { ...sale, expectedTotalMinor: lines.totals?.totalMinor }),
+    save: (sale, send): Promise<FullOrder> =>
+      send(routes.createOrder, { ...sale, expectedTotalMinor: lines.totals?.totalMinor }),
     onRefused: ({ code }): unknown => code === 'total_changed' && lines.reprice(),
     done: t('saleDone'),
     onSaved: ({ id }) => replace('OrderDetail', { id }),

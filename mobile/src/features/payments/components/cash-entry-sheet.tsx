@@ -21,7 +21,11 @@ export function CashEntrySheet({ kind, onClose }: { kind: ManualKind; onClose: (
         amountMinor > held && {
           icon: 'warning-outline',
           title: t('overdrawTitle'),
-          detail: t('overdrawDetail', { held: money(held), amount: money(amountMinor), left: money(held - amountMinor) }),
+          detail: t('overdrawDetail', {
+            held: money(held),
+            amount: money(amountMinor),
+            left: money(held - amountMinor),
+          }),
           confirmLabel: t('common:saveAnyway'),
           cancelLabel: t('common:keepEditing'),
         }

@@ -34,7 +34,11 @@ export function PurchaseOrderFormScreen() {
     valuesOf: (saved) => ({
       storeId: saved?.storeId ?? scope.storeId ?? undefined,
       supplierId: saved?.supplierId,
-      lines: (saved?.lines ?? []).map(({ stockItemId, qtyOrdered, unitCostMinor }) => ({ stockItemId, qtyOrdered, unitCostMinor })),
+      lines: (saved?.lines ?? []).map(({ stockItemId, qtyOrdered, unitCostMinor }) => ({
+        stockItemId,
+        qtyOrdered,
+        unitCostMinor,
+      })),
     }),
     save: (valid, send, onlyChanged) =>
       order ? send(routes.updatePurchaseOrder, onlyChanged(valid)) : send(routes.createPurchaseOrder, valid),

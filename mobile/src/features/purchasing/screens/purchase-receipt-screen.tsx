@@ -1,4 +1,5 @@
 import { field, leftToReceive, routes, type PurchaseOrder } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FieldError, FormScreen } from '@/components/form';
@@ -30,7 +31,11 @@ export function PurchaseReceiptScreen() {
       lines: awaited.map((line) => ({ lineId: line.id, qty: leftToReceive(line), unitCostMinor: line.unitCostMinor })),
     },
     save: ({ lines }, send) =>
-      send(routes.receivePurchaseOrder, { id: order.id, lines: lines.filter(({ qty }) => qty > 0), expected: { lines: order.lines } }),
+      send(routes.receivePurchaseOrder, {
+        id: order.id,
+        lines: lines.filter(({ qty }) => qty > 0),
+        expected: { lines: order.lines },
+      }),
     onRefused: ({ current }) => current && setOrder(current as PurchaseOrder),
     fieldOf: (sentField, { lines }) =>
       sentField.replace(/\d+/, (at) => String(lines.flatMap(({ qty }, index) => (qty > 0 ? [index] : []))[Number(at)])),

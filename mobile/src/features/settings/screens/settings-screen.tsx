@@ -32,7 +32,9 @@ export function SettingsScreen() {
           {canOpen('CashDrawer') && (
             <LinkRow icon="cash-outline" tone="teal" label={t('payments:title')} onPress={() => open('CashDrawer')} />
           )}
-          {canOpen('Tills') && <LinkRow icon="calculator-outline" tone="green" label={t('tills:title')} onPress={() => open('Tills')} />}
+          {canOpen('Tills') && (
+            <LinkRow icon="calculator-outline" tone="green" label={t('tills:title')} onPress={() => open('Tills')} />
+          )}
           {canOpen('BrandDetails') && (
             <LinkRow
               icon="business-outline"

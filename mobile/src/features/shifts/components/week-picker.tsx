@@ -17,7 +17,8 @@ export function WeekPicker({ monday, detail, onChange }: Props) {
   return (
     <View className="rounded-2xl border border-line bg-card p-2">
       <View className="flex-row items-center gap-2">
-        <IconButton repeats
+        <IconButton
+          repeats
           kind="soft"
           icon="chevron-back"
           label={t('previousWeek')}
@@ -33,7 +34,8 @@ export function WeekPicker({ monday, detail, onChange }: Props) {
             </Text>
           ) : null}
         </View>
-        <IconButton repeats
+        <IconButton
+          repeats
           kind="soft"
           icon="chevron-forward"
           label={t('nextWeek')}

@@ -66,10 +66,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
     memberOptions.push({ value: shift.memberId, label: format.person(shift.memberName), detail: undefined });
 
   return (
-    <FormScreen
-      title={t(shift ? 'editShift' : 'newShift')}
-      form={form} isDeleted={isDeleted}
-    >
+    <FormScreen title={t(shift ? 'editShift' : 'newShift')} form={form} isDeleted={isDeleted}>
       <Section>
         {shift ? (
           <Fact label={common('store')} value={storeName(shift.storeId) ?? ''} />
@@ -108,7 +105,9 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
             title: t('deleteTitle'),
             detail: t('deleteDetail', { name: format.person(shift.memberName), day: format.date(shift.start) }),
           }}
-          remove={(send) => send(routes.deleteShift, { id: shift.id, expected: { memberId: shift.memberId, start: shift.start } })}
+          remove={(send) =>
+            send(routes.deleteShift, { id: shift.id, expected: { memberId: shift.memberId, start: shift.start } })
+          }
           done={t('deleted')}
           onDeleted={() => setIsDeleted(true)}
         />

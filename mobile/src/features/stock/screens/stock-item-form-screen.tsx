@@ -37,7 +37,9 @@ function StockItemForm({ item }: { item?: StockItem }) {
     }),
     together: [['unit', 'costPer']],
     save: (valid, send, onlyChanged): Promise<StockItem> =>
-      item ? send(routes.updateStockItem, onlyChanged({ ...valid, costPer })) : send(routes.createStockItem, { ...valid, costPer }),
+      item
+        ? send(routes.updateStockItem, onlyChanged({ ...valid, costPer }))
+        : send(routes.createStockItem, { ...valid, costPer }),
     done: common('saved'),
     onSaved: () => back(),
   });

@@ -16,7 +16,10 @@ function MethodActions({ method: { id, name, enabled, used }, onToggled, onDelet
   const { t } = useTranslation(['storeSettings', 'common']);
   const { run, isSaving } = useAction();
   const toggle = () =>
-    run((send) => send(routes.updatePaymentMethod, { id, enabled: !enabled }), { done: t('common:saved'), onSaved: onToggled });
+    run((send) => send(routes.updatePaymentMethod, { id, enabled: !enabled }), {
+      done: t('common:saved'),
+      onSaved: onToggled,
+    });
   return (
     <View className="gap-2">
       <View className="flex-row gap-3">

@@ -17,12 +17,18 @@ export function StepSheet({ storeId, steps, onClose }: { storeId: string; steps:
       orderFlow: orderStatus.transform((typed) => [...steps, stepNamed(typed), COMPLETED]).pipe(orderFlow),
     }),
     values: { orderFlow: '' },
-    save: (fields, send) => send(routes.updateStore, { id: storeId, ...fields, expected: { orderFlow: [...steps, COMPLETED] } }),
+    save: (fields, send) =>
+      send(routes.updateStore, { id: storeId, ...fields, expected: { orderFlow: [...steps, COMPLETED] } }),
     onSaved: onClose,
   });
   return (
     <FormSheet form={form} title={t('addStep')} onClose={onClose}>
-      <FormText form={form} name="orderFlow" label={t('common:name')} hint={[...steps, COMPLETED].map(statusName).join(' › ')} />
+      <FormText
+        form={form}
+        name="orderFlow"
+        label={t('common:name')}
+        hint={[...steps, COMPLETED].map(statusName).join(' › ')}
+      />
     </FormSheet>
   );
 }

@@ -20,7 +20,15 @@ function OrderFlow({ title, store }: StorePageProps) {
   async function change(next: string[]) {
     if (isBusy) return;
     setPending(next);
-    await run((send) => send(routes.updateStore, { id: store.id, orderFlow: [...next, COMPLETED], expected: { orderFlow: store.orderFlow } }), { done: t('common:saved') });
+    await run(
+      (send) =>
+        send(routes.updateStore, {
+          id: store.id,
+          orderFlow: [...next, COMPLETED],
+          expected: { orderFlow: store.orderFlow },
+        }),
+      { done: t('common:saved') },
+    );
     setPending(undefined);
   }
   const without = (step: string) => steps.filter((other) => other !== step);

@@ -7,7 +7,12 @@ import { shareText } from '@/utils/share-text';
 export function KeySheet({ till: { name, key }, onClose }: { till: KeyedTill; onClose: () => void }) {
   const { t } = useTranslation('tills');
   return (
-    <Sheet title={t('key')} opensSystemSheet onClose={onClose} footer={key && <Button icon="share-outline" label={t('share')} onPress={() => shareText(key)} />}>
+    <Sheet
+      title={t('key')}
+      opensSystemSheet
+      onClose={onClose}
+      footer={key && <Button icon="share-outline" label={t('share')} onPress={() => shareText(key)} />}
+    >
       {key ? (
         <>
           <Text tone="muted">{t('keyDetail', { name })}</Text>

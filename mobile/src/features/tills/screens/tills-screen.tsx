@@ -19,7 +19,8 @@ export function TillsScreen() {
   const [shown, setShown] = useState<Shown>();
   const close = () => setShown(undefined);
   const showKey = (till: KeyedTill) => setShown({ step: 'key', till });
-  const lastUseOf = ({ lastUsedAt }: Till) => (lastUsedAt ? t('lastUsed', { time: format.dateTime(lastUsedAt) }) : t('neverUsed'));
+  const lastUseOf = ({ lastUsedAt }: Till) =>
+    lastUsedAt ? t('lastUsed', { time: format.dateTime(lastUsedAt) }) : t('neverUsed');
   const add = { label: t('add'), onPress: () => setShown({ step: 'add' }) };
   return (
     <ListScreen
@@ -49,8 +50,15 @@ export function TillsScreen() {
       {shown?.step === 'open' && (
         <Sheet title={shown.till.name} onClose={close}>
           <Text tone="muted">{lastUseOf(shown.till)}</Text>
-          <Button kind="outline" icon="key-outline" label={t('rekey.label')} onPress={() => setShown({ ...shown, step: 'rekey' })} />
-          {!shown.till.revokedAt && <Button kind="danger" label={t('revoke.label')} onPress={() => setShown({ ...shown, step: 'revoke' })} />}
+          <Button
+            kind="outline"
+            icon="key-outline"
+            label={t('rekey.label')}
+            onPress={() => setShown({ ...shown, step: 'rekey' })}
+          />
+          {!shown.till.revokedAt && (
+            <Button kind="danger" label={t('revoke.label')} onPress={() => setShown({ ...shown, step: 'revoke' })} />
+          )}
         </Sheet>
       )}
       {(shown?.step === 'rekey' || shown?.step === 'revoke') && (
@@ -59,7 +67,9 @@ export function TillsScreen() {
           title={t(`${shown.step}.title`, { name: shown.till.name })}
           detail={t(`${shown.step}.detail`)}
           confirmLabel={t(`${shown.step}.label`)}
-          act={(send): Promise<KeyedTill> => send(shown.step === 'rekey' ? routes.rekeyTill : routes.revokeTill, { id: shown.till.id })}
+          act={(send): Promise<KeyedTill> =>
+            send(shown.step === 'rekey' ? routes.rekeyTill : routes.revokeTill, { id: shown.till.id })
+          }
           onDone={(till) => till.revokedAt ?? showKey(till)}
           onClose={close}
         />
