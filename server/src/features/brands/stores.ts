@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { isAnyOf, matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { hasChanges, nameKeyOf, notFound } from '../../db/rows';
+import { claimName } from '../../db/unique-names';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 
@@ -47,6 +48,7 @@ export const storeHandlers = [
   handle(routes.createStore, {
     async run(context, fields) {
       const { db, language } = context;
+      await claimName(context, 'stores', fields);
       const { id } = await db
         .insertInto('stores')
         .values({
@@ -67,6 +69,7 @@ export const storeHandlers = [
   }),
 
   handle(routes.updateStore, async (context, { id, ...changes }) => {
+    await claimName(context, 'stores', { id, name: changes.name });
     if (hasChanges(changes))
       await context.db
         .updateTable('stores')
