@@ -48,7 +48,10 @@ from cash_entries where kind in ('float', 'pay_out')
 union all
 select brand_id, store_id, case reason when 'count' then 'count_difference' else reason::text end, member_id, at,
   'stock_item', stock_item_id, null, delta, note
-from stock_movements where reason in ('count', 'waste', 'correction') and delta <> 0
+from stock_movements movement
+where delta <> 0 and (reason in ('waste', 'correction')
+  -- A count that starts an item's ledger is its opening level.
+  or reason = 'count' and seq > (select min(seq) from stock_movements where stock_item_id = movement.stock_item_id))
 union all
 select brand_id, null, 'point_adjustment', member_id, at, 'customer', customer_id, null, delta, ''
 from point_adjustments

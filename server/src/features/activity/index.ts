@@ -1,1 +1,1 @@
-export const activityHandlers = [];
+export { activityHandlers } from './listing';
