@@ -243,7 +243,7 @@ create table customers (
   name text not null,
   name_key text collate "C" not null,
   phone text,
-  phone_digits text,
+  phone_tail text collate "C",
   email text,
   search_key text collate "C" not null,
   notes text,
@@ -256,7 +256,7 @@ create table customers (
 );
 CREATE INDEX customers_brand_id_email_idx ON customers USING btree (brand_id, email);
 CREATE INDEX customers_brand_id_name_key_id_idx ON customers USING btree (brand_id, name_key, id);
-CREATE INDEX customers_brand_id_phone_digits_idx ON customers USING btree (brand_id, phone_digits);
+CREATE INDEX customers_brand_id_phone_tail_idx ON customers USING btree (brand_id, phone_tail);
 CREATE INDEX customers_search_key_idx ON customers USING gin (search_key gin_trgm_ops) WITH (fastupdate=off);
 alter table customers enable row level security;
 create policy scope on customers as permissive for all

@@ -49,6 +49,8 @@ const store = z.object({
   menuUrl: z.string(),
   orderFlow: z.array(z.string()),
   receiptFooter: z.string(),
+  /** Shut: it keeps its history, and takes no write. */
+  archived: z.boolean(),
   defaultTaxRatePct: protectedField('catalog.edit', z.number()),
 });
 export type Store = z.output<typeof store>;

@@ -43,7 +43,7 @@ export const name = line(limits.nameLength);
 export const note = text(limits.noteLength);
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const phone = line(40).refine(
-  (value) => (value.match(/\d/g)?.length ?? 0) >= 3,
+  (value) => (value.match(/\p{Nd}/gu)?.length ?? 0) >= 3,
   problem({ en: 'Enter a phone number', es: 'Escribe un número de teléfono' }),
 );
 export const searchText = text(200).optional();

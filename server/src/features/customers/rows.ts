@@ -1,5 +1,6 @@
 import { customerSearchWords, fold, phoneDigits } from '@backoffice/core';
 import type { BrandContext } from '../../http/context';
+import { phoneTail } from './phones';
 
 export interface Contact {
   name: string;
@@ -20,11 +21,10 @@ export const customerColumns = [
 
 /** The columns by which a customer is sorted, matched and searched. */
 export function keysOf({ name, phone, email }: Contact) {
-  const digits = phone ? phoneDigits(phone) : null;
   return {
     nameKey: fold(name),
-    phoneDigits: digits,
-    searchKey: customerSearchWords([name, email, digits].join(' ')).join(' '),
+    phoneTail: phone ? phoneTail(phone) : null,
+    searchKey: customerSearchWords([name, email, phoneDigits(phone ?? '')].join(' ')).join(' '),
   };
 }
 
