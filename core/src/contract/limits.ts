@@ -1,3 +1,5 @@
+export * from './quotas';
+
 export const limits = {
   jsonBytes: 1024 * 1024,
   photoBytes: 5 * 1024 * 1024,

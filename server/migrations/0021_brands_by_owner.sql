@@ -1,0 +1,1 @@
+create index on brands (owner_id);
