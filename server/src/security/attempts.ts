@@ -5,18 +5,24 @@ import type { Services } from '../services';
 
 export const attemptLimits = {
   wrongPassword: { limit: 10, minutes: 15 },
+  // Everyone on a shop's Wi-Fi shares one address.
+  failedSignIn: { limit: 100, minutes: 15 },
   signUp: { limit: 100, minutes: 60 },
   publicOrder: { limit: 30, minutes: 1 },
   resetMail: { limit: 5, minutes: 60 },
   resetTry: { limit: 100, minutes: 60 },
+  invitationFrom: { limit: 50, minutes: 1440 },
+  invitationTo: { limit: 5, minutes: 1440 },
+  invitationAtAll: { limit: 1000, minutes: 1440 },
 };
 type Kind = keyof typeof attemptLimits;
+export type Counter = [kind: Kind, who: string];
 
 const keyOf = ({ keys }: Services, kind: Kind, who: string) => keys.digest('attempt', `${kind} ${who}`);
 const tooMany = (kind: Kind) => new Refusal('too_many_requests', { details: attemptLimits[kind] });
 
-/** Counts one attempt, in the database so that every server process shares the count, and refuses past the limit. */
-export async function countAttempt(services: Services, kind: Kind, who: string): Promise<void> {
+/** Counts one attempt, in the database so that every server process shares the count. False past the limit. */
+export async function takeAttempt(services: Services, kind: Kind, who: string): Promise<boolean> {
   const now = services.now();
   const resetsAt = new Date(Date.parse(now) + attemptLimits[kind].minutes * 60_000).toISOString();
   const { count } = await asSystem(services.database, (db) =>
@@ -32,7 +38,12 @@ export async function countAttempt(services: Services, kind: Kind, who: string):
       .returning('count')
       .executeTakeFirstOrThrow(),
   );
-  if (count > attemptLimits[kind].limit) throw tooMany(kind);
+  return count <= attemptLimits[kind].limit;
+}
+
+/** Counts one attempt, and refuses past the limit. */
+export async function countAttempt(services: Services, kind: Kind, who: string): Promise<void> {
+  if (!(await takeAttempt(services, kind, who))) throw tooMany(kind);
 }
 
 export async function refuseIfSpent(services: Services, kind: Kind, who: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { CODE_TRIES, Refusal, routes, fillWording, type Language } from '@backoffice/core';
+import type { Db } from '../../db/query-builder';
 import { asSystem } from '../../db/system';
 import { handlePublic, handleSignedIn } from '../../http/handlers';
 import { countAttempt } from '../../security/attempts';
@@ -6,6 +7,7 @@ import { isCode, makeCode } from '../../security/codes';
 import { confirmPassword, hashPassword } from '../../security/passwords';
 import type { Services } from '../../services';
 import { daysAfter } from './expiry';
+import { writeAccount } from './writes';
 
 const subject = { en: 'Your password reset code', es: 'Tu código para restablecer la contraseña' };
 const body = {
@@ -32,21 +34,46 @@ export function issueResetCode(
   });
 }
 
+/** Counts one try at an account's reset code, and answers with the reset if the code is right. */
+async function tryResetCode({ database, keys, now }: Services, email: string, code: string) {
+  const reset = await asSystem(database, (db) =>
+    db
+      .updateTable('passwordResets')
+      .set((column) => ({ wrongTries: column('wrongTries', '+', 1) }))
+      .where('userId', '=', db.selectFrom('users').select('id').where('email', '=', email))
+      .where('wrongTries', '<', CODE_TRIES)
+      .where('expiresAt', '>', now())
+      .returning(['userId', 'codeHash'])
+      .executeTakeFirst(),
+  );
+  return reset && isCode(keys, code, reset.codeHash) ? reset : undefined;
+}
+
+const setPassword = (db: Db, userId: string, passwordHash: string) =>
+  db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+
+const wrongCode = () => new Refusal('wrong_reset_code', { field: 'code' });
+
+// The repeat of a saved write brings a password or a code that is no longer right, so each is refused only in `run`.
 export const passwordHandlers = [
-  handleSignedIn(routes.changePassword, async ({ services, caller }, { password, newPassword }) => {
-    await confirmPassword(services, caller.userId, password);
-    const passwordHash = await hashPassword(newPassword);
-    await asSystem(services.database, async (db) => {
-      await db.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
-      // A reset may have ended this sign-in while the password was being checked.
-      await db
-        .selectFrom('signIns')
-        .select('id')
-        .where('id', '=', caller.signInId)
-        .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
-      await db.deleteFrom('signIns').where('userId', '=', caller.userId).where('id', '!=', caller.signInId).execute();
-      await db.deleteFrom('passwordResets').where('userId', '=', caller.userId).execute();
-    });
+  handleSignedIn(routes.changePassword, async (request, { password, newPassword }) => {
+    const { userId, signInId } = request.caller;
+    const refusal = await confirmPassword(request.services, userId, password).catch((error: Error) => error);
+    const passwordHash = refusal ? undefined : await hashPassword(newPassword);
+    await writeAccount(request, (db) => ({
+      async run() {
+        if (!passwordHash) throw refusal;
+        await setPassword(db, userId, passwordHash);
+        // A reset may have ended this sign-in while the password was being checked.
+        await db
+          .selectFrom('signIns')
+          .select('id')
+          .where('id', '=', signInId)
+          .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
+        await db.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', signInId).execute();
+        await db.deleteFrom('passwordResets').where('userId', '=', userId).execute();
+      },
+    }));
   }),
 
   handlePublic(routes.forgotPassword, async ({ services }, { email }) => {
@@ -59,24 +86,22 @@ export const passwordHandlers = [
       void services.mailer({ to: email, subject: subject[reset.locale], text: fillWording(body, reset.locale, reset) });
   }),
 
-  handlePublic(routes.resetPassword, async ({ services, address }, { email, code, newPassword }) => {
-    await countAttempt(services, 'resetTry', address);
+  handlePublic(routes.resetPassword, async (request, { email, code, newPassword }) => {
+    await countAttempt(request.services, 'resetTry', request.address);
     const passwordHash = await hashPassword(newPassword);
-    const isReset = await asSystem(services.database, async (db) => {
-      const reset = await db
-        .updateTable('passwordResets')
-        .set((column) => ({ wrongTries: column('wrongTries', '+', 1) }))
-        .where('userId', '=', db.selectFrom('users').select('id').where('email', '=', email))
-        .where('wrongTries', '<', CODE_TRIES)
-        .where('expiresAt', '>', services.now())
-        .returning(['userId', 'codeHash'])
-        .executeTakeFirst();
-      if (!reset || !isCode(services.keys, code, reset.codeHash)) return false;
-      await db.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
-      await db.deleteFrom('signIns').where('userId', '=', reset.userId).execute();
-      await db.deleteFrom('passwordResets').where('userId', '=', reset.userId).execute();
-      return true;
-    });
-    if (!isReset) throw new Refusal('wrong_reset_code', { field: 'code' });
+    const reset = await tryResetCode(request.services, email, code);
+    await writeAccount({ ...request, email }, (db) => ({
+      async run() {
+        if (!reset) throw wrongCode();
+        await setPassword(db, reset.userId, passwordHash);
+        // Another request may have used or replaced the code since it was tried.
+        await db
+          .deleteFrom('passwordResets')
+          .where((where) => where.and(reset))
+          .returning('userId')
+          .executeTakeFirstOrThrow(wrongCode);
+        await db.deleteFrom('signIns').where('userId', '=', reset.userId).execute();
+      },
+    }));
   }),
 ];
