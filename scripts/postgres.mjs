@@ -43,6 +43,8 @@ export async function startPostgres(roles = READY_ROLES) {
   for (const statement of [...roles, 'create database backoffice owner backoffice']) administer(statement);
   return {
     url: `postgres://backoffice@127.0.0.1:${port}/backoffice`,
+    folder,
+    user,
     administer,
     start,
     stop,

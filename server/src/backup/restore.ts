@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { Database } from '../db/database';
 import { appliedMigrations, applyMigrations, BEGIN_SCHEMA_CHANGE } from '../db/migrate';
 import { knownMigrations } from '../db/migration-files';
-import { transact } from '../db/transaction';
+import { transactWithoutDeadline } from '../db/transaction';
 import { readForeignKeys, readTables, type Table } from './catalog';
 import type { Backup } from './file';
 import type { Batch } from './format';
@@ -59,7 +59,7 @@ export async function loadInBulk(client: pg.ClientBase, load: (tables: Table[]) 
 export async function restore(database: Database, backup: Backup, { replace }: { replace: boolean }): Promise<void> {
   const known = await knownMigrations();
   const ofBackup = known.filter(({ name }) => backup.migrations.includes(name));
-  await transact(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
+  await transactWithoutDeadline(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
     await clearDatabase(client, replace);
     await applyMigrations(client, ofBackup);
     // Only a year can come first, so that no date is guessed at.

@@ -5,7 +5,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { createGzip } from 'node:zlib';
 import type { Database } from '../db/database';
 import { appliedMigrations } from '../db/migrate';
-import { transact } from '../db/transaction';
+import { transactWithoutDeadline } from '../db/transaction';
 import { readTables } from './catalog';
 import { FORMAT, VERSION, type Batch, type Entry, type BackupPreamble } from './format';
 
@@ -20,7 +20,7 @@ const lineOf = (content: BackupPreamble | Entry) => `${JSON.stringify(content)}\
  */
 function takeSnapshot(database: Database) {
   const prefix = `backup_${randomBytes(8).toString('hex')}`;
-  return transact(database, BEGIN_SNAPSHOT, async ({ client }) => {
+  return transactWithoutDeadline(database, BEGIN_SNAPSHOT, async ({ client }) => {
     const migrations = (await appliedMigrations(client)).map(({ name }) => name);
     const cursors = (await readTables(client)).map((table, index) => ({
       name: `${prefix}_${index}`,
@@ -40,7 +40,9 @@ export async function writeBackup(database: Database, destination: Writable): Pr
   const { migrations, cursors } = await takeSnapshot(database);
   // Not pool.query, which discards its connection after an error.
   const run = <Row extends unknown[]>(text: string) =>
-    transact(database, 'begin read only', ({ client }) => client.query<Row>({ text, rowMode: 'array', types: asText }));
+    transactWithoutDeadline(database, 'begin read only', ({ client }) =>
+      client.query<Row>({ text, rowMode: 'array', types: asText }),
+    );
 
   async function* lines() {
     yield lineOf({ format: FORMAT, version: VERSION, createdAt, migrations });

@@ -1,10 +1,16 @@
 import pg from 'pg';
 import type { Config } from '../config';
+import { ANSWER_TIMEOUT_MS, STATEMENT_TIMEOUT_MS, timed } from './deadline';
+import { watchDisk, type DiskWatch } from './disk-watch';
+import { survivingLostConnections } from './errors';
 import { QUERY_SETTINGS } from './settings';
 import './value-types';
 
 export interface Database {
-  pool: pg.Pool;
+  readonly pool: pg.Pool;
+  /** How long to wait for each statement. The embedded database runs in this thread, so it cannot stall alone. */
+  answerTimeoutMs?: number;
+  disk?: DiskWatch;
   /** Vacuums and checkpoints, where the database does not do so itself. */
   maintain?: () => Promise<void>;
   close: () => Promise<void>;
@@ -18,31 +24,39 @@ const SESSION_SETTINGS = [
   'datestyle=ISO',
   'jit=off',
   // Frees the locks of a server that froze or lost its network inside a transaction.
-  'idle_in_transaction_session_timeout=60s',
+  'idle_in_transaction_session_timeout=60000',
 ];
 
-const poolShapes = {
-  server: { max: 10, application_name: SERVER_APPLICATION_NAME },
+const TRIAL_WRITE = `create temp table trial on commit drop as select repeat(' ', 1000) from generate_series(1, 2000)`;
+
+const users = {
+  server: { max: 10, name: SERVER_APPLICATION_NAME, statementTimeoutMs: STATEMENT_TIMEOUT_MS },
   // One session, as on the embedded database, since a backup's cursors outlive their transaction.
-  command: { max: 1, application_name: 'backoffice command' },
+  command: { max: 1, name: 'backoffice command', statementTimeoutMs: 0 },
 };
-type User = keyof typeof poolShapes;
+type User = keyof typeof users;
 
 export function connectToPostgres(connectionString: string, user: User = 'server'): Database {
+  const { max, name, statementTimeoutMs } = users[user];
+  const settings = [...SESSION_SETTINGS, `statement_timeout=${statementTimeoutMs}`, `application_name='${name}'`];
   const pool = new pg.Pool({
     connectionString,
-    ...poolShapes[user],
+    max,
     min: 1,
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    // Not as start-up options, which PgBouncer refuses and an address's own `options` would replace.
+    onConnect: (client) =>
+      client.query(timed(settings.map((setting) => `set ${setting}`).join(';'), ANSWER_TIMEOUT_MS)),
   });
-  // A lost connection fails its query, which is where it is handled. Unheard, these events would end the process.
-  const ignore = () => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return { pool, close: () => pool.end() };
+  return {
+    pool: survivingLostConnections(pool),
+    answerTimeoutMs: ANSWER_TIMEOUT_MS,
+    disk: watchDisk(() => pool.query(timed(TRIAL_WRITE, ANSWER_TIMEOUT_MS))),
+    close: () => pool.end(),
+  };
 }
 
 export async function openDatabase(config: Config, user: User = 'server'): Promise<Database> {

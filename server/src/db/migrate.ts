@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { Database } from './database';
 import { knownMigrations, type Migration } from './migration-files';
-import { transact } from './transaction';
+import { transactWithoutDeadline } from './transaction';
 
 // Roles belong to the cluster, not the database, so this runs at every start. An operator may have made it already.
 const ENSURE_REQUEST_ROLE = `
@@ -62,5 +62,5 @@ export async function applyMigrations(client: pg.ClientBase, wanted: Migration[]
 /** Applies what is missing, all or nothing. */
 export async function migrate(database: Database): Promise<void> {
   const known = await knownMigrations();
-  await transact(database, BEGIN_SCHEMA_CHANGE, ({ client }) => applyMigrations(client, known));
+  await transactWithoutDeadline(database, BEGIN_SCHEMA_CHANGE, ({ client }) => applyMigrations(client, known));
 }

@@ -1,12 +1,13 @@
 import {
+  CompiledQuery,
   Kysely,
   PostgresAdapter,
   PostgresIntrospector,
-  type CompiledQuery,
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
 import type pg from 'pg';
+import { LIFT_STATEMENT_TIMEOUT, timed } from './deadline';
 import { camelCaseRows, SnakeCaseCompiler } from './names';
 import type { DB } from './tables';
 
@@ -20,6 +21,9 @@ export async function inOneTrip<Result>(first: Promise<unknown>, second: Promise
   await first;
   return second;
 }
+
+/** Lets the rest of a request's statements take any time. Only for one that must go through a whole history. */
+export const liftDeadline = (db: Db): Promise<unknown> => db.executeQuery(CompiledQuery.raw(LIFT_STATEMENT_TIMEOUT));
 
 const MOST_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map<string, string>();
@@ -38,14 +42,15 @@ const unsupported = () => {
   throw new Error('A request has exactly one transaction and no streams');
 };
 
-export function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db {
+export function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean, timeoutMs: number | undefined): Db {
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       // After its transaction the connection is someone else's, with their scope.
       if (!isOpen()) throw new Error('This transaction has ended');
+      if (sql === LIFT_STATEMENT_TIMEOUT) timeoutMs = undefined;
       const result = await client.query({
+        ...timed(sql, timeoutMs),
         name: statementName(sql),
-        text: sql,
         values: [...parameters],
         rowMode: 'array',
       });

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../test/support/server';
-import { openInMemory } from './embedded';
-import { inOneTrip } from './query-builder';
+import { openMigratedInMemory } from '../../tools/prepared-database';
+import { inOneTrip } from './one-trip';
 import { asSystem, readAsSystem } from './system';
 import { read } from './transaction';
 
@@ -35,18 +35,38 @@ test('a read ends though no request follows it', async () => {
 });
 
 test('the embedded database closes straight after a read', async () => {
-  const embedded = await openInMemory();
+  const embedded = await openMigratedInMemory();
   await read(embedded, 'select', () => Promise.resolve());
   await embedded.close();
   expect(embedded.pool.ended).toBe(true);
 });
 
+const step =
+  (text) =>
+  ({ db }) =>
+    sql.raw(text).execute(db);
+const both = (first, second) => asSystem(database, (db) => inOneTrip({ db }, first, second));
+
 test('statements sent in one trip run in order, and fail with the first one’s error', async () => {
-  const both = (first, second) =>
-    asSystem(database, (db) => inOneTrip(sql.raw(first).execute(db), sql.raw(second).execute(db)));
-  const { rows } = await both(`set local app.mark = 'first'`, `select current_setting('app.mark') as mark`);
-  expect(rows).toEqual([{ mark: 'first' }]);
-  await expect(both('select 1 / 0', 'select 1')).rejects.toThrow('division by zero');
+  const mark = sql`set_config('app.mark', 'first', true)`.as('mark');
+  const seen = sql`current_setting('app.mark', true)`.as('mark');
+  const asText =
+    (value) =>
+    async ({ db }) =>
+      (await sql`select ${value}`.execute(db)).rows;
+  const built =
+    (value) =>
+    ({ db }) =>
+      db.selectNoFrom(value).execute();
+  for (const first of [asText, built]) {
+    for (const second of [asText, built]) expect(await both(first(mark), second(seen))).toEqual([{ mark: 'first' }]);
+  }
+  await expect(both(step('select 1 / 0'), step('select 1'))).rejects.toThrow('division by zero');
+});
+
+test('a first step that could be overtaken fails', async () => {
+  const twoStatements = (context) => step('select 1')(context).then(() => step('select 2')(context));
+  await expect(both(twoStatements, step('select 3'))).rejects.toThrow('after an await');
 });
 
 test.each(['00.000', '00.500', '07.120', '59.999'])(

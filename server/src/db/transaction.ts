@@ -1,7 +1,8 @@
 import type pg from 'pg';
-import { endRead, releaseAfterRead, takeConnection, unavailable } from './connections';
+import { borrowConnection } from './connections';
 import type { Database } from './database';
-import { isDeadlock } from './errors';
+import { LIFT_STATEMENT_TIMEOUT, timed } from './deadline';
+import { isDeadlock, isTimeout, storageFull, unavailable } from './errors';
 import { queryBuilderOn, type Db } from './query-builder';
 
 interface Transaction<Row> {
@@ -14,36 +15,35 @@ export type Work<Row, Result> = (transaction: Transaction<Row>) => Promise<Resul
 
 const DEADLOCK_RETRIES = 3;
 
-async function commit(client: pg.PoolClient): Promise<void> {
-  const { command } = await client.query('commit');
-  if (command !== 'COMMIT') throw new Error('A failed query was ignored, so the transaction was rolled back');
-}
-
 async function attempt<Row, Result>(
-  { pool }: Database,
+  database: Database,
   { opening, isRead = false }: { opening?: string; isRead?: boolean },
   work: Work<Row, Result>,
 ): Promise<Result> {
-  const { client, isInRead } = await takeConnection(pool);
+  const { answerTimeoutMs, disk } = database;
+  const loan = await borrowConnection(database, opening).catch((refusal: Error) => {
+    throw disk?.isCauseOf(refusal.cause) ? storageFull(refusal.cause) : refusal;
+  });
+  const { client } = loan;
   let open = true;
   try {
-    if (isInRead && !opening) endRead(client);
-    const begun = opening ? await client.query(isInRead ? `commit; ${opening}` : opening) : [];
-    const opened = [begun].flat().at(-1)?.rows[0] as Row | undefined;
-    const result = await work({ db: queryBuilderOn(client, () => open), client, opened });
+    const opened = (await loan.opened)?.rows[0] as Row | undefined;
+    const result = await work({ db: queryBuilderOn(client, () => open, answerTimeoutMs), client, opened });
     open = false;
-    if (opening && !isRead) await commit(client);
-    if (isRead) releaseAfterRead(pool, client);
+    if (opening && !isRead && (await client.query(timed('commit', answerTimeoutMs))).command !== 'COMMIT')
+      throw new Error('A failed query was ignored, so the transaction was rolled back');
+    if (isRead) loan.releaseAfterRead();
     else client.release();
     return result;
   } catch (error) {
     open = false;
-    const lost = await client.query('rollback').then(
+    const lost = await client.query(timed('rollback', answerTimeoutMs)).then(
       () => false,
       () => true,
     );
     client.release(lost);
-    throw lost ? unavailable(error) : error;
+    if (disk?.isCauseOf(error)) throw storageFull(error);
+    throw lost || isTimeout(error) ? unavailable(error) : error;
   }
 }
 
@@ -61,6 +61,14 @@ export async function transact<Row, Result>(
     }
   }
 }
+
+/** Like `transact`, for a migration, a backup or a job, whose statements take as long as the data needs. */
+export const transactWithoutDeadline = <Row, Result>(
+  database: Database,
+  opening: string,
+  work: Work<Row, Result>,
+): Promise<Result> =>
+  transact({ ...database, answerTimeoutMs: undefined }, `${LIFT_STATEMENT_TIMEOUT}; ${opening}`, work);
 
 /** Runs `work` in a transaction that only reads, and reads one consistent moment. `first` goes with its beginning. */
 export const read = <Row, Result>(database: Database, first: string, work: Work<Row, Result>): Promise<Result> =>

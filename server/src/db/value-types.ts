@@ -10,7 +10,5 @@ const toIso = (instant: string): string =>
 pg.types.setTypeParser(INT8, Number);
 pg.types.setTypeParser(NUMERIC, Number);
 pg.types.setTypeParser(DATE, (day) => day);
-// Sessions are in UTC unless DATABASE_URL has options of its own.
-pg.types.setTypeParser(TIMESTAMPTZ, (instant) =>
-  instant.endsWith('+00') ? toIso(instant) : new Date(instant).toISOString(),
-);
+// Every session is in UTC.
+pg.types.setTypeParser(TIMESTAMPTZ, toIso);

@@ -10,13 +10,16 @@ export interface Keys {
 
 async function storedSecret(database: Database): Promise<string> {
   return asSystem(database, async (db) => {
-    await db
-      .insertInto('secrets')
-      .values({ name: 'signing', value: randomBytes(32).toString('base64url') })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    return (await db.selectFrom('secrets').select('value').where('name', '=', 'signing').executeTakeFirstOrThrow())
-      .value;
+    const secret = db.selectFrom('secrets').select('value').where('name', '=', 'signing');
+    // Writes only at the first start, so that a server whose disk is full still starts.
+    if (!(await secret.executeTakeFirst())) {
+      await db
+        .insertInto('secrets')
+        .values({ name: 'signing', value: randomBytes(32).toString('base64url') })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+    return (await secret.executeTakeFirstOrThrow()).value;
   });
 }
 

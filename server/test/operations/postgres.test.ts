@@ -1,18 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { startPostgres } from '../../../scripts/postgres.mjs';
+import { describe, expect, test, vi } from 'vitest';
 import { PASSWORD, refused, signUp, visitor } from '../support/people';
 import { postgresUrl } from '../support/server';
-import { buildRelease, failedWith, postgres, withSql } from './processes';
+import { buildRelease, failedWith, postgres, privatePostgres, withSql } from './processes';
 import { openShop, photoFrom, through } from './shop';
 
 const release = await buildRelease();
-
-async function privatePostgres(setUp) {
-  const cluster = await startPostgres(setUp);
-  onTestFinished(cluster.remove);
-  return { cluster, settings: { DATABASE_URL: cluster.url } };
-}
 
 describe.runIf(postgresUrl)('on PostgreSQL', () => {
   test('two servers that start together act as one', async () => {

@@ -5,8 +5,9 @@ import { rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, afterEach, onTestFinished } from 'vitest';
 import { bundleServer } from '../../../scripts/bundle-server.mjs';
+import { startPostgres } from '../../../scripts/postgres.mjs';
 import { root } from '../../../scripts/run.mjs';
 import { openDatabase } from '../../src/db/database';
 import { migrate } from '../../src/db/migrate';
@@ -44,6 +45,13 @@ export async function embedded({ migrated = true, DATA_DIR = unusedFolder().DATA
 }
 export const postgres = async (options) => ({ DATABASE_URL: await createPostgresDatabase(options) });
 
+/** A PostgreSQL for one test alone, which may stop it or change its settings. */
+export async function privatePostgres(roles) {
+  const cluster = await startPostgres(roles);
+  onTestFinished(cluster.remove);
+  return { cluster, settings: { DATABASE_URL: cluster.url } };
+}
+
 /** The kind that this run of the suite is about. */
 export const newDatabase = postgresUrl ? postgres : embedded;
 
@@ -80,6 +88,7 @@ export async function buildRelease() {
     });
     const child = {
       output: '',
+      pid: spawned.pid,
       stdout: spawned.stdout,
       ended: once(spawned, 'close').then(([status]) => {
         running.delete(child);
