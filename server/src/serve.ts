@@ -7,6 +7,7 @@ import { buildServer, type Server } from './http/app';
 import { startJobs } from './jobs';
 
 const GRACE_MS = 10_000;
+const LONGEST_STOP_MS = 30_000;
 
 async function listen(app: FastifyInstance, { port, host }: Config): Promise<void> {
   const notThisMachine = `HOST ${host} is not an address of this machine.`;
@@ -30,10 +31,12 @@ async function finishRequests(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
+// Read before the database opens, since the signal may come while it does.
+const shell = process.ppid;
+
 /** npm passes SIGTERM only to the shell that it runs the server in, and Debian's shell ends without passing it on. */
 function stopWithNpm(): void {
-  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
-  const shell = process.ppid;
+  if (!['start', 'demo', 'phone', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
   setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 200).unref();
 }
 
@@ -56,6 +59,8 @@ export async function serve(config: Config): Promise<Server> {
   const stopJobs = startJobs(server);
 
   const stop = async () => {
+    // A stalled database would hold a job, and its own goodbye, for ever. Whatever is unfinished is rolled back.
+    setTimeout(() => process.exit(1), LONGEST_STOP_MS).unref();
     await Promise.all([finishRequests(server.app), stopCommands?.(), stopJobs()]);
     await database.close();
   };

@@ -6,6 +6,7 @@ import { restore } from '../backup/restore';
 import { readConfig, type Config } from '../config';
 import { isLoopback } from '../http/network';
 import { serve } from '../serve';
+import type { AccountTask } from './operator';
 import { withOperator, withStoppedDatabase } from './reach';
 
 const HELP = `Usage: backoffice [command]
@@ -14,6 +15,8 @@ const HELP = `Usage: backoffice [command]
   backup FILE               Write all data and photos to FILE. The server may be running
   restore FILE [--replace]  Load a backup, with the server stopped. --replace erases the present data
   reset-password EMAIL      Print a code with which that person chooses a new password
+  remove-account EMAIL      Erase an account now, with the brands that have no other member
+    [--with-brands]         Also erase the brands that it would leave without an owner
   help                      Show this
 
 Settings are environment variables, and none is required:
@@ -26,13 +29,23 @@ Settings are environment variables, and none is required:
   TRUST_PROXY               Behind an HTTPS proxy: true, the number of proxies, or their addresses
   SMTP_URL, MAIL_FROM       To mail invitations and reset codes
   JWT_SECRET                Signs tokens, in place of the key made at first start
-  RATE_LIMIT_PER_MINUTE     Requests for each person (6000; 0 for no limit)`;
+  RATE_LIMIT_PER_MINUTE     Requests for each person (6000; 0 for no limit)
+  ONLY_OWNERS_ADD_BRANDS    true: once a brand exists, only its owners may make another`;
 
 interface Command {
   operand?: 'FILE' | 'EMAIL';
   /** Answers with what to print. */
-  run: (config: Config, operand: string, options: { replace?: boolean }) => Promise<string>;
+  run: (config: Config, operand: string, options: { replace?: boolean; 'with-brands'?: boolean }) => Promise<string>;
 }
+
+const accountCommand = (task: AccountTask['task']): Command => ({
+  operand: 'EMAIL',
+  run(config, typed, options) {
+    const email = routes.forgotPassword.input.safeParse({ email: typed }).data?.email;
+    if (!email) throw new Error(`${typed} is not an email address.`);
+    return withOperator(config, (operator) => operator.onAccount({ task, email, withBrands: options['with-brands'] }));
+  },
+});
 
 const commands: Record<string, Command> = {
   serve: {
@@ -59,23 +72,19 @@ const commands: Record<string, Command> = {
         return `Restored the backup of ${backup.createdAt}`;
       }),
   },
-  'reset-password': {
-    operand: 'EMAIL',
-    async run(config, typed) {
-      const address = routes.forgotPassword.input.safeParse({ email: typed }).data?.email;
-      if (!address) throw new Error(`${typed} is not an email address.`);
-      const code = await withOperator(config, (operator) => operator.resetCode(address));
-      if (!code) throw new Error(`No account has the address ${address}.`);
-      return `Reset code for ${address}: ${code}\nIt works once, within an hour, under "Forgot password" in the app.`;
-    },
-  },
+  'reset-password': accountCommand('resetPassword'),
+  'remove-account': accountCommand('remove'),
 };
 
 export async function runCommand(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { help: { type: 'boolean', short: 'h' }, replace: { type: 'boolean' } },
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      replace: { type: 'boolean' },
+      'with-brands': { type: 'boolean' },
+    },
   });
   const [name = 'serve', ...operands] = positionals;
   if (values.help || name === 'help') return console.log(HELP);

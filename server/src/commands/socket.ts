@@ -3,10 +3,10 @@ import { mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
+import { json, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { Server } from '../http/app';
-import { operatorOn, type Operator } from './operator';
+import { operatorOn, type AccountTask, type Operator } from './operator';
 
 const LONGEST_SOCKET_PATH = 100;
 
@@ -28,8 +28,12 @@ async function withSocketPath<Result>(dataDir: string, use: (path: string) => Pr
 
 async function answer(operator: Operator, command: IncomingMessage, reply: ServerResponse): Promise<void> {
   if (command.url === '/backup') await operator.backup(reply);
-  else if (command.url === '/reset-code') reply.end(await operator.resetCode(await text(command)));
-  else reply.destroy();
+  else if (command.url === '/account') {
+    await operator.onAccount((await json(command)) as AccountTask).then(
+      (outcome) => reply.end(outcome),
+      (error: Error) => reply.writeHead(409).end(error.message),
+    );
+  } else reply.destroy();
 }
 
 /** Lets commands reach the embedded database while this server holds its lock. Returns the function that stops it. */
@@ -68,6 +72,10 @@ export function operatorThroughSocket(dataDir: string): Operator {
     });
   return {
     backup: async (destination) => pipeline(await send('/backup'), destination),
-    resetCode: async (email) => (await text(await send('/reset-code', email))) || undefined,
+    async onAccount(task) {
+      const reply = await send('/account', JSON.stringify(task));
+      if (reply.statusCode !== 200) throw new Error(await text(reply));
+      return text(reply);
+    },
   };
 }

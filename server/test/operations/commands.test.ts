@@ -1,9 +1,12 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { expect, test, vi } from 'vitest';
-import { PASSWORD, signUp, visitor } from '../support/people';
+import { expect, onTestFailed, test, vi } from 'vitest';
+import { root } from '../../../scripts/run.mjs';
+import { postgresUrl } from '../support/databases';
+import { createBusiness, PASSWORD, signUp, visitor } from '../support/people';
 import { buildRelease, contentOf, embedded, failedWith, newDatabase, scratchFolder, unusedFolder } from './processes';
 import { through } from './shop';
 
@@ -48,6 +51,60 @@ test('reset-password works with the server running, in a deep folder, and with i
   const code = await issueCode();
   server = await release.start(settings);
   await resetTo('while it is stopped', code);
+});
+
+test('remove-account erases a person at once, and a brand with other members only when told to', async () => {
+  const settings = await newDatabase();
+  let server = await release.start(settings);
+  const [cafe, strangers] = [await createBusiness(server), await createBusiness(server, { name: 'Spam' })];
+  await cafe.staff.call('createBrand', { name: 'Sideline', currency: 'USD', timezone: 'UTC' });
+  const remove = (...words) => release.run(settings, 'remove-account', ...words);
+
+  expect(await remove('no@example.com')).toEqual(failedWith('No account has'));
+  expect(await remove(cafe.staff.email.toUpperCase())).toEqual({
+    status: 0,
+    output: `Removed ${cafe.staff.email}\nErased the brand "Sideline"\n`,
+  });
+  expect((await cafe.staff.attempt('getMe', {})).status).toBe(401);
+  expect(await cafe.owner.call('getMembership', { id: cafe.staff.memberId })).toMatchObject({ status: 'removed' });
+
+  expect(await remove(strangers.owner.email)).toEqual(failedWith('members of "Spam" without an owner'));
+  expect((await strangers.owner.attempt('createStore', { brandId: strangers.brandId, name: 'C' })).status).toBe(201);
+  await server.stop();
+  expect((await remove(strangers.owner.email, '--with-brands')).output).toContain('Erased the brand "Spam"');
+  const stored = JSON.stringify(await contentOf(settings));
+  for (const trace of [strangers.brandId, strangers.owner.email, cafe.staff.email]) expect(stored).not.toContain(trace);
+
+  server = await release.start(settings);
+  expect((await through(server, strangers.manager).call('getMe', {})).memberships).toEqual([]);
+  expect((await through(server, cafe.owner).call('listStores', { brandId: cafe.brandId })).items).toHaveLength(2);
+});
+
+test.runIf(!postgresUrl)('SIGTERM to `npm run demo` stops it', async () => {
+  // The real script and demo in a folder of their own, with nothing to install or build.
+  const clone = scratchFolder();
+  for (const path of ['package.json', 'server/demo']) cpSync(join(root, path), join(clone, path), { recursive: true });
+  for (const path of ['node_modules', 'server/src', 'server/tools']) symlinkSync(join(root, path), join(clone, path));
+  mkdirSync(join(clone, 'scripts'));
+  await embedded({ DATA_DIR: join(clone, 'demo-data') });
+  for (const path of ['scripts/install.mjs', 'scripts/build.mjs', 'demo-data/seeded'])
+    writeFileSync(join(clone, path), '');
+
+  const npm = spawn('npm', ['run', 'demo'], {
+    cwd: clone,
+    env: { PATH: process.env.PATH, PORT: '0', npm_config_update_notifier: 'false' },
+    detached: true,
+  });
+  let output = '';
+  npm.stdout.on('data', (text) => (output += text));
+  onTestFailed(() => process.kill(-npm.pid, 'SIGKILL'));
+  const [origin] = await vi.waitUntil(() => /http:\S+/.exec(output), 100_000);
+  expect((await fetch(`${origin}/health`)).status).toBe(200);
+
+  npm.kill('SIGTERM');
+  // The output ends with the last process that holds it.
+  await once(npm.stdout, 'close');
+  await expect(fetch(`${origin}/health`)).rejects.toThrow();
 });
 
 test('SIGTERM finishes a request in flight, on a kept-alive connection', async () => {
