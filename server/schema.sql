@@ -176,6 +176,7 @@ create table brands (
   constraint brands_owner_id_fkey FOREIGN KEY (owner_id) REFERENCES users(id),
   constraint brands_timezone_known CHECK (app.knows_timezone(timezone))
 );
+CREATE INDEX brands_owner_id_idx ON brands USING btree (owner_id);
 CREATE TRIGGER follow_timezone AFTER UPDATE OF timezone ON brands FOR EACH ROW WHEN (old.timezone <> new.timezone) EXECUTE FUNCTION app.follow_timezone();
 alter table brands enable row level security;
 create policy scope on brands as permissive for all

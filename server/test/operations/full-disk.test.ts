@@ -28,7 +28,7 @@ test.runIf(!postgresUrl && process.platform === 'linux')(
 
       limitFileSize('unlimited');
       // Without a call to /health, which must not be what revives it.
-      await vi.waitFor(() => manager.call('getMe', {}), { timeout: 60_000, interval: 200 });
+      await vi.waitFor(() => manager.call('createOrder', sale, keys[0]), { timeout: 60_000, interval: 200 });
       for (const key of keys) sold.push(await manager.call('createOrder', sale, key));
       expect(await manager.call('getHealth', {})).toEqual({ status: 'ok' });
     }

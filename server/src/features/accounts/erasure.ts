@@ -1,14 +1,14 @@
 import { DELETED_USER_NAME, DELETION_DELAY_DAYS } from '@backoffice/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/query-builder';
-import { asSystem, lockBrands } from '../../db/system';
+import { asSystemJob, lockBrands } from '../../db/system';
 import type { Services } from '../../services';
 import { endMembership, followLossOfRights } from '../members/changes';
 import { loadMember, memberSearchKey } from '../members/rows';
 import { lockMemberships } from './deletion';
 import { daysBefore } from './expiry';
 
-async function eraseAccount(db: Db, user: { id: string; email: string }, now: string): Promise<void> {
+export async function eraseAccount(db: Db, user: { id: string; email: string }, now: string): Promise<void> {
   const traces = db.selectFrom('memberships').selectAll().where('email', '=', user.email);
   await lockBrands(
     db,
@@ -40,8 +40,8 @@ export async function eraseDueAccounts({ database, now }: Services): Promise<voi
       .select(['id', 'email'])
       .where('deletionRequestedAt', '<=', daysBefore(now(), DELETION_DELAY_DAYS));
   const failures: unknown[] = [];
-  for (const { id } of await asSystem(database, (db) => due(db).execute())) {
-    await asSystem(database, async (db) => {
+  for (const { id } of await asSystemJob(database, (db) => due(db).execute())) {
+    await asSystemJob(database, async (db) => {
       const user = await due(db).where('id', '=', id).forNoKeyUpdate().skipLocked().executeTakeFirst();
       if (user) await eraseAccount(db, user, now());
     }).catch((error: unknown) => failures.push(error));
