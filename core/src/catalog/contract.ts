@@ -42,6 +42,8 @@ const product = z.object({
   brandId: z.string(),
   categoryId: z.string(),
   name: z.string(),
+  sku: z.string().nullable(),
+  barcode: z.string().nullable(),
   priceMinor: z.number(),
   taxRatePct: z.number(),
   photoUrl: z.string().nullable(),
@@ -136,6 +138,8 @@ const addonGroups = z
 const productFields = z.strictObject({
   categoryId: id,
   name,
+  sku: clearable(name),
+  barcode: clearable(name),
   priceMinor: amount,
   taxRatePct: percentage,
   photoUrl: clearable(text(500)),

@@ -27,6 +27,8 @@ export const productRows = (db: Db) =>
       'products.brandId',
       'products.categoryId',
       'products.name',
+      'products.sku',
+      'products.barcode',
       'products.priceMinor',
       'products.taxRatePct',
       'products.onlineVisible',

@@ -47,6 +47,8 @@ test('a product is active, visible online and bare unless told otherwise', async
     id: expect.any(String),
     active: true,
     onlineVisible: true,
+    sku: null,
+    barcode: null,
     photoUrl: null,
     itemId: null,
     recipe: [],
@@ -59,6 +61,17 @@ test('the recipe and add-ons come back as given, in order', async () => {
   expect(product).toMatchObject(full);
   expect(await manager.call('getProduct', { id: product.id })).toEqual(product);
   expect((await manager.call('listProducts', { brandId })).items).toContainEqual(product);
+});
+
+test('search finds a product by its SKU or barcode, for as long as it has them', async () => {
+  const { id } = await owner.call('createProduct', { ...plain, sku: ' PIÑA-01 ', barcode: '0012345678905' });
+  const found = async (q) => (await owner.call('listProducts', { brandId, q })).items.map((product) => product.id);
+  const renamed = await owner.call('updateProduct', { id, name: 'Juice' });
+  expect(renamed).toMatchObject({ sku: 'PIÑA-01', barcode: '0012345678905' });
+  for (const q of ['PIÑA-01', 'pina-0', '0012345678905', 'juice 8905']) expect(await found(q)).toEqual([id]);
+
+  expect(await owner.call('updateProduct', { id, sku: '', barcode: null })).toMatchObject({ sku: null, barcode: null });
+  for (const q of ['PIÑA-01', '0012345678905']) expect(await found(q)).toEqual([]);
 });
 
 test('staff can neither read nor edit the catalog', async () => {

@@ -15,6 +15,8 @@ type Parts = Pick<RouteInput<typeof routes.updateProduct>, 'recipe' | 'addonGrou
 const byName = { 'products.nameKey': 'text', 'products.id': 'uuid' } as const;
 const byCategory = { 'categories.sort': 'bigint', 'categories.nameKey': 'text', 'categories.id': 'uuid' } as const;
 
+const skuKeyOf = ({ sku }: { sku?: string | null }) => sku && fold(sku);
+
 const readProduct = ({ db }: MemberContext, id: string): Promise<Product> =>
   productRows(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
@@ -46,7 +48,7 @@ export const productHandlers = [
     await checkIds(context, 'categories', { categoryId });
     let products = productRows(context.db)
       .where('products.brandId', '=', brandId)
-      .where(matches('products.nameKey', q));
+      .where(matches('products.searchKey', q));
     if (categoryId) products = products.where('categoryId', '=', categoryId);
     if (active !== undefined) products = products.where('active', '=', active);
     if (orderBy !== 'category') return fetchPage(products, page, { by: byName });
@@ -64,7 +66,7 @@ export const productHandlers = [
       const { id } = await checkingKeys(
         context.db
           .insertInto('products')
-          .values({ ...fields, nameKey: fold(fields.name), photoId: photoIdOf(photoUrl) })
+          .values({ ...fields, nameKey: fold(fields.name), skuKey: skuKeyOf(fields), photoId: photoIdOf(photoUrl) })
           .returning('id')
           .executeTakeFirstOrThrow(),
       );
@@ -79,7 +81,13 @@ export const productHandlers = [
     await checkingKeys(
       context.db
         .updateTable('products')
-        .set({ id, ...changes, nameKey: nameKeyOf(changes.name), photoId: photoIdOf(photoUrl) })
+        .set({
+          id,
+          ...changes,
+          nameKey: nameKeyOf(changes.name),
+          skuKey: skuKeyOf(changes),
+          photoId: photoIdOf(photoUrl),
+        })
         .where('id', '=', id)
         .execute(),
     );

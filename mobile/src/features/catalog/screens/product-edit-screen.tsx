@@ -51,6 +51,13 @@ function ProductForm({ product, blank = {} }: { product?: Product; blank?: Defau
             <FormNumber form={form} name="taxRatePct" kind="percentage" label={t('taxRate')} />
           </View>
         </View>
+        <View className="flex-row flex-wrap gap-3">
+          {(['sku', 'barcode'] as const).map((code) => (
+            <View key={code} className="shrink grow basis-36">
+              <FormText form={form} name={code} label={t(code)} autoCapitalize="none" autoCorrect={false} />
+            </View>
+          ))}
+        </View>
         <FormSwitch form={form} name="onlineVisible" label={t('onlineVisible')} hint={t('onlineVisibleHint')} />
         {product ? <FormSwitch form={form} name="active" label={t('forSale')} hint={t('forSaleHint')} /> : null}
       </Section>
@@ -68,6 +75,8 @@ function NewProduct({ categoryId }: { categoryId?: string }) {
     brandId,
     categoryId,
     name: '',
+    sku: null,
+    barcode: null,
     taxRatePct: store?.defaultTaxRatePct,
     photoUrl: null,
     onlineVisible: true,
