@@ -4,6 +4,7 @@ import {
   amount,
   clearable,
   email,
+  flag,
   id,
   name,
   note,
@@ -91,7 +92,13 @@ export const purchasingRoutes = {
   createSupplier: suppliers.create(supplierFields.extend({ brandId: id })),
   updateSupplier: suppliers.update(supplierFields.partial()),
   deleteSupplier: suppliers.remove,
-  listPurchaseOrders: purchaseOrders.list(storeList({ status: z.enum(purchaseOrderStatuses).optional() })),
+  listPurchaseOrders: purchaseOrders.list(
+    storeList({
+      status: z.enum(purchaseOrderStatuses).optional(),
+      /** Whether goods are still awaited: sent, or partly received. */
+      open: flag.optional(),
+    }),
+  ),
   getPurchaseOrder: purchaseOrders.get,
   createPurchaseOrder: purchaseOrders.create(purchaseOrderFields.extend({ storeId: id })),
   updatePurchaseOrder: purchaseOrders.update(purchaseOrderFields.partial()),

@@ -8,7 +8,7 @@ import { route } from '../contract/route';
 
 export const units = ['pcs', 'g', 'kg', 'ml', 'l'] as const;
 export type Unit = (typeof units)[number];
-export const movementReasons = ['sale', 'purchase', 'count', 'waste', 'correction', 'refund'] as const;
+export const movementReasons = ['sale', 'purchase', 'count', 'waste', 'correction', 'refund', 'transfer'] as const;
 export type MovementReason = (typeof movementReasons)[number];
 
 const item = z.object({ id: z.string(), name: z.string(), unit: z.enum(units), costPer: z.number() });

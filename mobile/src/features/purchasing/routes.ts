@@ -8,7 +8,7 @@ import { SuppliersScreen } from './screens/suppliers-screen';
 
 // The forms take the order as it was on screen, so that a reread cannot shift the lines being typed in.
 export interface PurchasingParams {
-  Purchasing: undefined;
+  Purchasing: { filter: 'open' } | undefined;
   PurchaseOrder: { id: string };
   PurchaseOrderForm: { order: PurchaseOrder } | undefined;
   PurchaseReceipt: { order: PurchaseOrder };

@@ -19,6 +19,7 @@ export const purchasingStrings = defineStrings(
     noOrders: 'No purchase orders yet',
     noOrdersDetail: 'Draft an order for a supplier, then receive it into stock.',
     status: 'Status',
+    open: 'Open',
     statuses: {
       draft: 'Draft',
       sent: 'Sent',
@@ -85,6 +86,7 @@ export const purchasingStrings = defineStrings(
     noOrders: 'Aún no hay órdenes de compra',
     noOrdersDetail: 'Prepara una orden para un proveedor y recíbela en el stock.',
     status: 'Estado',
+    open: 'Abiertas',
     statuses: {
       draft: 'Borrador',
       sent: 'Enviada',

@@ -33,6 +33,7 @@ export const stockStrings = defineStrings(
       waste: 'Waste',
       correction: 'Correction',
       refund: 'Refund',
+      transfer: 'Transfer',
     },
     adjust: {
       count: {
@@ -84,6 +85,7 @@ export const stockStrings = defineStrings(
       waste: 'Merma',
       correction: 'Corrección',
       refund: 'Reembolso',
+      transfer: 'Traslado',
     },
     adjust: {
       count: {

@@ -1,5 +1,6 @@
 import {
   checkPurchaseCost,
+  openPurchaseStatuses,
   Refusal,
   routes,
   type PurchaseAction,
@@ -47,9 +48,11 @@ const step = (action: PurchaseAction, status: PurchaseOrderStatus) => ({
 });
 
 export const purchaseOrderHandlers = [
-  handle(routes.listPurchaseOrders, async (context, { status, ...page }) => {
-    const found = purchaseHeaders(context).where(inStores(context, 'purchaseOrders'));
-    const { items, nextCursor } = await fetchPage(status ? found.where('status', '=', status) : found, page, {
+  handle(routes.listPurchaseOrders, async (context, { status, open, ...page }) => {
+    let found = purchaseHeaders(context).where(inStores(context, 'purchaseOrders'));
+    if (status) found = found.where('status', '=', status);
+    if (open !== undefined) found = found.where('status', open ? 'in' : 'not in', openPurchaseStatuses.map(sql.lit));
+    const { items, nextCursor } = await fetchPage(found, page, {
       by: { seq: 'bigint' },
       descending: true,
     });

@@ -4,14 +4,10 @@ import { isAnyOf } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 import { checkIds, idsIn } from '../../http/guard';
 import { handle } from '../../http/handlers';
-import { moveStock } from '../stock/ledger';
+import { writeMovements } from '../stock/ledger';
 import { lockPurchaseOrder, readLines, readPurchaseOrder, setStatus } from './rows';
 
-async function takeIntoStock(
-  context: MemberContext,
-  { id, storeId }: { id: string; storeId: string },
-  arrivals: PlannedReceipt['arrivals'],
-): Promise<void> {
+async function takeIntoStock(context: MemberContext, id: string, arrivals: PlannedReceipt['arrivals']): Promise<void> {
   const stockItemIds = arrivals.map((arrival) => arrival.stockItemId);
   // In the ledger's order, so that a receipt and a sale never wait for each other in a circle.
   const levels = await context.db
@@ -29,8 +25,10 @@ async function takeIntoStock(
       ${levels.map((level) => averageCostAfter(level, arrivalsAt(level)))}::bigint[]
     ) as average (id, cost)
     where stock_items.id = average.id`.execute(context.db);
-  const changes = levels.flatMap((level) => arrivalsAt(level).map(({ qty }) => ({ itemId: level.itemId, delta: qty })));
-  await moveStock(context, storeId, changes, { reason: 'purchase', refId: id });
+  await writeMovements(
+    context,
+    arrivals.map(({ stockItemId, qty }) => ({ stockItemId, delta: qty, reason: 'purchase', refId: id })),
+  );
 }
 
 export const receivingHandlers = [
@@ -44,7 +42,7 @@ export const receivingHandlers = [
         from unnest(${lines.map((line) => line.id)}::uuid[], ${lines.map((line) => line.qtyReceived)}::numeric[])
           as received (id, qty)
         where purchase_lines.id = received.id and qty_received <> received.qty`.execute(context.db);
-      await takeIntoStock(context, { id, storeId }, arrivals);
+      await takeIntoStock(context, id, arrivals);
       return setStatus(context, id, status);
     },
     replay: readPurchaseOrder,

@@ -1,8 +1,9 @@
 import { fold, itemKey, Refusal, routes, type Item } from '@backoffice/core';
 import { sql } from 'kysely';
 import { refuseOn } from '../../db/errors';
-import { matches } from '../../db/filters';
+import { isAnyOf, matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
+import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
@@ -16,20 +17,32 @@ const items = ({ db, brand }: MemberContext) =>
 
 const keysOf = (name: string) => ({ matchKey: itemKey(name), nameKey: fold(name) });
 
-/** The id of the brand's item of this name, which is added if there is none. */
-export async function findOrAddItem(
-  context: MemberContext,
-  { name, unit, costPer }: Omit<ItemFields, 'costPer'> & { costPer?: number },
-): Promise<string> {
-  await context.db
-    .insertInto('items')
-    .values({ brandId: context.brand.id, name, unit, costPer: costPer ?? 1, ...keysOf(name) })
-    .onConflict((conflict) => conflict.constraint('items_name_key').doNothing())
-    .execute();
-  const item = await items(context)
-    .where('matchKey', '=', itemKey(name))
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => new Refusal('item_name_taken', { field: 'name' }));
+type WantedItem = Omit<ItemFields, 'costPer'> & { costPer?: number };
+
+/** The brand's item for each name, in the same order. Missing ones are added; one that exists keeps its own unit. */
+export async function findOrAddItems(context: MemberContext, wanted: readonly WantedItem[]): Promise<Item[]> {
+  if (wanted.length === 0) return [];
+  const keyed = wanted.map(({ name, unit, costPer = 1 }) => ({ name, unit, costPer, ...keysOf(name) }));
+  await sql`
+    insert into items (brand_id, name, unit, cost_per, match_key, name_key)
+    select ${context.brand.id}::uuid, * from jsonb_to_recordset(${JSON.stringify(keyed)})
+      as (name text, unit stock_unit, "costPer" integer, "matchKey" text, "nameKey" text)
+    on conflict on constraint items_name_key do nothing`.execute(context.db);
+  const keys = keyed.map(({ matchKey }) => matchKey);
+  const found = await items(context).select('matchKey').where(isAnyOf('matchKey', keys)).forKeyShare().execute();
+  const itemsByKey = new Map(found.map(({ matchKey, ...item }) => [matchKey, item]));
+  return keys.map((key) => {
+    const item = itemsByKey.get(key);
+    // It was renamed between the two statements.
+    if (!item) throw new Refusal('item_name_taken', { field: 'name' });
+    return item;
+  });
+}
+
+/** The id of the brand's item of this name, which must be kept in the same unit. */
+export async function findOrAddItem(context: MemberContext, { name, unit, costPer }: WantedItem): Promise<string> {
+  const [item] = await findOrAddItems(context, [{ name, unit, costPer }]);
+  if (!item) throw notFound();
   const details = { unit: item.unit, costPer: item.costPer };
   if (unit !== item.unit) throw new Refusal('item_unit_differs', { field: 'unit', details: { unit: item.unit } });
   if ((costPer ?? item.costPer) !== item.costPer)
@@ -37,14 +50,14 @@ export async function findOrAddItem(
   return item.id;
 }
 
-/** Whether any quantity of the item is on record. The caller must have every store that holds it. */
+/** Whether anything but a count gives a quantity of the item. The caller must have every store that holds it. */
 async function isInUse({ db, brand }: MemberContext, itemId: string): Promise<boolean> {
   // Waits for a first movement or purchase line that is being written.
   await db.selectFrom('stockItems').select('id').where('itemId', '=', itemId).orderBy('id').forUpdate().execute();
   const { rows } = await sql`
     select from stock_items as level
     where level.item_id = ${itemId} and (
-      exists (select from stock_movements where stock_item_id = level.id)
+      exists (select from stock_movements where stock_item_id = level.id and reason <> 'count')
       or exists (select from purchase_lines where stock_item_id = level.id)
       or exists (select from recipe_lines where item_id = ${itemId})
       or exists (select from addon_options where item_id = ${itemId})
@@ -89,6 +102,7 @@ export const itemHandlers = [
     let found = items(context).where(matches('nameKey', q));
     if (name) found = found.where('matchKey', '=', itemKey(name));
     if (productId) found = found.where(usedBy(productId));
+    if (!name && !productId) found = found.where(sql<boolean>`not app.is_archived_everywhere(id)`);
     return fetchPage(found, page, { by: { nameKey: 'text', id: 'uuid' } });
   }),
 ];

@@ -1,15 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@backoffice/core';
+import Big from 'big.js';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
-import { adjustStock } from './ledger';
+import { adjustLevels } from './adjustments';
+import { lockLevels } from './ledger';
 
 const movements = ({ db }: MemberContext) =>
   db
     .selectFrom('stockMovements as movement')
     .leftJoin('memberships', 'memberships.id', 'movement.memberId')
     .select(['movement.id', 'stockItemId', 'delta', 'reason', 'refId', 'note', 'at', 'userId', 'name as userName']);
+
+const readMovement = (context: MemberContext, id: string) =>
+  movements(context).where('movement.id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export const movementHandlers = [
   handle(routes.listMovements, (context, { id, ...page }) =>
@@ -18,10 +24,14 @@ export const movementHandlers = [
 
   handle(routes.createMovement, {
     async run(context, { id: stockItemId, ...adjustment }) {
-      const { reason, note = '' } = adjustment;
-      const written = await adjustStock(context, stockItemId, adjustment);
-      return { ...written, stockItemId, reason, note, refId: null, userId: context.userId, at: context.now };
+      const id = randomUUID();
+      const [level] = await lockLevels(context, [stockItemId]);
+      if (!level) throw notFound();
+      const { reason, note } = adjustment;
+      const delta = reason === 'count' ? Big(adjustment.counted).minus(level.onHand).toNumber() : adjustment.delta;
+      await adjustLevels(context, [{ id, level, delta, reason, note }]);
+      return readMovement(context, id);
     },
-    replay: (context, id) => movements(context).where('movement.id', '=', id).executeTakeFirstOrThrow(notFound),
+    replay: readMovement,
   }),
 ];

@@ -1,13 +1,12 @@
 import { Refusal, routes, type StockItem } from '@backoffice/core';
 import { sql } from 'kysely';
-import { refuseOn } from '../../db/errors';
 import { inStores, matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { hasChanges, notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 import { changeItem, findOrAddItem } from './items';
-import { adjustStock } from './ledger';
+import { addLevels, changeLevels } from './levels';
 
 const stockItems = ({ db }: MemberContext) =>
   db
@@ -34,17 +33,11 @@ export const stockItemHandlers = [
   handle(routes.getStockItem, (context, { id }) => readStockItem(context, id)),
 
   handle(routes.createStockItem, {
-    async run(context, { name, unit, costPer, onHand, ...level }) {
+    async run(context, { storeId, name, unit, costPer, ...level }) {
       const itemId = await findOrAddItem(context, { name, unit, costPer });
-      const { id } = await context.db
-        .insertInto('stockItems')
-        .values({ ...level, itemId, brandId: context.brand.id, countedAt: onHand === undefined ? null : context.now })
-        .returning('id')
-        .executeTakeFirstOrThrow()
-        .catch(refuseOn('stock_items_item_key', () => new Refusal('item_already_stocked', { field: 'name' })));
-      // An opening zero writes no movement, which leaves the unit open to correction.
-      if (onHand) await adjustStock(context, id, { reason: 'count', counted: onHand });
-      return readStockItem(context, id);
+      const [added] = await addLevels(context, storeId, [{ ...level, itemId }]);
+      if (!added) throw new Refusal('item_already_stocked', { field: 'name' });
+      return readStockItem(context, added.id);
     },
     replay: readStockItem,
   }),
@@ -52,7 +45,7 @@ export const stockItemHandlers = [
   handle(routes.updateStockItem, async (context, { id, name, unit, costPer, ...level }) => {
     const item = { name, unit, costPer };
     if (hasChanges(item)) await changeItem(context, (await readStockItem(context, id)).itemId, item);
-    if (hasChanges(level)) await context.db.updateTable('stockItems').set(level).where('id', '=', id).execute();
+    if (hasChanges(level)) await changeLevels(context, [{ ...level, id }]);
     return readStockItem(context, id);
   }),
 ];

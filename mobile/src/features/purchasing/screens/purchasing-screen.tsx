@@ -6,8 +6,10 @@ import { useFormat } from '@/hooks/use-format';
 import { useList } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
-import { useOpen } from '@/navigation/use-open';
+import { useOpen, useParams } from '@/navigation/use-open';
 import { PurchaseStatusPill } from '../components/purchase-status-pill';
+
+type Filter = PurchaseOrderStatus | 'open' | undefined;
 
 export function PurchasingScreen() {
   const { t } = useTranslation('purchasing');
@@ -16,8 +18,11 @@ export function PurchasingScreen() {
   const { open, canOpen } = useOpen();
   const { money, date } = useFormat();
   const storeName = useStoreName();
-  const [status, setStatus] = useState<PurchaseOrderStatus>();
-  const list = useList(routes.listPurchaseOrders, { ...storeFilter, status });
+  const [status, setStatus] = useState<Filter>(useParams<'Purchasing'>()?.filter);
+  const list = useList(routes.listPurchaseOrders, {
+    ...storeFilter,
+    ...(status === 'open' ? { open: true } : { status }),
+  });
   const add = { label: t('newOrder'), onPress: () => open('PurchaseOrderForm') };
   const statuses = purchaseOrderStatuses.map((value) => ({ value, label: t(`statuses.${value}`) }));
   return (
@@ -27,9 +32,9 @@ export function PurchasingScreen() {
       list={list}
       add={add}
       filters={
-        <Chips<PurchaseOrderStatus | undefined>
+        <Chips<Filter>
           label={t('status')}
-          options={[{ value: undefined, label: common('all') }, ...statuses]}
+          options={[{ value: undefined, label: common('all') }, { value: 'open', label: t('open') }, ...statuses]}
           value={status}
           onChange={setStatus}
         />

@@ -12,6 +12,7 @@ export const reasonIcons: Record<MovementReason, IconName> = {
   waste: 'trash-outline',
   correction: 'swap-vertical',
   refund: 'return-down-back',
+  transfer: 'swap-horizontal',
 };
 
 export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }) {
