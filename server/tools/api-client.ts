@@ -34,7 +34,7 @@ export class ApiClient {
     const route: Route = routes[name];
     const { url, body } = requestOf(route, values);
     const form = file && new FormData();
-    form?.append('file', file, 'photo');
+    if (file) form?.append('file', file, 'photo');
     const response = await fetch(this.origin + url, {
       method: route.method,
       headers: {
