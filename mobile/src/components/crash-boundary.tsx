@@ -1,13 +1,14 @@
-import { ErrorBoundary } from '@sentry/react-native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, Placeholder } from '@/components/ui';
 import { useSession } from '@/services/auth/session';
 import { signOut } from '@/services/auth/sign-in';
+import { reportCrash } from '@/services/crash-reports';
 
-function Crashed({ resetError }: { resetError: () => void }) {
+function Crashed({ resetErrorBoundary: resetError }: FallbackProps) {
   const { t } = useTranslation(['common', 'accounts']);
   const isSignedIn = useSession(({ me }) => me !== undefined);
   return (
@@ -27,5 +28,7 @@ function Crashed({ resetError }: { resetError: () => void }) {
 
 /** Reports a screen that fails to draw, and offers a way back in its place. */
 export const CrashBoundary = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary fallback={Crashed}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+    {children}
+  </ErrorBoundary>
 );

@@ -1,6 +1,4 @@
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
+import './plural-rules';
 import { errorTable, languageOf, languages, type ErrorCode, type Language } from '@backoffice/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';

@@ -1,19 +1,9 @@
 import { Access } from '@backoffice/core';
 import { currentMembership, isAccepted, type Session } from '@/services/auth/session';
-import type { ScreenEntry } from './screen-table';
-import { screens, type ScreenName } from './screens';
+import type { Layout, ScreenEntry, ScreenName, SomeScreens, TabName } from './screen-table';
 
-export type TabName = 'Home' | 'Orders' | 'Shifts' | 'Inventory' | 'Team' | 'Reports' | 'Customers' | 'Settings';
-
-/** The screens that exist for a session. */
-export interface Layout {
-  first: ScreenName | 'Tabs';
-  tabs: TabName[];
-  stack: ScreenName[];
-}
-
-const screensWhere = (isOpen: (access: ScreenEntry['access']) => boolean) =>
-  (Object.keys(screens) as ScreenName[]).filter((name) => isOpen(screens[name].access));
+const screensWhere = (screens: SomeScreens, isOpen: (access: ScreenEntry['access']) => boolean) =>
+  Object.entries(screens).flatMap(([name, { access }]) => (isOpen(access) ? [name as ScreenName] : []));
 
 const MIDDLE_TABS = 3;
 const middleTabsByUse: TabName[] = ['Orders', 'Inventory', 'Team', 'Reports', 'Customers', 'Shifts'];
@@ -25,13 +15,12 @@ function tabsAmong(permitted: ScreenName[]): TabName[] {
   return tabOrder.filter((tab) => permitted.includes(tab) && !leftOut.includes(tab));
 }
 
-const only = (first: ScreenName, level: ScreenEntry['access']): Layout => ({
-  first,
-  tabs: [],
-  stack: screensWhere((access) => access === level),
-});
-
-export function layoutFor(session: Session): Layout {
+export function layoutFor(session: Session, screens: SomeScreens): Layout {
+  const only = (first: ScreenName, level: ScreenEntry['access']): Layout => ({
+    first,
+    tabs: [],
+    stack: screensWhere(screens, (access) => access === level),
+  });
   const membership = currentMembership(session);
   if (!session.me) return only('SignIn', 'signedOut');
   if (session.me.user.deletionRequestedAt) return only('DeletionPending', 'awaitingDeletion');
@@ -39,7 +28,7 @@ export function layoutFor(session: Session): Layout {
   if (!membership) return only('BrandPicker', 'signedIn');
 
   const rights = new Access(membership.grants);
-  const permitted = screensWhere((access) => {
+  const permitted = screensWhere(screens, (access) => {
     if (access === 'signedOut' || access === 'invited' || access === 'awaitingDeletion') return false;
     return access === 'signedIn' || rights.can(access, session.storeId);
   });

@@ -8,3 +8,19 @@ export interface ScreenEntry {
 }
 
 export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
+
+/** Each screen's parameters. `screens.ts` adds those of every area, so that naming a screen imports none. */
+export interface ScreenParams {
+  SignIn: undefined;
+}
+export type ScreenName = keyof ScreenParams;
+export type SomeScreens = Partial<ScreenTable<ScreenParams>>;
+
+export type TabName = 'Home' | 'Orders' | 'Shifts' | 'Inventory' | 'Team' | 'Reports' | 'Customers' | 'Settings';
+
+/** The screens that exist for a session. */
+export interface Layout {
+  first: ScreenName | 'Tabs';
+  tabs: TabName[];
+  stack: ScreenName[];
+}

@@ -16,7 +16,7 @@ import { membersScreens, type MembersParams } from '@/features/members/routes';
 import { tillsScreens, type TillsParams } from '@/features/tills/routes';
 import type { ScreenTable } from './screen-table';
 
-export type ScreenParams = AccountsParams &
+type AreaParams = AccountsParams &
   AuthParams &
   BrandsParams &
   PaymentsParams &
@@ -32,9 +32,13 @@ export type ScreenParams = AccountsParams &
   StoreSettingsParams &
   MembersParams &
   TillsParams;
-export type ScreenName = keyof ScreenParams;
 
-export const screens: ScreenTable<ScreenParams> = {
+declare module './screen-table' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface ScreenParams extends AreaParams {}
+}
+
+export const screens: ScreenTable<AreaParams> = {
   ...accountsScreens,
   ...authScreens,
   ...brandsScreens,

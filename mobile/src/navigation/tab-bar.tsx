@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { useSummary } from '@/features/home/use-summary';
-import type { TabName } from './layout';
+import type { TabName } from './screen-table';
 
 const icons = {
   Home: 'home',

@@ -1,7 +1,6 @@
 import { CommonActions, createNavigationContainerRef, StackActions, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useMemo } from 'react';
-import type { Layout } from './layout';
-import type { ScreenName, ScreenParams } from './screens';
+import type { Layout, ScreenName, ScreenParams } from './screen-table';
 
 export const navigator = createNavigationContainerRef();
 export const LayoutContext = createContext<Layout>({ first: 'SignIn', tabs: [], stack: [] });

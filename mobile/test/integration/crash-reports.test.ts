@@ -35,19 +35,19 @@ afterEach(() => {
 });
 afterAll(() => sentry.close());
 
-test('without a DSN, Sentry does not start', () => {
-  startCrashReports(undefined);
-  startCrashReports('');
+test('without a DSN, Sentry does not start', async () => {
+  await startCrashReports(undefined);
+  await startCrashReports('');
   expect(Sentry.getClient()).toBeUndefined();
 });
 
 describe('with a DSN', () => {
-  beforeAll(() => {
+  beforeAll(async () => {
     // The phone's own handler, which Sentry calls after its own.
     ErrorUtils.setGlobalHandler(() => undefined);
     // A development build would ask Metro for source lines.
     globalThis.__DEV__ = false;
-    startCrashReports(`http://key@127.0.0.1:${sentry.address().port}/1`);
+    await startCrashReports(`http://key@127.0.0.1:${sentry.address().port}/1`);
     globalThis.__DEV__ = true;
   });
 

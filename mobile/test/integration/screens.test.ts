@@ -43,7 +43,7 @@ async function expectDrawn(name) {
 
 /** Draws each screen that the session has, with the phone's own files and real data. */
 async function visitEveryScreen() {
-  const layout = layoutFor(useSession.getState());
+  const layout = layoutFor(useSession.getState(), screens);
   for (const name of layout.tabs) {
     act(() => navigator.navigate('Tabs', { screen: name }));
     await expectDrawn(name);

@@ -1,11 +1,12 @@
 import type { Route } from '@backoffice/core';
-import * as Sentry from '@sentry/react-native';
+import type * as Sdk from '@sentry/react-native';
 import { useSession } from '@/services/auth/session';
 import { anonymousEvent } from './anonymous-event';
 
-/** Without a DSN the SDK never starts, and reporting does nothing. */
-export function startCrashReports(dsn: string | undefined): void {
-  if (!dsn) return;
+let sdk: Promise<typeof Sdk | undefined> = Promise.resolve(undefined);
+
+async function startSdk(dsn: string) {
+  const Sentry = await import('@sentry/react-native');
   Sentry.init({
     dsn,
     beforeSend: (event) => anonymousEvent(event, useSession.getState().me?.user.id),
@@ -17,10 +18,19 @@ export function startCrashReports(dsn: string | undefined): void {
     enableWatchdogTerminationTracking: false,
     enableAutoSessionTracking: false,
   });
+  return Sentry;
 }
+
+/** Without a DSN the SDK is never loaded, and reporting does nothing. */
+export async function startCrashReports(dsn: string | undefined): Promise<void> {
+  if (dsn) sdk = startSdk(dsn).catch(() => undefined);
+  await sdk;
+}
+
+export const reportCrash = (error: unknown): void => void sdk.then((Sentry) => Sentry?.captureException(error));
 
 /** Names the route as it is declared, so no id or search term of the call goes with it. */
 export function reportFailedCall({ method, path }: Route, failure: string, level: 'error' | 'warning'): void {
   const call = `${method} ${path}: ${failure}`;
-  Sentry.captureMessage(call, { level, tags: { call } });
+  void sdk.then((Sentry) => Sentry?.captureMessage(call, { level, tags: { call } }));
 }

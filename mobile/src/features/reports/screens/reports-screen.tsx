@@ -1,5 +1,6 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
+import { deferred } from '@/components/deferred';
 import { ChipRow, Fact, Headline, Loaded, Screen, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
@@ -7,10 +8,11 @@ import { useOpen, useParams } from '@/navigation/use-open';
 import { isRefused } from '@/services/api/failures';
 import { ExportButton } from '../components/export-button';
 import { ReportFilters } from '../components/report-filters';
-import { SalesChart } from '../components/sales-chart';
 import { TableSection } from '../components/table-section';
 import { useReportFilter } from '../use-report-filter';
 import { useReportTables } from '../use-report-tables';
+
+const SalesChart = deferred(async () => (await import('../components/sales-chart')).SalesChart);
 
 export function ReportsScreen() {
   const { t } = useTranslation('reports');

@@ -2,12 +2,14 @@ import { COMPLETED, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { deferred } from '@/components/deferred';
 import { Button, confirm, Frame, Icon, IconButton, RowCard, Text } from '@/components/ui';
 import { useStatusName } from '@/features/orders/use-status-name';
 import { useAction } from '@/hooks/use-save';
 import { StepSheet } from '../components/step-sheet';
 import { StorePage, type StorePageProps } from '../components/store-page';
+
+const DraggableFlatList = deferred(async () => (await import('react-native-draggable-flatlist')).default<string>);
 
 function OrderFlow({ title, store }: StorePageProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
