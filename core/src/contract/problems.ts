@@ -56,12 +56,20 @@ function wordingOf(issue: z.core.$ZodRawIssue): [Wording, WordingValues?] {
   }
 }
 
+/** How a form writes a limit. The API's messages keep the API's units. */
+interface LimitFormat {
+  money: (minor: number) => string;
+  number: (value: number) => string;
+}
+
 /** The zod error map that forms and the server share. */
 export const problemsIn =
-  (language: Language) =>
+  (language: Language, format?: LimitFormat) =>
   (issue: z.core.$ZodRawIssue): string => {
     const [wording, values] = wordingOf(issue);
-    return fillWording(wording, language, values);
+    if (!format || !values?.limit) return fillWording(wording, language, values);
+    const write = String(issue.path?.at(-1)).endsWith('Minor') ? format.money : format.number;
+    return fillWording(wording, language, { limit: write(Number(values.limit)) });
   };
 
 const MOST_FIELDS_NAMED = 50;

@@ -94,9 +94,13 @@ test('whatever is written for editing reads back unchanged', () => {
       fc.integer({ min: -1e8, max: 1e8 }),
       fc.constantFrom(1, 100, 1000, 10000),
       fc.constantFrom('.', ','),
-      (units, scale, mark) => {
+      fc.boolean(),
+      (units, scale, written, isCertain) => {
+        const meant = isCertain ? written : undefined;
         const value = Big(units).div(scale);
-        expect(readTypedNumber(writeTypedNumber(value, mark), 4)).toEqual({ value: value.toNumber() });
+        expect(readTypedNumber(writeTypedNumber(value, { written, meant }), 4, meant)).toEqual({
+          value: value.toNumber(),
+        });
       },
     ),
     { seed: 1, numRuns: 2000 },

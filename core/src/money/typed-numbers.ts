@@ -126,8 +126,13 @@ export function decimalMarkMeant(locale: string, phoneMark?: string | null): Dec
   return written === ofLanguage && written === ofPhone ? written : undefined;
 }
 
-/** Writes a number for editing, in a form that reads back unchanged. */
-export function writeTypedNumber(value: Big, decimalMark: string, fixedDecimals?: number): string {
-  const written = value.toFixed(fixedDecimals);
-  return (/^-?[1-9]\d{0,2}\.\d{3}$/.test(written) ? `${written}0` : written).replace('.', decimalMark);
+/** Writes a number for editing, in a form that reads back unchanged with the mark that is `meant`, or with none. */
+export function writeTypedNumber(
+  value: Big,
+  marks: { written: DecimalMark; meant?: DecimalMark },
+  decimals?: number,
+): string {
+  const digits = value.toFixed(decimals);
+  const needsZero = !marks.meant && READS_TWO_WAYS.test(digits.replace('-', ''));
+  return (needsZero ? `${digits}0` : digits).replace('.', marks.written);
 }

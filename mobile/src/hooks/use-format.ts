@@ -32,9 +32,10 @@ export function useFormat() {
     const isThisYear = (iso: string) => dayOf(iso, timezone).slice(0, 4) === today().slice(0, 4);
     return {
       locale,
-      decimalMark: decimalMarkOf(locale),
-      /** Undefined where it is not certain which mark this person types. */
-      typedDecimalMark: decimalMarkMeant(locale, getLocales()[0]?.decimalSeparator),
+      decimalMarks: {
+        written: decimalMarkOf(locale),
+        meant: decimalMarkMeant(locale, getLocales()[0]?.decimalSeparator),
+      },
       money: (minor: number) => formatMoney(minor, currency, locale),
       number: (value: number) => numbers.format(value),
       moment,

@@ -5,9 +5,10 @@ import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormR
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { toast } from '@/components/ui/toast';
-import { describeFailure, type FailureText } from '@/i18n/failures';
+import { describeFailure, reasonsByField, type FailureText } from '@/i18n/failures';
 import { Refused } from '@/services/api/failures';
 import { EditConflict } from '@/utils/merge-edits';
+import { useFormat } from './use-format';
 import { useSave, type SaveSteps, type Send } from './use-save';
 
 export interface SaveState {
@@ -62,7 +63,7 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>(
   const [stage, setStage] = useState<'inDoubt' | 'spent'>();
   const saved = useRef(false);
   const form = useForm<Values, unknown, Valid>({
-    resolver: zodResolver(options.schema, { error: problemsIn(languageOf(i18n.language)) }),
+    resolver: zodResolver(options.schema, { error: problemsIn(languageOf(i18n.language), useFormat()) }),
     values: options.values as Values,
     resetOptions: { keepDirtyValues: true },
   });
@@ -78,7 +79,7 @@ export function useSaveForm<Values extends FieldValues, Valid, Result>(
     }
     setFailure({ ...describeFailure(error, options.failureTitle ?? t('saveFailed')), error });
     if (!(error instanceof Refused)) return;
-    for (const [field, message] of Object.entries(error.reason.current ? {} : (error.reason.fields ?? {})))
+    for (const [field, message] of Object.entries(error.reason.current ? {} : reasonsByField(error)))
       form.setError((options.fieldOf?.(field, valid) ?? field) as Path<Values>, { message });
     options.onRefused?.(error.reason);
   }

@@ -37,7 +37,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isActive}
               aria-label={count > 0 ? t('unfinishedOrders', { count }) : t(`screens.${tab}`)}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // The open tab's list hears this, and scrolls to its top.
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                if (!isActive) navigation.navigate(name);
+              }}
               className="min-h-12 flex-1 items-center gap-0.5 active:opacity-60"
             >
               <View className={`rounded-2xl px-4 py-1.5 ${isActive ? 'bg-red-tint' : 'bg-transparent'}`}>

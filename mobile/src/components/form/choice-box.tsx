@@ -19,7 +19,7 @@ export function PickerBox({
         onPress={onPress}
         className={`${fieldBox(field.error)} py-2 active:opacity-60`}
       >
-        <Text tone={shown ? 'ink' : 'muted'} numberOfLines={2} className="min-w-0 flex-1">
+        <Text tone={shown ? 'ink' : 'muted'} className="min-w-0 flex-1">
           {shown ?? t('choose')}
         </Text>
         <Icon name={icon} color="hint" />

@@ -19,14 +19,15 @@ export function DateOrTimeBox({ mode, value, onChange, ...field }: DateOrTimeBox
   const { t } = useTranslation();
   const { locale } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  // The value is what a wall clock reads, so it passes through the phone's own zone both ways, away from clock changes.
-  const moment = inZone(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`, 'local');
+  // The value is what a wall clock reads. It travels as UTC, since Hermes and the picker can disagree on any other zone.
+  const moment = inZone(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`, 'UTC');
   const picker = {
     mode,
+    timeZoneName: 'UTC',
     value: moment.toJSDate(),
     onValueChange: (_: unknown, picked: Date) =>
       onChange(
-        inZone(picked.toISOString(), 'local').toFormat(mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', { locale: 'en-US' }),
+        inZone(picked.toISOString(), 'UTC').toFormat(mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', { locale: 'en-US' }),
       ),
   };
   const shown = moment.toLocaleString(

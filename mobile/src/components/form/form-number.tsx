@@ -40,22 +40,22 @@ export function FormNumber<Values extends FieldValues, Valid>({
   const { i18n } = useTranslation();
   const { currency } = useScope();
   const format = useFormat();
-  const { decimalMark } = format;
+  const { decimalMarks } = format;
   const { value, onChange, onBlur, attach, error } = useField({ form, name }, (theirs) =>
     (kind === 'money' ? format.money : format.number)(Number(theirs)),
   );
   const [typed, setTyped] = useState<{ text: string; value: unknown; problem?: string }>();
 
   const read = (text: string) => {
-    if (kind === 'money') return readTypedMoney(text, currency);
+    if (kind === 'money') return readTypedMoney(text, currency, decimalMarks.meant);
     return kind === 'percentage'
-      ? readTypedPercentage(text, limits.quantityDecimals)
-      : readTypedNumber(text, kind === 'whole' ? 0 : limits.quantityDecimals);
+      ? readTypedPercentage(text, limits.quantityDecimals, decimalMarks.meant)
+      : readTypedNumber(text, kind === 'whole' ? 0 : limits.quantityDecimals, decimalMarks.meant);
   };
   const write = (number: number) =>
     kind === 'money'
-      ? writeTypedNumber(toMajor(number, currency), decimalMark, decimalsOf(currency))
-      : writeTypedNumber(Big(number), decimalMark);
+      ? writeTypedNumber(toMajor(number, currency), decimalMarks, decimalsOf(currency))
+      : writeTypedNumber(Big(number), decimalMarks);
   const type = (text: string) => {
     const reading = text.trim() === '' ? { value: whenEmpty } : read(text);
     const next =

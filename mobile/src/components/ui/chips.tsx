@@ -31,10 +31,10 @@ export function Chip({
       className="min-h-11 justify-center active:opacity-60"
     >
       <View
-        className={`min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2 ${selected ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+        className={`min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-4 py-2 ${selected ? 'border-brand bg-brand' : 'border-line bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} color={selected ? 'white' : 'muted'} />}
-        <Text kind="label" tone={selected ? 'white' : 'muted'} numberOfLines={1} className="shrink">
+        <Text kind="label" tone={selected ? 'white' : 'muted'} className="shrink">
           {label}
         </Text>
       </View>

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import type { Search } from '@/hooks/use-search';
@@ -10,9 +11,17 @@ import { Loaded, Placeholder, Spinner, type PlaceholderText, type Reading } from
 import { Frame, usePullToRefresh, type FrameProps } from './screen';
 import { SearchBox } from './search-box';
 
+const NEAR_TOP = 1000;
+
 interface Props<Item> extends FrameProps {
   /** From `useList` or `useAll`. */
-  list: Reading<Item[]> & { loadMore?: () => void; hasNextPage?: boolean; isFetchingNextPage?: boolean };
+  list: Reading<Item[]> & {
+    loadMore?: () => void;
+    hasNextPage?: boolean;
+    isFetchingNextPage?: boolean;
+    filterKey?: string;
+    onBackAtTop?: () => void;
+  };
   row: (item: Item, index: number) => ReactElement;
   /** Needed where rows have no `id`. */
   keyOf?: (item: Item) => string;
@@ -45,6 +54,9 @@ export function ListScreen<Item>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(list.refetch);
+  const scroller = useRef<FlatList<Item>>(null);
+  useScrollToTop(scroller);
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [list.filterKey]);
   const addAction = add && { icon: 'add' as const, ...add };
   const noMatches = { icon: 'search' as const, title: t('noMatches'), detail: t('noMatchesDetail') };
   return (
@@ -63,12 +75,14 @@ export function ListScreen<Item>({
         </View>
       ) : null}
       <FlatList
+        ref={scroller}
         data={list.data}
         keyExtractor={keyOf}
         // Not a gap: the list loses its place when the view starts between two rows, and mounts them all.
         renderItem={({ item, index }) => <View className="pb-3">{row(item, index)}</View>}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y < NEAR_TOP && list.onBackAtTop?.()}
         windowSize={7}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

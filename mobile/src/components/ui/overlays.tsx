@@ -1,51 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button } from './button';
 import { useOpenQuestion } from './confirm';
 import { Dialog } from './dialog';
-import { Notice } from './notice';
-import { Tappable, TapShield } from './tappable';
-import { useShownToast } from './toast';
+import { TapShield } from './tappable';
+import { useHeaderHeight } from './toast';
+import { ToastView } from './toast-view';
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
-const hideToast = () => useShownToast.setState({ toast: undefined });
-
-function ToastView() {
-  const { toast } = useShownToast();
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.title);
-    const timer = setTimeout(hideToast, toast.tone === 'green' ? 2500 : 7000);
-    return () => clearTimeout(timer);
-  }, [toast]);
-  if (!toast) return null;
-  const notice = (
-    <View className="rounded-2xl bg-card shadow-lg shadow-ink/20">
-      <Notice {...toast} />
-    </View>
-  );
-  const { onPress } = toast;
-  return (
-    // Unless it leads somewhere, taps go through to the header beneath.
-    <View className="absolute inset-x-4" style={{ top: top + 8, pointerEvents: onPress ? 'auto' : 'none' }}>
-      {onPress ? (
-        <Tappable
-          role="button"
-          aria-label={[toast.title, toast.detail].filter(Boolean).join('. ')}
-          onPress={() => [hideToast(), onPress()]}
-        >
-          {notice}
-        </Tappable>
-      ) : (
-        notice
-      )}
-    </View>
-  );
-}
 
 function QuestionView() {
   const { t } = useTranslation();
@@ -73,7 +37,8 @@ export function useIsCovered(id: string): boolean {
 }
 
 /** Draws `toast` and `confirm`. A sheet covers the app's own copy, so each sheet has one and the topmost draws. */
-export function Overlays({ id = 'app' }: { id?: string }) {
+export function Overlays({ id = 'app', toastTop }: { id?: string; toastTop?: number }) {
+  const belowHeader = Math.max(useHeaderHeight().height, useSafeAreaInsets().top);
   const isTopmost = useHosts(({ ids }) => ids[ids.length - 1] === id);
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -81,7 +46,7 @@ export function Overlays({ id = 'app' }: { id?: string }) {
   }, [id]);
   return isTopmost ? (
     <>
-      <ToastView />
+      <ToastView top={toastTop ?? belowHeader} />
       <TapShield />
       <QuestionView />
     </>

@@ -8,10 +8,10 @@ export function Pill({ label, tone = 'grey', icon }: { label: string; tone?: Ton
   const ink = tone === 'gold' ? 'ink' : tone;
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5 ${tone === 'gold' ? 'bg-gold' : tints[tone]}`}
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-xl px-2.5 py-0.5 ${tone === 'gold' ? 'bg-gold' : tints[tone]}`}
     >
       {icon && <Icon name={icon} size={13} color={ink} />}
-      <Text kind="tag" tone={ink} numberOfLines={1} className="shrink">
+      <Text kind="tag" tone={ink} className="shrink">
         {label}
       </Text>
     </View>

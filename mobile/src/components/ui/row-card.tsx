@@ -25,13 +25,13 @@ export function RowCard({ lead, title, detail, note, figure, pills, onPress }: P
       {lead}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text kind="strong" numberOfLines={2} className="max-w-full">
+          <Text kind="strong" className="max-w-full">
             {title}
           </Text>
           {figure ? <Text kind="strong">{figure}</Text> : null}
         </View>
         {detail ? (
-          <Text kind="small" numberOfLines={2}>
+          <Text kind="small" numberOfLines={4}>
             {detail}
           </Text>
         ) : null}

@@ -1,14 +1,15 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused, useNavigation, useNavigationState, useRoute, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isOnline, useIsOnline } from '@/services/api/connection';
+import { isOnline } from '@/services/api/connection';
 import { palette } from '@/theme';
 import { IconButton, type IconAction } from './button';
-import { Icon } from './icon';
 import { Scroller, type ScrollerProps } from './scroller';
+import { SyncBanner } from './sync-banner';
 import { Text } from './text';
+import { useHeaderHeight } from './toast';
 
 export interface FrameProps {
   title: string;
@@ -35,7 +36,7 @@ function TitleRow({ title, subtitle, actions = [] }: FrameProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text kind="small" tone="white" numberOfLines={1}>
+          <Text kind="small" tone="white">
             {subtitle}
           </Text>
         ) : null}
@@ -45,29 +46,30 @@ function TitleRow({ title, subtitle, actions = [] }: FrameProps) {
   );
 }
 
-function OfflineBanner() {
-  const { t } = useTranslation();
-  if (useIsOnline()) return null;
+function Header(props: FrameProps) {
+  const { top } = useSafeAreaInsets();
+  const isInView = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (isInView && height > 0) useHeaderHeight.setState({ height });
+  }, [isInView, height]);
   return (
-    <View role="status" aria-live="polite" className="flex-row items-center justify-center gap-2 bg-cream px-4 py-2">
-      <Icon name="cloud-offline-outline" size={18} color="amber" />
-      <Text kind="label" tone="amber" className="shrink">
-        {t('offline')}
-      </Text>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View className="bg-brand px-4 pb-4" style={{ paddingTop: top + 12 }}>
+        {props.header ?? <TitleRow {...props} />}
+      </View>
+      <SyncBanner />
     </View>
   );
 }
 
-/** The red header, the offline banner, and room for the keyboard and the home bar. Its content does not scroll. */
+/** The red header, the sync banner, and room for the keyboard and the home bar. Its content does not scroll. */
 export function Frame(props: FrameProps) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const isTab = useNavigationState(({ type }) => type === 'tab');
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      <View className="bg-brand px-4 pb-4" style={{ paddingTop: top + 12 }}>
-        {props.header ?? <TitleRow {...props} />}
-      </View>
-      <OfflineBanner />
+      <Header {...props} />
       <View className="flex-1">{props.children}</View>
       {props.footer ? <View className="gap-3 border-t border-line bg-card px-4 py-3">{props.footer}</View> : null}
       {!isTab && <View className={props.footer ? 'bg-card' : 'bg-page'} style={{ height: bottom }} />}
@@ -96,9 +98,12 @@ export function Screen({
   ...frame
 }: FrameProps & ScrollerProps & { onRefresh?: () => Promise<unknown> }) {
   const refreshControl = usePullToRefresh(onRefresh);
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
   return (
     <Frame {...frame}>
       <Scroller
+        ref={scroller}
         submitCount={submitCount}
         refreshControl={refreshControl}
         contentContainerClassName="gap-4 p-4"

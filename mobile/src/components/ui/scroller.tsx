@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type RefObject } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 /** Leaves room above an error for its field and label. */
@@ -28,10 +28,12 @@ export function Scroller({
   submitCount,
   contentContainerClassName,
   children,
+  ref,
   ...props
-}: ScrollerProps & ScrollViewProps) {
+}: ScrollerProps & ScrollViewProps & { ref?: RefObject<ScrollView | null> }) {
   const [shown] = useState(() => new Set<View>());
-  const scroller = useRef<ScrollView>(null);
+  const own = useRef<ScrollView>(null);
+  const scroller = ref ?? own;
   const content = useRef<View>(null);
   useEffect(() => {
     if (!submitCount) return;
@@ -44,7 +46,7 @@ export function Scroller({
       shown.forEach((view) => content.current && view.measureLayout(content.current, reveal)),
     );
     return () => cancelAnimationFrame(frame);
-  }, [submitCount, shown]);
+  }, [submitCount, shown, scroller]);
   return (
     <ShownErrors value={shown}>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...props}>

@@ -72,11 +72,7 @@ export function LinkRow({
       <IconCircle name={icon} tone={tone} size="small" />
       <View className="flex-1">
         <Text>{label}</Text>
-        {detail ? (
-          <Text kind="small" numberOfLines={2}>
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Text kind="small">{detail}</Text> : null}
       </View>
       <Icon name="chevron-forward" color="hint" />
     </Tappable>
