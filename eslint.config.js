@@ -74,6 +74,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/src/**'],
+    // A touch on the chart or on a drag handle is no tap.
+    ignores: ['**/tappable.tsx', '**/sales-chart.tsx', '**/order-flow-screen.tsx'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message: 'Use Tappable, so that a double tap is one action.',
+        },
+      ],
+    },
+  },
+  {
     files: ['server/src/**'],
     ignores: [...tests, ...systemFiles.map((file) => `server/src/${file}`)],
     rules: {

@@ -119,6 +119,65 @@ test('behind a failing proxy, a seen screen shows, an unseen one says so, and it
   await expect(page.getByText(BANNER)).toHaveCount(0);
 });
 
+test('offline, a listed order, a listed stock item and the Low stock filter come from their cached rows', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const business = await openCafe(baseURL);
+  await createStock(business, { name: 'Cups', onHand: 3, reorderLevel: 10 });
+  await enter(page, business.manager);
+  await waitForDisk(page, 'totalMinor');
+  await context.setOffline(true);
+
+  await tap(page, /^Orders/, 'tab');
+  await tap(page, /^Order #1/);
+  await expect(page.getByRole('heading', { name: 'Order #1' })).toBeVisible();
+  await see(page, '$12.34');
+  await see(page, /^Last sync: /);
+  await expect(page.getByText(NEVER_FETCHED)).toHaveCount(0);
+  await tap(page, 'Back');
+
+  await tap(page, 'Inventory', 'tab');
+  await tap(page, 'Low stock', 'radio');
+  await expect(page.getByRole('button', { name: /Cups|Beans/ })).toHaveText([/Cups/]);
+  await tap(page, /Cups/);
+  await see(page, 'Reorder level');
+  await see(page, /^Last sync: /);
+});
+
+test('figures that cannot be renewed say so with the time of their last sync, until they can', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const stale = page.getByText("Couldn't refresh – showing last synced data").filter({ visible: true });
+  const syncedAt = Date.now();
+  const time = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });
+  const lastSync = new RegExp(`^Last sync: ${time.format(syncedAt).replace(/\s/g, '\\s')}`);
+  await page.clock.setFixedTime(syncedAt);
+  await enter(page, (await openCafe(baseURL)).manager);
+  await waitForDisk(page, 'salesTotalMinor', 'totalMinor');
+  await stopServer(page, (route) => route.fulfill({ status: 500, json: { error: { code: 'internal', message: '' } } }));
+  await page.clock.setFixedTime(syncedAt + 600_000);
+
+  for (const tab of ['Home', 'Orders']) {
+    await tap(page, new RegExp(`^${tab}`), 'tab');
+    await expect(stale).toBeVisible();
+    await see(page, lastSync);
+    await see(page, '$12.34');
+  }
+  await expectAccessible(page);
+  await page.route('**', (route) => route.abort());
+  await context.setOffline(true);
+  await see(page, BANNER);
+  await see(page, lastSync);
+
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await expect(page.getByText(/last sync/i).filter({ visible: true })).toHaveCount(0);
+});
+
 test('the cache is not shown after a week offline', async ({ page, baseURL }) => {
   await enter(page, (await openCafe(baseURL)).staff);
   await stopServer(page);

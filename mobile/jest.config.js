@@ -1,6 +1,9 @@
 // Expo's own fetch is native, and under Jest a silent stub. This leaves Node's in place.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+// The phone is in a zone that is not the brand's, and whose offset has changed over the years.
+process.env.TZ = 'America/Caracas';
+
 const [notInList, ...neverTransformed] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 // The tests' own clean-up ends the app, in test/setup/app.tsx.

@@ -1,4 +1,5 @@
 import androidDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import androidTimePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -179,16 +180,21 @@ test('going back asks before a sheet or a form loses what was typed', async () =
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Decaf');
 });
 
-test('the date picker gives the day that was picked', async () => {
-  const timestamp = new Date(2031, 2, 9, 12).getTime();
-  androidDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
+test.each([
+  ['date', androidDatePicker, /Mar 1, 2031/, '2031-03-09T12:00Z', /Mar 9, 2031/],
+  ['time', androidTimePicker, /^Start.*\d:\d\d/, '2001-01-15T06:45Z', /^Start.*6:45/],
+])('the %s picker works in UTC, and gives what was picked', async (mode, androidPicker, before, picked, after) => {
+  const timestamp = Date.parse(picked);
+  androidPicker.open.mockResolvedValue({ action: `${mode}SetAction`, timestamp });
   await openAsManager('NewShift', { day: '2031-03-01' });
-  await tap(/Mar 1, 2031/);
+  await tap(before);
   if (Platform.OS === 'ios') {
-    act(() => screen.UNSAFE_getByType('RNDateTimePicker').props.onChange({ nativeEvent: { timestamp } }));
+    const { props } = screen.UNSAFE_getByType('RNDateTimePicker');
+    expect(props.timeZoneName).toBe('UTC');
+    act(() => props.onChange({ nativeEvent: { timestamp } }));
     await tap('Done');
-  }
-  await screen.findByRole('button', { name: /Mar 9, 2031/ });
+  } else expect(androidPicker.open).toHaveBeenCalledWith(expect.objectContaining({ timeZoneName: 'UTC' }));
+  await screen.findByRole('button', { name: after });
 });
 
 test('an invitation goes to the share sheet with a link and a code that work, or is copied if that fails', async () => {

@@ -1,8 +1,12 @@
 import '@/i18n';
+import { Refusal } from '@backoffice/core';
 import { renderHook } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { useFormat } from '@/hooks/use-format';
 import { ScopeContext } from '@/hooks/use-scope';
+import { describeFailure, reasonsByField } from '@/i18n/failures';
+import { Refused } from '@/services/api/failures';
+import { useSession } from '@/services/auth/session';
 import { phone } from '../setup/phone';
 
 const SALE_TIME = '2026-03-11T01:30:00Z';
@@ -43,4 +47,14 @@ test('a short date gains its year when that is another one, by the brand’s clo
     'Jan 1, 2028',
   ]);
   jest.useRealTimers();
+});
+
+test('the server’s limit on an amount is shown in the brand’s money', async () => {
+  phone.region = 'US';
+  await i18next.changeLanguage('en');
+  useSession.setState({ brandId: 'a', me: { memberships: [{ brandId: 'a', currency: 'USD' }] } });
+  const refused = new Refused(400, new Refusal('amount_too_large', { field: 'lines' }).bodyIn('en').error);
+  const reason = 'An amount can be at most $10,000,000,000.00';
+  expect(describeFailure(refused, '').detail).toBe(reason);
+  expect(reasonsByField(refused)).toEqual({ lines: reason });
 });

@@ -15,20 +15,26 @@ interface Props {
   figure?: string;
   /** `Pill`s, under the detail. */
   pills?: ReactNode;
+  /** Strikes the title and figure through. */
+  struck?: boolean;
   onPress?: () => unknown;
 }
 
-export function RowCard({ lead, title, detail, note, figure, pills, onPress }: Props) {
+export function RowCard({ lead, title, detail, note, figure, pills, struck, onPress }: Props) {
   const box = 'flex-row items-center gap-3 rounded-2xl border border-line bg-card p-4';
   const content = (
     <>
       {lead}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text kind="strong" className="max-w-full">
+          <Text kind="strong" struck={struck} className="max-w-full">
             {title}
           </Text>
-          {figure ? <Text kind="strong">{figure}</Text> : null}
+          {figure ? (
+            <Text kind="strong" struck={struck}>
+              {figure}
+            </Text>
+          ) : null}
         </View>
         {detail ? (
           <Text kind="small" numberOfLines={4}>

@@ -35,13 +35,23 @@ export function Section({
 }
 
 /** A label and its value on one line. A long value drops to the next. */
-export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
+export function Fact({
+  label,
+  value,
+  strong,
+  struck,
+}: {
+  label: string;
+  value: string;
+  strong?: boolean;
+  struck?: boolean;
+}) {
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
-      <Text kind={strong ? 'strong' : 'small'} className="max-w-full">
+      <Text struck={struck} kind={strong ? 'strong' : 'small'} className="max-w-full">
         {label}
       </Text>
-      <Text kind={strong ? 'strong' : 'body'} selectable className="max-w-full grow text-right">
+      <Text struck={struck} kind={strong ? 'strong' : 'body'} selectable className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

@@ -16,10 +16,12 @@ const kinds = {
 interface Props extends TextProps {
   kind?: keyof typeof kinds;
   tone?: keyof typeof inks;
+  /** Muted and struck through, as what has been voided. */
+  struck?: boolean;
 }
 
 /** `className` is for layout. Size and colour come from `kind` and `tone`. */
-export function Text({ kind = 'body', tone, className = '', ...props }: Props) {
-  const ink = inks[tone ?? (kind === 'small' || kind === 'caption' ? 'muted' : 'ink')];
-  return <NativeText className={`${kinds[kind]} ${ink} ${className}`} {...props} />;
+export function Text({ kind = 'body', tone, struck, className = '', ...props }: Props) {
+  const ink = inks[tone ?? (struck || kind === 'small' || kind === 'caption' ? 'muted' : 'ink')];
+  return <NativeText className={`${kinds[kind]} ${ink} ${struck ? 'line-through' : ''} ${className}`} {...props} />;
 }

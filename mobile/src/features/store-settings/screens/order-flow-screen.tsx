@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/use-save';
 import { StepSheet } from '../components/step-sheet';
 import { StorePage, type StorePageProps } from '../components/store-page';
 
-const DraggableFlatList = deferred(async () => (await import('react-native-draggable-flatlist')).default<string>);
+const DraggableFlatList = deferred(async () => (await import('@/components/draggable-list')).DraggableList<string>);
 
 function OrderFlow({ title, store }: StorePageProps) {
   const { t } = useTranslation(['storeSettings', 'common']);
