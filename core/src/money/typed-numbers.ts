@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { withLatinDigits } from '../text/fold';
 import type { Wording, WordingValues } from '../text/language';
 import { decimalsOf, minorPerUnit } from './currency';
 
@@ -18,20 +19,9 @@ const groupedOrTooPrecise = {
   es: '¿Quieres decir {{whole}}? Escribe {{whole}}, o usa como máximo {{decimals}} decimales',
 };
 
-const DIGIT = /\p{Nd}/u;
-
-/** Unicode keeps each script's digits in a run from 0 to 9. */
-function digitValue(codePoint: number): number {
-  let first = codePoint;
-  while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
-  return (codePoint - first) % 10;
-}
-
-const inLatinDigits = (typed: string): string =>
-  typed
-    .normalize('NFKC')
+const inLatinScript = (typed: string): string =>
+  withLatinDigits(typed.normalize('NFKC'))
     .replace(/[\u061c\u200e\u200f]/g, '')
-    .replace(/[^ -~]/gu, (sign) => (DIGIT.test(sign) ? String(digitValue(sign.codePointAt(0) ?? 0)) : sign))
     .replace(/،/g, ',')
     .replace(/٬/g, "'")
     // Arabic's decimal mark never groups, and the added zero keeps it so.
@@ -87,10 +77,10 @@ function read(typed: string, decimals: number, scale: number, decimalMark?: Deci
  * could be read either way. Without it, such a number gets a question.
  */
 export const readTypedNumber = (typed: string, decimals: number, decimalMark?: DecimalMark): TypedNumber =>
-  read(inLatinDigits(typed), decimals, 1, decimalMark);
+  read(inLatinScript(typed), decimals, 1, decimalMark);
 
 export const readTypedPercentage = (typed: string, decimals: number, decimalMark?: DecimalMark): TypedNumber =>
-  read(inLatinDigits(typed).replace(/[%٪]\s*$/, ''), decimals, 1, decimalMark);
+  read(inLatinScript(typed).replace(/[%٪]\s*$/, ''), decimals, 1, decimalMark);
 
 const SIGN = '[$¢-¥֏؋৳฿៛₠-⃀]';
 const SIGN_BEFORE = new RegExp(
@@ -102,7 +92,7 @@ const SIGN_AFTER = new RegExp(`(?:[a-z]{0,3}${SIGN}|kr\\.?|zł|kč|ft|lei|円|�
 
 /** Reads an amount, with or without a currency sign, as minor units. */
 export function readTypedMoney(typed: string, currency: string, decimalMark?: DecimalMark): TypedNumber {
-  const bare = inLatinDigits(typed)
+  const bare = inLatinScript(typed)
     .replace(new RegExp(currency, 'i'), '')
     .trim()
     .replace(SIGN_BEFORE, '$1')
