@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { resource } from '../contract/crud';
-import { amount, clearable, day, id, instant, nothing, text } from '../contract/fields';
+import { amount, clearable, day, flag, id, instant, note, searchText, text } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { pageOf, storeList } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
+import { voidableFields, voidReason } from '../payments/voids';
 import { orderStatus } from './flow';
 
 export const channels = ['in_store', 'online'] as const;
@@ -35,12 +36,18 @@ const orderLine = z.object({
   qty: z.number(),
   refundedQty: z.number(),
   unitPriceMinor: z.number(),
+  unitDiscountMinor: z.number(),
   taxRatePct: z.number(),
+  /** After the discount and before tax. */
   totalMinor: z.number(),
+  /** The line's share of the order's tax. */
+  taxMinor: z.number(),
   addonOptionIds: z.array(z.string()),
   addons: z.array(z.object({ id: z.string(), name: z.string(), priceDeltaMinor: z.number() })),
 });
 export type OrderLine = z.output<typeof orderLine>;
+const authorAndReason = { userName: z.string().nullable(), reason: z.string().nullable() };
+
 const payment = z.object({
   id: z.string(),
   methodId: z.string(),
@@ -48,14 +55,18 @@ const payment = z.object({
   amountMinor: z.number(),
   kind: z.enum(['payment', 'refund']),
   at: z.string(),
+  ...authorAndReason,
+  ...voidableFields,
 });
 export type OrderPayment = z.output<typeof payment>;
 const fullOrder = order.extend({
   flow: z.array(z.string()),
   employeeName: z.string().nullable(),
+  /** What an online customer typed. */
+  contact: z.object({ name: z.string(), phone: z.string().nullable(), email: z.string().nullable() }).nullable(),
   lines: z.array(orderLine),
   payments: z.array(payment),
-  history: z.array(z.object({ status: z.string(), at: z.string(), userName: z.string().nullable() })),
+  history: z.array(z.object({ status: z.string(), at: z.string(), ...authorAndReason })),
 });
 export type FullOrder = z.output<typeof fullOrder>;
 
@@ -65,14 +76,16 @@ export const orderedLine = z.strictObject({
   qty: lineQuantity,
   addonOptionIds: z.array(id).max(200).optional(),
 });
-const paymentFields = z.strictObject({ methodId: id, amountMinor: amount.positive().optional() });
+const reason = clearable(note);
+
+const paymentFields = z.strictObject({ methodId: id, amountMinor: amount.positive().optional(), reason });
 export type WantedPayment = z.output<typeof paymentFields>;
 
 const sale = z
   .strictObject({
     storeId: id,
     lines: z
-      .array(orderedLine.extend({ unitPriceMinor: amount.optional() }))
+      .array(orderedLine.extend({ unitPriceMinor: amount.optional(), unitDiscountMinor: amount.optional() }))
       .min(1)
       .max(limits.orderLines),
     payments: z
@@ -116,12 +129,21 @@ const refund = z
       .optional(),
     amountMinor: amount.positive().optional(),
     methodId: id.optional(),
+    restock: z.boolean().optional(),
+    reason,
   })
   .refine(
     ({ lines, amountMinor }) => lines === undefined || amountMinor === undefined,
     problem({ en: 'Refund either lines or an amount', es: 'Reembolsa líneas o un importe, no ambos' }, 'amountMinor'),
   );
 export type WantedRefund = z.output<typeof refund>;
+
+const paymentVoid = z.strictObject({
+  reason: voidReason,
+  methodId: id.optional(),
+  amountMinor: amount.positive().optional(),
+});
+export type WantedVoid = z.output<typeof paymentVoid>;
 
 const orders = resource({
   noun: 'order',
@@ -137,6 +159,9 @@ const filters = {
   from: day.optional(),
   to: day.optional(),
   customerId: id.optional(),
+  q: searchText,
+  unpaid: flag.optional(),
+  refunded: flag.optional(),
 };
 
 export const ordersRoutes = {
@@ -144,7 +169,10 @@ export const ordersRoutes = {
   getOrder: orders.get,
   createOrder: route({
     ...orders.create(sale),
-    furtherRights: ({ createdAt }: NewSale) => [createdAt !== undefined && 'orders.backdate'],
+    furtherRights: ({ createdAt, lines }: NewSale) => [
+      createdAt !== undefined && 'orders.backdate',
+      lines.some((line) => line.unitDiscountMinor) && 'orders.discount',
+    ],
   }),
   advanceOrder: orders.action(
     'advance',
@@ -156,5 +184,17 @@ export const ordersRoutes = {
     ...orders.action('refund', 'Refund everything, chosen lines or an amount', refund),
     access: 'orders.refund',
   }),
-  cancelOrder: route({ ...orders.action('cancel', 'Cancel an order', nothing), access: 'orders.refund' }),
+  cancelOrder: route({
+    ...orders.action('cancel', 'Cancel an order', z.strictObject({ reason })),
+    access: 'orders.refund',
+  }),
+  voidPayment: route({
+    summary: 'Void a payment, and record the one that was meant. Answers with its order',
+    method: 'POST',
+    path: '/payments/:id/void',
+    record: 'payments',
+    access: 'orders.refund',
+    input: paymentVoid,
+    output: fullOrder,
+  }),
 };

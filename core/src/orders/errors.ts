@@ -26,6 +26,11 @@ export const ordersErrors = {
     en: 'These add-ons take the price below zero',
     es: 'Estos complementos dejan el precio por debajo de cero',
   },
+  discount_too_large: {
+    status: 400,
+    en: 'A discount cannot be more than the price',
+    es: 'Un descuento no puede superar el precio',
+  },
   line_not_in_order: { status: 400, en: 'This line is not in this order', es: 'Esta línea no es de este pedido' },
   product_unavailable: { status: 409, en: 'This product is not on sale', es: 'Este producto no está a la venta' },
   method_disabled: { status: 409, en: 'This payment method is disabled', es: 'Este método de pago está desactivado' },
@@ -61,5 +66,11 @@ export const ordersErrors = {
     status: 409,
     en: 'Refund this order’s payments before cancelling it',
     es: 'Reembolsa los pagos de este pedido antes de cancelarlo',
+  },
+  refund_not_voidable: { status: 409, en: 'A refund cannot be voided', es: 'Un reembolso no se puede anular' },
+  void_below_refunds: {
+    status: 409,
+    en: 'This order’s refunds would then be more than its payments',
+    es: 'Los reembolsos de este pedido superarían entonces sus pagos',
   },
 } satisfies ErrorTable;

@@ -1,7 +1,10 @@
 export * from './changes';
 export * from './contract';
+export * from './customer-worth';
 export * from './flow';
 export * from './payments';
-export * from './points';
 export * from './pricing';
 export * from './refunds';
+export * from './sale-time';
+export { sumOf } from './shares';
+export * from './take-backs';

@@ -1,6 +1,6 @@
 import type { OrderLine } from './contract';
 import type { Tender } from './payments';
-import { totalsOf } from './pricing';
+import { partOfLine, totalsOf } from './pricing';
 
 export type RefundableLine = Pick<OrderLine, 'id' | 'qty' | 'refundedQty' | 'totalMinor' | 'taxRatePct'>;
 /** Units by line id. */
@@ -11,7 +11,7 @@ export const unitsLeft = (line: RefundableLine): number => line.qty - line.refun
 /** The value of all that will have been refunded less that of what already was, so the parts add up to the total. */
 export function valueOfUnits(lines: readonly RefundableLine[], units: LineUnits): number {
   const worth = (unitsOf: (line: RefundableLine) => number) =>
-    totalsOf(lines.map((line) => ({ ...line, totalMinor: (line.totalMinor / line.qty) * unitsOf(line) }))).totalMinor;
+    totalsOf(lines.map((line) => partOfLine(line, unitsOf(line)))).totalMinor;
   return worth((line) => line.refundedQty + (units.get(line.id) ?? 0)) - worth((line) => line.refundedQty);
 }
 

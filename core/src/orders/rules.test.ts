@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { allocateRefund, openingSteps, pointsWorth, settle, stepsAhead, totalsOf, valueOfUnits } from '.';
+import { allocateRefund, openingSteps, worthToCustomer, settle, stepsAhead, totalsOf, valueOfUnits } from '.';
 
 const at = (taxRatePct, ...totals) => totals.map((totalMinor) => ({ totalMinor, taxRatePct }));
 const paid = (methodId, amountMinor) => ({ methodId, kind: 'payment', amountMinor });
@@ -70,7 +70,7 @@ test.each([
   ['ready', 'USD', 0],
   ['cancelled', 'USD', 0],
 ])('a %s order of 1299 in %s is worth %i points', (status, currency, points) => {
-  expect(pointsWorth({ status, totalMinor: 1300, refundedMinor: 1 }, currency)).toBe(points);
+  expect(worthToCustomer({ status, totalMinor: 1300, refundedMinor: 1 }, currency).points).toBe(points);
 });
 
 test('an order walks its own flow', () => {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { resource } from '../contract/crud';
-import { amount, id, name, note } from '../contract/fields';
+import { amount, day, id, name, note } from '../contract/fields';
 import { pageOf, storeList } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
-import { cashKinds, manualCashKinds } from './cash';
+import { cashKinds, isValidCashAmount, manualCashKinds } from './cash';
+import { voidableFields, voidReason } from './voids';
 
 export const paymentMethodTypes = ['cash', 'card_terminal', 'online_card', 'other'] as const;
 
@@ -28,8 +29,35 @@ const cashEntry = z.object({
   userId: z.string().nullable(),
   userName: z.string().nullable(),
   at: z.string(),
+  ...voidableFields,
 });
 export type CashEntry = z.output<typeof cashEntry>;
+
+const drawerClose = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  expectedMinor: z.number(),
+  countedMinor: z.number(),
+  differenceMinor: z.number(),
+  /** What later voids and late sales have added to the difference. */
+  revisedByMinor: z.number(),
+  leftMinor: z.number(),
+  note: z.string(),
+  userName: z.string().nullable(),
+  at: z.string(),
+});
+export type DrawerClose = z.output<typeof drawerClose>;
+
+const newCashEntry = z
+  .strictObject({ storeId: id, kind: z.enum(manualCashKinds), amountMinor: amount, note: note.optional() })
+  .refine(isValidCashAmount, problem({ en: 'Must be more than 0', es: 'Debe ser mayor que 0' }, 'amountMinor'));
+
+const newDrawerClose = z
+  .strictObject({ storeId: id, countedMinor: amount, leftMinor: amount.optional(), note: note.optional() })
+  .refine(
+    ({ countedMinor, leftMinor = 0 }) => leftMinor <= countedMinor,
+    problem({ en: 'Cannot be more than was counted', es: 'No puede ser más de lo contado' }, 'leftMinor'),
+  );
 
 const methods = resource({
   noun: 'payment method',
@@ -39,7 +67,15 @@ const methods = resource({
   read: 'orders.read',
   write: 'paymentMethods.edit',
 });
-const cashEntries = { path: '/cash-entries', access: 'cash.manage' } as const;
+const cashRights = { read: 'cash.read', write: 'cash.manage' } as const;
+const cashEntries = resource({
+  noun: 'cash entry',
+  path: '/cash-entries',
+  record: 'cash_entries',
+  entity: cashEntry,
+  ...cashRights,
+});
+const byDay = storeList({ from: day.optional(), to: day.optional() });
 
 export const paymentsRoutes = {
   listPaymentMethods: methods.list(storeList({})),
@@ -47,25 +83,32 @@ export const paymentsRoutes = {
   createPaymentMethod: methods.create(paymentMethodFields.extend({ storeId: id })),
   updatePaymentMethod: methods.update(paymentMethodFields.partial()),
   deletePaymentMethod: methods.remove,
-  listCashEntries: route({
-    summary: 'List cash entries, newest first',
-    method: 'GET',
-    ...cashEntries,
-    access: 'cash.read',
-    input: storeList({}),
-    output: pageOf(cashEntry),
-  }),
+  listCashEntries: route({ ...cashEntries.list(byDay), summary: 'List cash entries, newest first' }),
+  getCashEntry: cashEntries.get,
   createCashEntry: route({
+    ...cashEntries.create(newCashEntry),
     summary: 'Record an opening float, a pay-in or a pay-out',
+  }),
+  voidCashEntry: cashEntries.action(
+    'void',
+    'Void a float, pay-in or pay-out, and record the amount that was meant',
+    z.strictObject({ reason: voidReason, amountMinor: amount.optional() }),
+  ),
+  listDrawerCloses: route({
+    summary: 'List drawer closes, newest first',
+    method: 'GET',
+    path: '/drawer-closes',
+    access: cashRights.read,
+    input: byDay,
+    output: pageOf(drawerClose),
+  }),
+  closeDrawer: route({
+    summary: 'Count the drawer, and compare it with what it should hold',
     method: 'POST',
-    ...cashEntries,
-    input: z
-      .strictObject({ storeId: id, kind: z.enum(manualCashKinds), amountMinor: amount, note: note.optional() })
-      .refine(
-        (entry) => entry.kind === 'float' || entry.amountMinor > 0,
-        problem({ en: 'Must be more than 0', es: 'Debe ser mayor que 0' }, 'amountMinor'),
-      ),
-    output: cashEntry,
+    path: '/drawer-closes',
+    access: cashRights.write,
+    input: newDrawerClose,
+    output: drawerClose,
     creates: true,
   }),
 };

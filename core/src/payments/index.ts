@@ -1,2 +1,3 @@
 export * from './cash';
 export * from './contract';
+export * from './voids';

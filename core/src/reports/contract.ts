@@ -16,21 +16,41 @@ const summary = z.object({
   lowStockCount: protectedField('stock.read', z.number()),
   openPurchaseOrders: protectedField('purchasing.read', z.number()),
   unfinishedOrderCount: protectedField('orders.read', z.number()),
+  /** The steps that those orders are at, which the store's flow may no longer have. */
+  unfinishedStatuses: protectedField('orders.read', z.array(z.string())),
   nextShift: shiftEntity.nullable(),
 });
 export type Summary = z.output<typeof summary>;
 
-const report = z.object({
-  salesTotalMinor: z.number(),
-  orderCount: z.number(),
+const salesFigures = z.object({
+  grossSalesMinor: z.number(),
   refundsMinor: z.number(),
+  /** Gross less refunds, tax included. */
+  salesTotalMinor: z.number(),
+  taxMinor: z.number(),
+  netSalesMinor: z.number(),
+  discountsMinor: z.number(),
+  orderCount: z.number(),
+});
+export type SalesFigures = z.output<typeof salesFigures>;
+
+const overShortMinor = protectedField('cash.read', z.number());
+
+const report = salesFigures.extend({
+  byTaxRate: z.array(z.object({ ratePct: z.number(), netMinor: z.number(), taxMinor: z.number() })),
+  /** Only in a report over several stores. */
+  byStore: z.array(salesFigures.extend({ storeId: z.string(), name: z.string(), overShortMinor })).optional(),
   salesByDay: z.array(z.object({ date: z.string(), totalMinor: z.number() })),
   byPaymentMethod: z.array(z.object({ name: z.string(), totalMinor: z.number() })),
   unpaidMinor: z.number(),
   topProducts: z.array(z.object({ productId: z.string(), name: z.string(), qty: z.number(), totalMinor: z.number() })),
   cashFlow: protectedField('cash.read', z.object({ inMinor: z.number(), outMinor: z.number(), netMinor: z.number() })),
   floatsMinor: protectedField('cash.read', z.number()),
+  netWithoutFloatsMinor: protectedField('cash.read', z.number()),
+  overShortMinor,
   inventoryValueMinor: protectedField('costs.read', z.number()),
+  /** The stock items with something on hand that the inventory value leaves out, since their cost is unknown. */
+  itemsWithoutCost: protectedField('costs.read', z.number()),
 });
 export type Report = z.output<typeof report>;
 

@@ -1,20 +1,19 @@
 import {
-  pointsWorth,
+  CANCELLED,
+  changeInWorth,
+  COMPLETED,
   Refusal,
-  stockChangesFor,
   sumOfTenders,
   type FullOrder,
-  type LineUnits,
   type OrderChange,
-  type StockUse,
 } from '@backoffice/core';
 import { sql } from 'kysely';
-import { isAnyOf } from '../../db/filters';
 import type { BrandContext } from '../../http/context';
-import { moveStock } from '../stock/ledger';
-import { paymentEntries, saveWithEntries } from './entries';
+import { recordActivity, type Deed } from '../activity/record';
+import { paymentEntries, saveWithEntries, type ReplacedPayment } from './entries';
 import { readOrder } from './reading';
 import { findMethod } from './sale-checks';
+import { takeBack } from './take-back';
 
 /** Reads in a later statement than the lock, to see the lines and payments that the lock's last holder wrote. */
 export async function lockOrder(context: BrandContext, id: string): Promise<FullOrder> {
@@ -46,41 +45,51 @@ export async function checkMethod(
   if (!method.enabled && !usableIds.includes(methodId)) throw new Refusal('method_disabled', { field: 'methodId' });
 }
 
-async function returnStock(context: BrandContext, order: FullOrder, returned: LineUnits): Promise<void> {
-  const lines = await context.db
-    .selectFrom('orderLines')
-    .select(['id', 'stockPerUnit'])
-    .where(isAnyOf('id', [...returned.keys()]))
-    .$narrowType<{ stockPerUnit: StockUse }>()
-    .execute();
-  const changes = lines.flatMap(({ id, stockPerUnit }) => stockChangesFor(stockPerUnit, returned.get(id) ?? 0));
-  await moveStock(context, order.storeId, changes, { reason: 'refund', refId: order.id });
+function deedsOf(
+  order: FullOrder,
+  { status, tenders, voidedMinor, takenBackMinor = 0, returned }: OrderChange,
+): Deed[] {
+  const about = { recordType: 'order', recordId: order.id, storeId: order.storeId } as const;
+  if (status === CANCELLED) return [{ ...about, kind: 'cancellation', amountMinor: order.totalMinor }];
+  if (voidedMinor)
+    return [{ ...about, kind: 'void', amountMinor: voidedMinor, newAmountMinor: tenders?.[0]?.amountMinor }];
+  return takenBackMinor > 0 || returned ? [{ ...about, kind: 'refund', amountMinor: takenBackMinor }] : [];
 }
 
 /** Applies a change to a locked order, and answers with the order as it then is. */
-export async function changeOrder(context: BrandContext, order: FullOrder, change: OrderChange): Promise<FullOrder> {
+export async function changeOrder(
+  context: BrandContext,
+  order: FullOrder,
+  change: OrderChange,
+  replaced?: ReplacedPayment,
+): Promise<FullOrder> {
   const { now: at, brand } = context;
-  const { status, tenders = [], returned = new Map<string, number>() } = change;
+  const { status, reason: statusReason, tenders = [], voidedMinor = 0 } = change;
   const payments = tenders.length > 0 ? paymentEntries(tenders, await methodsOf(context, order.storeId), at) : [];
   const after = {
     ...order,
     status: status ?? order.status,
-    paidMinor: order.paidMinor + sumOfTenders(tenders, 'payment'),
+    paidMinor: order.paidMinor - voidedMinor + sumOfTenders(tenders, 'payment'),
     refundedMinor: order.refundedMinor + sumOfTenders(tenders, 'refund'),
   };
-  const points = pointsWorth(after, brand.currency) - pointsWorth(order, brand.currency);
+  const worth = changeInWorth(order, after, brand.currency);
   const update = sql`
     saved as (
-      update orders set status = ${after.status}, paid_minor = ${after.paidMinor}, refunded_minor = ${after.refundedMinor}
+      update orders set status = ${after.status}, paid_minor = ${after.paidMinor}, refunded_minor = ${after.refundedMinor},
+        completed_at = coalesce(completed_at, ${status === COMPLETED ? at : null})
       where id = ${order.id} returning *
-    ), taken_back as (
-      update order_lines set refunded_qty = refunded_qty + back.units
-      from unnest(${[...returned.keys()]}::uuid[], ${[...returned.values()]}::integer[]) as back (line_id, units)
-      where order_id = ${order.id} and id = back.line_id
     )`;
 
-  // Stock first, as in a sale, so that the two cannot deadlock.
-  if (returned.size > 0) await returnStock(context, order, returned);
-  await saveWithEntries(context, update, { payments, statuses: status ? [status] : [], points, at });
+  await recordActivity(context, deedsOf(order, change));
+  // Stock before the customer, as in a sale, so that the two cannot deadlock.
+  await takeBack(context, order, change);
+  await saveWithEntries(context, update, {
+    payments,
+    statuses: status ? [status] : [],
+    statusReason,
+    worth,
+    at,
+    replaced,
+  });
   return readOrder(context, order.id);
 }

@@ -5,6 +5,7 @@ import { changeOrder, checkMethod, lockOrder } from './change-order';
 import { listOrders } from './listing';
 import { placeOrder } from './place-order';
 import { readOrder } from './reading';
+import { voidPayment } from './void-payment';
 
 export const ordersHandlers = [
   handle(routes.listOrders, listOrders),
@@ -45,10 +46,12 @@ export const ordersHandlers = [
   }),
 
   handle(routes.cancelOrder, {
-    async run(context, { id }) {
+    async run(context, { id, reason }) {
       const order = await lockOrder(context, id);
-      return changeOrder(context, order, planCancellation(order));
+      return changeOrder(context, order, planCancellation(order, reason));
     },
     replay: readOrder,
   }),
+
+  handle(routes.voidPayment, { run: voidPayment, replay: readOrder }),
 ];

@@ -4,7 +4,10 @@ import type { BrandContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
 import type { MethodFacts, SaleFacts } from './sale-facts';
 
-export type Sale = NewSale & Pick<Order, 'channel'>;
+export interface Sale extends NewSale, Pick<Order, 'channel'> {
+  /** What an online customer typed. It is kept for as long as the customer is. */
+  contact?: { name: string; phone?: string | null; email?: string | null };
+}
 
 /** A sale that syncs late has already happened, so what has changed since does not block it. */
 const isLate = (sale: Sale): boolean => sale.createdAt !== undefined;
@@ -31,9 +34,8 @@ function checkEmployee(sale: Sale, employee: SaleFacts['employee']): void {
   if (!employee.isActive) throw new Refusal('member_not_active', about);
 }
 
-/** Checks a sale's time, customer, employee and payment methods. */
+/** Checks a sale's customer, employee and payment methods. */
 export async function checkSale(context: BrandContext, sale: Sale, facts: SaleFacts): Promise<void> {
-  if (sale.createdAt && sale.createdAt > context.now) throw new Refusal('sale_in_future', { field: 'createdAt' });
   if (sale.customerId && facts.customerName === null) throw new Refusal('not_found', { field: 'customerId' });
   if (sale.employeeId) checkEmployee(sale, facts.employee);
   for (const [index, { methodId }] of (sale.payments ?? []).entries()) {

@@ -1,4 +1,5 @@
 import { cashEntryHandlers } from './cash-entries';
+import { drawerCloseHandlers } from './drawer-closes';
 import { methodHandlers } from './methods';
 
-export const paymentsHandlers = [...methodHandlers, ...cashEntryHandlers];
+export const paymentsHandlers = [...methodHandlers, ...cashEntryHandlers, ...drawerCloseHandlers];

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { inStores } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { hasChanges, notFound } from '../../db/rows';
+import { claimName } from '../../db/unique-names';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 
@@ -42,7 +43,9 @@ export const methodHandlers = [
   handle(routes.getPaymentMethod, (context, { id }) => readMethod(context, id)),
 
   handle(routes.createPaymentMethod, {
-    async run({ db, brand }, fields) {
+    async run(context, fields) {
+      const { db, brand } = context;
+      await claimName(context, 'paymentMethods', fields);
       const added = await db
         .insertInto('paymentMethods')
         .values({ ...fields, brandId: brand.id })
@@ -54,6 +57,7 @@ export const methodHandlers = [
   }),
 
   handle(routes.updatePaymentMethod, async (context, { id, ...changes }) => {
+    await claimName(context, 'paymentMethods', { id, name: changes.name });
     const { used, type } = await lockMethod(context, id);
     if (used && (changes.type ?? type) !== type) throw new Refusal('method_type_fixed', { field: 'type' });
     if (changes.enabled === false) await requireAnotherEnabled(context, id);

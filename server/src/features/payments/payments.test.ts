@@ -8,7 +8,7 @@ const { brandId, storeA, storeB, owner, manager, staff } = await createBusiness(
 const methodsOf = async (storeId) => (await owner.call('listPaymentMethods', { storeId })).items;
 
 async function storeWithCashAndCard() {
-  const { id: storeId } = await owner.call('createStore', { brandId, name: 'Centre' });
+  const { id: storeId } = await owner.call('createStore', { brandId, name: `Centre ${crypto.randomUUID()}` });
   await owner.call('createPaymentMethod', { storeId, name: 'Card', type: 'card_terminal' });
   const [cash, card] = await methodsOf(storeId);
   return { storeId, cash, card };

@@ -1,5 +1,6 @@
-import { endOfDay, routes, fillWording, startOfDay, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
+import { routes, fillWording, UNASSIGNED, type PerformanceRow } from '@backoffice/core';
 import { sql } from 'kysely';
+import { withinDays } from '../../db/day-bounds';
 import { inStores } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { handle } from '../../http/handlers';
@@ -21,8 +22,7 @@ export const performanceHandler = handle(routes.listPerformance, (context, { fro
         group by key having sum(amount_minor) <> 0 or sum(count) <> 0
         union all
         select member_id, 0, 0, extract(epoch from sum(ends_at - starts_at)) from shifts
-        where ${inStores(context, 'shifts')}
-          and starts_at >= ${startOfDay(from, brand.timezone)} and starts_at < ${endOfDay(to, brand.timezone)}
+        where ${inStores(context, 'shifts')} and ${withinDays('startsAt', { from, to }, brand.timezone)}
         group by member_id
         union all
         select id, 0, 0, 0 from memberships

@@ -1,21 +1,20 @@
-import { cashKinds, routes, takesCashOut, type DayRange, type Report } from '@backoffice/core';
+import { routes, sumOf, type DayRange, type Report } from '@backoffice/core';
 import { sql } from 'kysely';
-import { inStores } from '../../db/filters';
+import { inStores, isAnyOf } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 import { narrowedTo } from '../../http/guard';
 import { handle } from '../../http/handlers';
+import { cashFiguresOf, overShortOf, readStoreSums, salesFiguresOf, taxRatesOf, type StoreSum } from './sums';
 import { totalsOver } from './totals';
 
 const TOP_PRODUCTS = 10;
 
-const sum = (amounts: number[]): number => amounts.reduce((total, amount) => total + amount, 0);
-
-async function readDays(context: MemberContext, range: DayRange) {
-  const { rows } = await sql<{ date: string; totalMinor: number; orderCount: number }>`
-    select ${range.from}::date + n as date, coalesce(total, 0) as total_minor, coalesce(orders, 0) as order_count
+async function readDays(context: MemberContext, range: DayRange): Promise<Report['salesByDay']> {
+  const { rows } = await sql<Report['salesByDay'][number]>`
+    select ${range.from}::date + n as date, coalesce(total, 0) as total_minor
     from generate_series(0, ${range.to}::date - ${range.from}::date) as n
     left join (
-      select day, sum(amount_minor) as total, sum(count) as orders
+      select day, sum(amount_minor) as total
       from ${totalsOver(context, ['sales'], range, { byDay: true })} as totals group by day
     ) as sales on day = ${range.from}::date + n
     order by n`.execute(context.db);
@@ -40,54 +39,60 @@ async function readTopProducts(context: MemberContext, range: DayRange): Promise
     from (
       select key, sum(count) as qty, sum(amount_minor) as total_minor
       from ${totalsOver(context, ['product'], range)} as totals
-      group by key having sum(count) > 0 order by total_minor desc, qty desc, key limit ${sql.lit(TOP_PRODUCTS)}
+      group by key having sum(count) <> 0 or sum(amount_minor) <> 0
+      order by total_minor desc, qty desc, key limit ${sql.lit(TOP_PRODUCTS)}
     ) as top
     order by total_minor desc, qty desc, key`.execute(context.db);
   return rows;
 }
 
-async function readCashAndRefunds(context: MemberContext, range: DayRange) {
-  const totals = await context.db
-    .selectFrom(totalsOver(context, [...cashKinds, 'refunds'], range).as('totals'))
-    .select(({ fn }) => ['measure', fn.sum<number>('amountMinor').as('amountMinor')])
-    .groupBy('measure')
+/** Each store's figures, highest sales first. A shut store is listed only for a range in which it has any. */
+async function readByStore({ db, storeIds }: MemberContext, sums: StoreSum[]): Promise<Report['byStore']> {
+  if (storeIds.length < 2) return undefined;
+  const stores = await db
+    .selectFrom('stores')
+    .select(['id', 'name', 'archived'])
+    .where(isAnyOf('id', storeIds))
+    .orderBy('nameKey')
+    .orderBy('id')
     .execute();
-  const totalOf = (measure: string) => totals.find((total) => total.measure === measure)?.amountMinor ?? 0;
-  const inMinor = sum(cashKinds.filter((kind) => !takesCashOut(kind)).map(totalOf));
-  const outMinor = sum(cashKinds.filter(takesCashOut).map(totalOf));
-  return {
-    refundsMinor: totalOf('refunds'),
-    floatsMinor: totalOf('float'),
-    cashFlow: { inMinor, outMinor, netMinor: inMinor - outMinor },
-  };
+  const sumsByStore = new Map(storeIds.map((id): [string, StoreSum[]] => [id, []]));
+  for (const sum of sums) sumsByStore.get(sum.storeId)?.push(sum);
+  return stores
+    .map((store) => ({ ...store, own: sumsByStore.get(store.id) ?? [] }))
+    .filter(({ archived, own }) => !archived || own.length > 0)
+    .map(({ id, name, own }) => ({ storeId: id, name, ...salesFiguresOf(own), overShortMinor: overShortOf(own) }))
+    .sort((one, other) => other.salesTotalMinor - one.salesTotalMinor);
 }
 
-async function readInventoryValue(context: MemberContext): Promise<number> {
-  // A product, since a quotient would be cut to a limited number of digits before the one rounding.
-  const { value } = await context.db
+const readInventory = (context: MemberContext) =>
+  context.db
     .selectFrom('stockItems')
     .innerJoin('items', 'items.id', 'stockItems.itemId')
-    .select(sql<number>`round(coalesce(sum(on_hand * avg_unit_cost_minor * (1.0 / cost_per)), 0))`.as('value'))
+    .select([
+      // A product, since a quotient would be cut to a limited number of digits before the one rounding.
+      sql<number>`round(coalesce(sum(on_hand * avg_unit_cost_minor * (1.0 / cost_per)), 0))`.as('inventoryValueMinor'),
+      sql<number>`count(*) filter (where avg_unit_cost_minor = 0)`.as('itemsWithoutCost'),
+    ])
     .where(inStores(context, 'stockItems'))
     .where('onHand', '>', 0)
     .executeTakeFirstOrThrow();
-  return value;
-}
 
 export const reportHandler = handle(routes.getReport, async (context, { from, to }) => {
   const range = { from, to };
-  const salesByDay = await readDays(context, range);
+  const sums = await readStoreSums(context, range);
+  const sales = salesFiguresOf(sums);
   const byPaymentMethod = await readMethods(context, range);
-  const salesTotalMinor = sum(salesByDay.map((day) => day.totalMinor));
+  const cashStoreIds = new Set(narrowedTo(context, 'cash.read').storeIds);
   return {
-    salesTotalMinor,
-    orderCount: sum(salesByDay.map((day) => day.orderCount)),
-    salesByDay,
+    ...sales,
+    byTaxRate: taxRatesOf(sums),
+    byStore: await readByStore(context, sums),
+    salesByDay: await readDays(context, range),
     byPaymentMethod,
-    unpaidMinor: salesTotalMinor - sum(byPaymentMethod.map((method) => method.totalMinor)),
+    unpaidMinor: sales.salesTotalMinor - sumOf(byPaymentMethod, (method) => method.totalMinor),
     topProducts: await readTopProducts(context, range),
-    ...(await readCashAndRefunds(narrowedTo(context, 'cash.read'), range)),
-    refundsMinor: (await readCashAndRefunds(context, range)).refundsMinor,
-    inventoryValueMinor: await readInventoryValue(narrowedTo(context, 'costs.read')),
+    ...cashFiguresOf(sums.filter(({ storeId }) => cashStoreIds.has(storeId))),
+    ...(await readInventory(narrowedTo(context, 'costs.read'))),
   };
 });

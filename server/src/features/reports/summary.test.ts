@@ -14,6 +14,7 @@ test('a new store shows zeros, and staff get no money', async () => {
     cashInDrawerMinor: 0,
     openPurchaseOrders: 0,
     unfinishedOrderCount: 0,
+    unfinishedStatuses: [],
   });
   expect(await staff.call('getStoreSummary', { id: storeA.id })).toEqual(shared);
 });

@@ -1,19 +1,23 @@
 import { openPurchaseStatuses, routes, type Permission, type Shift, type Summary } from '@backoffice/core';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { hiddenFromPlanner } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
+import { isOpenStore } from '../brands/open-stores';
+import { isUnfinished } from '../orders/conditions';
 import { shiftRows } from '../shifts/rows';
 
 /** Every phone polls this, so it is one query, and each store costs a few index lookups. */
 async function readSummary(context: MemberContext): Promise<Summary> {
   const { db, brand, access, storeIds, memberId, now } = context;
-  const whereHeld = (permission: Permission) => {
+  const whereHeld = (permission: Permission, alsoWhere: Expression<boolean> = isOpenStore(context, 'store')) => {
     const held = access.storesWith(permission, storeIds);
     // Null is all of them, which spares a large brand the comparing.
     const stores = hiddenFromPlanner(held.length === storeIds.length ? null : held, 'uuid[]');
-    return sql`filter (where (store = any(${stores})) is not false)`;
+    return sql`filter (where (store = any(${stores})) is not false and ${alsoWhere})`;
   };
+  // A store that shut today has still made today's sales.
+  const whereSalesShow = whereHeld('reports.read', sql`true`);
   // In any of the caller's stores: nobody should miss a shift because Home shows another store.
   const nextShift = shiftRows(context)
     .where('memberId', '=', memberId)
@@ -25,8 +29,8 @@ async function readSummary(context: MemberContext): Promise<Summary> {
     .selectFrom(
       sql<Omit<Summary, 'nextShift'>>`(
         select
-          coalesce(sum(sales.amount_minor) ${whereHeld('reports.read')}, 0) as sales_total_minor,
-          coalesce(sum(sales.count) ${whereHeld('reports.read')}, 0) as order_count,
+          coalesce(sum(sales.amount_minor) ${whereSalesShow}, 0) as sales_total_minor,
+          coalesce(sum(sales.count) ${whereSalesShow}, 0) as order_count,
           coalesce(sum((
             select balance_minor from cash_drawers where store_id = store
           )) ${whereHeld('cash.read')}, 0) as cash_in_drawer_minor,
@@ -37,10 +41,14 @@ async function readSummary(context: MemberContext): Promise<Summary> {
             select count(*) from purchase_orders
             where store_id = store and status in (${sql.join(openPurchaseStatuses.map(sql.lit))})
           )) ${whereHeld('purchasing.read')}, 0) as open_purchase_orders,
-          coalesce(sum((
-            select count(*) from orders where store_id = store and status not in ('completed', 'cancelled')
-          )) ${whereHeld('orders.read')}, 0) as unfinished_order_count
+          coalesce(sum(unfinished.count) ${whereHeld('orders.read')}, 0) as unfinished_order_count,
+          jsonb_path_query_array(
+            coalesce(jsonb_agg(unfinished.statuses) ${whereHeld('orders.read')}, '[]'), '$[*][*] ? (@ != null)'
+          ) as unfinished_statuses
         from unnest((select ${storeIds}::uuid[])) as store
+        cross join lateral (
+          select count(*), array_agg(distinct status) as statuses from orders where store_id = store and ${isUnfinished}
+        ) as unfinished
         left join lateral (
           select amount_minor, count from period_totals
           where store_id = store and measure = 'sales' and span = 'day'
@@ -55,7 +63,11 @@ async function readSummary(context: MemberContext): Promise<Summary> {
 
   const shift = summary.nextShift;
   const inUtc = (instant: string) => new Date(instant).toISOString();
-  return { ...summary, nextShift: shift && { ...shift, start: inUtc(shift.start), end: inUtc(shift.end) } };
+  return {
+    ...summary,
+    unfinishedStatuses: [...new Set(summary.unfinishedStatuses)],
+    nextShift: shift && { ...shift, start: inUtc(shift.start), end: inUtc(shift.end) },
+  };
 }
 
 export const summaryHandlers = [

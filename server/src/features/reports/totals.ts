@@ -2,14 +2,18 @@ import { splitIntoPeriods, type CashKind, type DayRange } from '@backoffice/core
 import { sql } from 'kysely';
 import type { MemberContext } from '../../http/context';
 
-type Measure = 'refunds' | 'sales' | 'employee' | 'method' | 'product' | CashKind;
+export type Measure =
+  'sales' | 'refunds' | 'discounts' | 'rate' | 'employee' | 'method' | 'product' | 'over_short' | CashKind;
 
 export interface Total {
+  storeId: string;
   measure: Measure;
   day: string;
   key: string;
   amountMinor: number;
   count: number;
+  ratePct: number;
+  taxMinor: number;
 }
 
 /**
@@ -31,7 +35,7 @@ export function totalsOver(
       unnest(${column('span')}::text[], ${column('from')}::date[], ${column('to')}::date[])
         as period (span, first_day, last_day),
       lateral (
-        select measure, day, key, amount_minor, count from period_totals
+        select store_id, measure, day, key, amount_minor, count, rate_pct, tax_minor from period_totals
         where store_id = store and measure = wanted and span = period.span and day between first_day and last_day
         offset 0
       ) as found

@@ -1,5 +1,17 @@
+import { visitor } from '../../support/people';
 import { fresh } from '../world';
 import { aNew, inStore, the } from './shapes';
+
+export async function furnish(place) {
+  await place.owner.call('refundOrder', { id: (await fresh.sale(place)).id });
+  const lines = [{ productId: place.product.id, qty: 1 }];
+  await visitor(place.server).call('placeOnlineOrder', {
+    slug: place.store.publicSlug,
+    name: 'Guest',
+    phone: '555 0100',
+    lines,
+  });
+}
 
 export const cases = {
   listOrders: inStore('orders.read', ({ storeId, customer }) => ({ storeId, customerId: customer.id })),
@@ -21,4 +33,10 @@ export const cases = {
     return { id, lines: [{ lineId: lines[0].id, qty: 1 }], methodId: place.cash.id };
   }),
   cancelOrder: inStore('orders.refund', aNew('openOrder')),
+  voidPayment: inStore('orders.refund', async (place) => ({
+    id: (await fresh.sale(place)).payments[0].id,
+    reason: 'Wrong amount',
+    methodId: place.cash.id,
+    amountMinor: 1,
+  })),
 };

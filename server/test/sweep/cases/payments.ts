@@ -1,5 +1,14 @@
+import { sell } from '../../support/sales';
 import { fieldsOf } from '../world';
 import { aNew, inStore, the, store } from './shapes';
+
+const payIn = ({ owner, storeId }) => owner.call('createCashEntry', { storeId, kind: 'pay_in', amountMinor: 500 });
+
+/** A close, which a late sale then revises. */
+export async function furnish(place) {
+  await place.owner.call('closeDrawer', { storeId: place.storeId, countedMinor: 0 });
+  await sell(place, place.product, { store: place.store, createdAt: new Date(Date.now() - 60_000).toISOString() });
+}
 
 export const cases = {
   listPaymentMethods: inStore('orders.read', store),
@@ -9,4 +18,17 @@ export const cases = {
   deletePaymentMethod: inStore('paymentMethods.edit', aNew('method')),
   listCashEntries: inStore('cash.read', store),
   createCashEntry: inStore('cash.manage', ({ storeId }) => ({ storeId, kind: 'float', amountMinor: 5000 })),
+  getCashEntry: inStore('cash.read', async (place) => ({ id: (await payIn(place)).id })),
+  voidCashEntry: inStore('cash.manage', async (place) => ({
+    id: (await payIn(place)).id,
+    reason: 'Typo',
+    amountMinor: 50,
+  })),
+  listDrawerCloses: inStore('cash.read', store),
+  closeDrawer: inStore('cash.manage', ({ storeId }) => ({
+    storeId,
+    countedMinor: 900,
+    leftMinor: 500,
+    note: 'Evening',
+  })),
 };
