@@ -1209,6 +1209,17 @@ begin
   ) using brand;
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION app.erase_own_brand()
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if app.has_all_stores() then call app.erase_brand(app.brand_id()); end if;
+end $function$;
+grant execute on routine app.erase_own_brand() to backoffice_request;
+
 CREATE OR REPLACE FUNCTION app.follow_timezone()
  RETURNS trigger
  LANGUAGE plpgsql

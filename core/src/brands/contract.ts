@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { protectedField } from '../access/protected-fields';
 import { resource } from '../contract/crud';
-import { id, name, note, percentage, searchText } from '../contract/fields';
+import { flag, id, name, note, percentage, searchText } from '../contract/fields';
 import { brandList, pageOf, paging } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
-import { isCurrency } from '../money/currency';
+import { isCurrency, isCurrentMoney } from '../money/currency';
 import { orderFlow } from '../orders/flow';
 import { isTimezone } from '../time/days';
+import { brandsErrors } from './errors';
 
 export const brandEntity = z.object({
   id: z.string(),
@@ -19,16 +20,12 @@ export const brandEntity = z.object({
 });
 export type Brand = z.output<typeof brandEntity>;
 
+const currencyWhere = (isTaken: (code: string) => boolean) =>
+  z.string().trim().toUpperCase().refine(isTaken, problem(brandsErrors.currency_not_current));
+
 const brandFields = z.strictObject({
   name,
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .refine(
-      isCurrency,
-      problem({ en: 'Choose an ISO 4217 currency, like USD', es: 'Elige una moneda ISO 4217, como USD' }),
-    ),
+  currency: currencyWhere(isCurrentMoney),
   timezone: z
     .string()
     .trim()
@@ -94,12 +91,26 @@ export const brandsRoutes = {
   }),
   getBrand: brands.get,
   // Exclusive, so that no write is priced or dated under a currency or timezone that is changing.
-  updateBrand: route({ ...brands.update(brandFields.partial()), changesAccess: true }),
-  listStores: stores.list(brandList({ q: searchText })),
+  updateBrand: route({
+    ...brands.update(brandFields.extend({ currency: currencyWhere(isCurrency) }).partial()),
+    changesAccess: true,
+  }),
+  deleteBrand: route({
+    ...brands.remove,
+    summary: 'Delete a brand that has no orders and no other member',
+    changesAccess: true,
+  }),
+  listStores: stores.list(brandList({ q: searchText, archived: z.union([flag, z.literal('any')]).optional() })),
   getStore: stores.get,
-  createStore: stores.create(storeFields.extend({ brandId: id })),
+  createStore: stores.create(storeFields.extend({ brandId: id, copyFromStoreId: id.nullish() })),
+  // Exclusive, so that shutting a store waits for the writes in flight.
   updateStore: route({
-    ...stores.update(storeFields.extend({ orderFlow, receiptFooter: note, defaultTaxRatePct: percentage }).partial()),
+    ...stores.update(
+      storeFields
+        .extend({ orderFlow, receiptFooter: note, defaultTaxRatePct: percentage, archived: z.boolean() })
+        .partial(),
+    ),
+    changesAccess: true,
     openWhenShut: true,
   }),
 };

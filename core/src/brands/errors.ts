@@ -6,6 +6,36 @@ export const brandsErrors = {
     en: 'The currency is fixed once there is a product, a stock item or a cash entry',
     es: 'La moneda no se puede cambiar cuando ya hay productos, artículos o movimientos de caja',
   },
+  currency_not_current: {
+    status: 400,
+    en: 'Choose a current ISO 4217 currency, like USD',
+    es: 'Elige una moneda ISO 4217 vigente, como USD',
+  },
+  only_owners_add_brands: {
+    status: 403,
+    en: 'On this server, only the owner of a brand can add another. Ask an owner to invite you',
+    es: 'En este servidor, solo quien ya es propietario de una marca puede añadir otra. Pide que te inviten',
+  },
+  brand_has_orders: {
+    status: 409,
+    en: 'A brand that has orders cannot be deleted. You can shut its stores instead',
+    es: 'Una marca con pedidos no se puede eliminar. En su lugar, puedes cerrar sus tiendas',
+  },
+  brand_has_members: {
+    status: 409,
+    en: 'Remove the brand’s other members before deleting it',
+    es: 'Quita a los demás miembros de la marca antes de eliminarla',
+  },
+  store_has_open_orders: {
+    status: 409,
+    en: 'Complete or cancel this store’s unfinished orders first: {{numbers}}',
+    es: 'Completa o cancela primero los pedidos sin terminar de esta tienda: {{numbers}}',
+  },
+  store_has_open_purchases: {
+    status: 409,
+    en: 'Receive, close or cancel this store’s open purchase orders first: {{numbers}}',
+    es: 'Recibe, cierra o cancela primero las órdenes de compra abiertas de esta tienda: {{numbers}}',
+  },
   timezone_unknown: {
     status: 400,
     en: 'The database does not know this timezone. Choose a nearby city, like America/New_York',

@@ -1,11 +1,43 @@
 import Big from 'big.js';
 import { data as iso4217 } from 'currency-codes';
 
-export const currencies = iso4217.map(({ code, currency, digits }) => ({ code, name: currency, decimals: digits }));
+// The library's list is from June 2024.
+const ISSUED_SINCE = [{ code: 'XCG', currency: 'Caribbean Guilder', digits: 2 }];
+const WITHDRAWN = ['ANG', 'BGN', 'CUC'];
+const FUNDS = [
+  'BOV',
+  'CHE',
+  'CHW',
+  'CLF',
+  'COU',
+  'MXV',
+  'USN',
+  'UYI',
+  'UYW',
+  'XBA',
+  'XBB',
+  'XBC',
+  'XBD',
+  'XDR',
+  'XSU',
+  'XUA',
+];
+const METALS_AND_PLACEHOLDERS = ['XAG', 'XAU', 'XPD', 'XPT', 'XTS', 'XXX'];
 
-const decimalsByCode = new Map(currencies.map(({ code, decimals }) => [code, decimals]));
+const listed = [...iso4217, ...ISSUED_SINCE].sort((one, other) => (one.code < other.code ? -1 : 1));
+const notMoney = new Set([...WITHDRAWN, ...FUNDS, ...METALS_AND_PLACEHOLDERS]);
 
+/** What a brand can choose: money that a shop can be paid in today. */
+export const currencies = listed
+  .filter(({ code }) => !notMoney.has(code))
+  .map(({ code, currency, digits }) => ({ code, name: currency, decimals: digits }));
+
+const decimalsByCode = new Map(listed.map(({ code, digits }) => [code, digits]));
+
+/** Also true of the codes that are no longer offered, since a stored brand keeps its own. */
 export const isCurrency = (code: string): boolean => decimalsByCode.has(code);
+
+export const isCurrentMoney = (code: string): boolean => isCurrency(code) && !notMoney.has(code);
 
 /** From ISO 4217, not from Intl, whose count differs for some currencies and between devices. */
 export function decimalsOf(currency: string): number {

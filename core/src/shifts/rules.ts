@@ -28,3 +28,5 @@ export function shiftTimesOn(day: string, startTime: string, endTime: string, zo
 
 /** The Monday of a day's week. */
 export const weekOf = (day: string): string => inZone(day, 'UTC').startOf('week').toISODate();
+
+export const daysOfWeek = (monday: string): string[] => Array.from({ length: 7 }, (_, index) => addDays(monday, index));

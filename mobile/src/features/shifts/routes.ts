@@ -6,7 +6,7 @@ import { ShiftsScreen } from './screens/shifts-screen';
 export interface ShiftsParams {
   /** Shows the week of this day, or else of today. */
   Shifts: { day: string } | undefined;
-  NewShift: { day: string };
+  NewShift: { day: string; memberId?: string };
   EditShift: { shift: Shift };
 }
 

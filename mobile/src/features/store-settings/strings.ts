@@ -17,7 +17,7 @@ export const storeSettingsStrings = defineStrings(
     enable: 'Enable',
     disable: 'Disable',
     disabled: 'Disabled',
-    deleteMethod: 'Delete {{name}}?',
+    deleteNamed: 'Delete {{name}}?',
     deleteDetail: 'This cannot be undone.',
     type: 'Type',
     types: { cash: 'Cash', card_terminal: 'Card terminal', online_card: 'Online card', other: 'Other' },
@@ -37,6 +37,10 @@ export const storeSettingsStrings = defineStrings(
     orderingOff: 'The menu shows “Not accepting online orders”.',
     menuLink: 'Menu link',
     openMenu: 'Open menu',
+    deleteBrand: 'Delete brand',
+    deleteBrandDetail:
+      'Its stores, catalog, stock and customers are erased for good. Only a brand with no orders and no other member can be deleted.',
+    brandDeleted: 'Brand deleted',
   },
   {
     screens: {
@@ -54,7 +58,7 @@ export const storeSettingsStrings = defineStrings(
     enable: 'Activar',
     disable: 'Desactivar',
     disabled: 'Desactivado',
-    deleteMethod: '¿Eliminar {{name}}?',
+    deleteNamed: '¿Eliminar {{name}}?',
     deleteDetail: 'No se puede deshacer.',
     type: 'Tipo',
     types: { cash: 'Efectivo', card_terminal: 'Terminal de tarjeta', online_card: 'Tarjeta en línea', other: 'Otro' },
@@ -74,5 +78,9 @@ export const storeSettingsStrings = defineStrings(
     orderingOff: 'El menú avisa de que no se aceptan pedidos en línea.',
     menuLink: 'Enlace del menú',
     openMenu: 'Abrir menú',
+    deleteBrand: 'Eliminar marca',
+    deleteBrandDetail:
+      'Sus tiendas, catálogo, stock y clientes se borran para siempre. Solo se puede eliminar una marca sin pedidos y sin otros miembros.',
+    brandDeleted: 'Marca eliminada',
   },
 );

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createBusiness, refused, signUp } from '../../../test/support/people';
+import { createBusiness, refused, signUp, visitor } from '../../../test/support/people';
+import { createProduct, createStock, sell } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
@@ -23,7 +24,7 @@ test.each([
   ['name', ''],
   ['name', 'x'.repeat(81)],
   ['name', 'a\0b'],
-  ['currency', 'ABC'],
+  ...['ABC', 'XAU', 'XXX', 'XTS', 'USN', 'ANG'].map((code) => ['currency', code]),
   ['timezone', 'Mars/Olympus'],
   ['timezone', '+01:00'],
   ['ownerId', 'me'],
@@ -50,6 +51,44 @@ test('the currency is fixed once the brand holds an amount', async () => {
   expect(await business.owner.attempt('updateBrand', { id: business.brandId, currency: 'JPY' })).toMatchObject(
     refused(409, 'currency_fixed', 'currency'),
   );
+});
+
+test('XCG is money, and a brand stored in gold keeps it but no other can take it', async () => {
+  const business = await createBusiness(server, { currency: 'XCG' });
+  const edit = (fields) => business.owner.attempt('updateBrand', { id: business.brandId, ...fields });
+  expect(await edit({ currency: 'XAU' })).toMatchObject(refused(400, 'currency_not_current', 'currency'));
+  await server.query(`update brands set currency = 'XAU' where id = $1`, [business.brandId]);
+  await createProduct(business, { priceMinor: 12 });
+  expect(await edit({ name: 'Bullion', currency: 'XAU' })).toMatchObject({
+    body: { name: 'Bullion', currency: 'XAU' },
+  });
+  expect(await visitor(server).call('getMenu', { slug: business.storeA.publicSlug })).toMatch(/XAU\s12/);
+});
+
+test('a brand in which the caller is suspended is not listed', async () => {
+  const business = await createBusiness(server);
+  await business.owner.call('suspendMembership', { id: business.staff.memberId });
+  expect((await business.staff.call('listBrands', {})).items).toEqual([]);
+});
+
+test('a brand is deleted whole once it has no other member, unless it has an order', async () => {
+  const [unused, used] = [await createBusiness(server), await createBusiness(server)];
+  const remove = (business) => business.owner.attempt('deleteBrand', { id: business.brandId });
+  await createStock(unused);
+  await createProduct(unused);
+  await unused.owner.call('createTill', { storeId: unused.storeA.id, name: 'Front' });
+  await sell(used, await createProduct(used));
+  await unused.owner.call('removeMembership', { id: unused.manager.memberId });
+  await unused.owner.call('suspendMembership', { id: unused.staff.memberId });
+  expect(await remove(used)).toMatchObject(refused(409, 'brand_has_orders'));
+  expect(await remove(unused)).toMatchObject(refused(409, 'brand_has_members'));
+
+  await unused.owner.call('removeMembership', { id: unused.staff.memberId });
+  expect(await remove(unused)).toMatchObject({ status: 204 });
+  expect((await unused.owner.call('getMe', {})).memberships).toEqual([]);
+  expect(await server.query('select id from brands where id = any($1)', [[unused.brandId, used.brandId]])).toEqual([
+    { id: used.brandId },
+  ]);
 });
 
 test('each role lists its own stores', async () => {

@@ -1,6 +1,8 @@
-import { routes } from '@backoffice/core';
+import { Refusal, routes } from '@backoffice/core';
+import { sql } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import type { Db } from '../../db/query-builder';
+import { requireQuota } from '../../db/quotas';
 import { notFound } from '../../db/rows';
 import { asSystem } from '../../db/system';
 import { handleSignedIn } from '../../http/handlers';
@@ -16,7 +18,16 @@ const brandsOf = (db: Db, userId: string) =>
     .innerJoin('memberships', 'memberships.brandId', 'brands.id')
     .selectAll('brands')
     .where('memberships.userId', '=', userId)
-    .where('memberships.status', '=', 'active');
+    .where('memberships.status', '=', 'active')
+    .where('memberships.suspended', '=', false);
+
+async function requireOwnerOrFirst(db: Db, userId: string): Promise<void> {
+  // Two people must not both make the server's first brand.
+  await sql`select pg_advisory_xact_lock(hashtextextended('first brand', 0))`.execute(db);
+  if (await brandsOf(db, userId).where('memberships.role', '=', 'owner').limit(1).executeTakeFirst()) return;
+  if (await db.selectFrom('brands').select('id').limit(1).executeTakeFirst())
+    throw new Refusal('only_owners_add_brands');
+}
 
 export const ownBrandHandlers = [
   handleSignedIn(routes.listBrands, ({ services, caller }, page) =>
@@ -31,6 +42,8 @@ export const ownBrandHandlers = [
       const { id: userId, name, email } = await lockLivingUser(db, caller.userId);
       return runOncePerKey({ db, now, callerId: userId }, keyedWrite, {
         async run() {
+          if (services.config.onlyOwnersAddBrands) await requireOwnerOrFirst(db, userId);
+          await requireQuota(db, 'brands', userId);
           const brand = await db
             .insertInto('brands')
             .values({ ...fields, ownerId: userId, createdAt: now })

@@ -1,5 +1,4 @@
-import { randomBytes } from 'node:crypto';
-import { defaultOrderFlow, fold, routes, type Store } from '@backoffice/core';
+import { Refusal, routes, type Store } from '@backoffice/core';
 import { sql } from 'kysely';
 import { isAnyOf, matches } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
@@ -7,8 +6,8 @@ import { hasChanges, nameKeyOf, notFound } from '../../db/rows';
 import { claimName } from '../../db/unique-names';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
-
-const FIRST_PAYMENT_METHOD = { en: 'Cash', es: 'Efectivo' };
+import { addStore } from './new-store';
+import { windDown } from './shutting';
 
 const stores = ({ db, publicUrl }: MemberContext) =>
   db
@@ -23,21 +22,13 @@ const paddedName = sql<string>`
 const readStore = (context: MemberContext, id: string): Promise<Store> =>
   stores(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-// The random end keeps one brand from learning or taking another's address.
-const slugFor = (name: string) =>
-  [
-    ...(fold(name)
-      .slice(0, 40)
-      .match(/[a-z0-9]+/g) ?? []),
-    randomBytes(5).toString('hex'),
-  ].join('-');
-
 export const storeHandlers = [
-  handle(routes.listStores, (context, input) => {
+  handle(routes.listStores, (context, { archived = false, ...input }) => {
     const listed = stores(context)
       .select(paddedName.as('paddedName'))
       .where(isAnyOf('id', context.storeIds))
-      .where(matches('nameKey', input.q));
+      .where(matches('nameKey', input.q))
+      .$if(archived !== 'any', (some) => some.where('archived', '=', archived === true));
     return fetchPage(context.db.selectFrom(listed.as('listed')).selectAll(), input, {
       by: { paddedName: 'text', id: 'uuid' },
     });
@@ -46,29 +37,15 @@ export const storeHandlers = [
   handle(routes.getStore, (context, { id }) => readStore(context, id)),
 
   handle(routes.createStore, {
-    async run(context, fields) {
-      const { db, language } = context;
-      await claimName(context, 'stores', fields);
-      const { id } = await db
-        .insertInto('stores')
-        .values({
-          ...fields,
-          nameKey: fold(fields.name),
-          publicSlug: slugFor(fields.name),
-          orderFlow: defaultOrderFlow,
-        })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await db
-        .insertInto('paymentMethods')
-        .values({ brandId: fields.brandId, storeId: id, name: FIRST_PAYMENT_METHOD[language], type: 'cash' })
-        .execute();
-      return readStore(context, id);
-    },
+    run: async (context, fields) => readStore(context, await addStore(context, fields)),
     replay: readStore,
   }),
 
   handle(routes.updateStore, async (context, { id, ...changes }) => {
+    const wasShut = (await readStore(context, id)).archived;
+    const { archived: isShut = wasShut, ...details } = changes;
+    if (wasShut && isShut && hasChanges(details)) throw new Refusal('store_shut');
+    if (isShut && !wasShut) await windDown(context, id);
     await claimName(context, 'stores', { id, name: changes.name });
     if (hasChanges(changes))
       await context.db

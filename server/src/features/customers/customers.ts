@@ -5,6 +5,7 @@ import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { narrowedTo } from '../../http/guard';
 import { handle } from '../../http/handlers';
+import { recordActivity } from '../activity/record';
 import { customerColumns, insertCustomer, keysOf } from './rows';
 
 const ADJUSTMENTS_SHOWN = 5;
@@ -83,6 +84,9 @@ export const customerHandlers = [
         .insertInto('pointAdjustments')
         .values({ brandId: brand.id, customerId: id, delta: points - before, note, memberId, at: now })
         .execute();
+      await recordActivity(context, [
+        { kind: 'point_adjustment', recordType: 'customer', recordId: id, qty: points - before },
+      ]);
       return readCustomer(context, id);
     },
     replay: readCustomer,

@@ -1,1 +1,4 @@
-export { shiftsHandlers } from './shifts';
+import { copyWeekHandler } from './copy-week';
+import { shiftHandlers } from './shifts';
+
+export const shiftsHandlers = [...shiftHandlers, copyWeekHandler];

@@ -1,11 +1,13 @@
-import { endOfDay, Refusal, routes, shiftFault, startOfDay, type Shift, type ShiftTimes } from '@backoffice/core';
+import { Refusal, routes, shiftFault, type Shift, type ShiftTimes } from '@backoffice/core';
+import { withinDays } from '../../db/day-bounds';
 import { refuseOn } from '../../db/errors';
 import { inStores, isAnyOf } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
+import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
-import { hasStoreAt, isVisibleMember } from '../members/placement';
+import { checkMayWork } from './may-work';
 import { shiftRows } from './rows';
 
 async function readShift(context: MemberContext, id: string): Promise<Shift> {
@@ -20,37 +22,20 @@ function checkTimes(times: ShiftTimes): void {
   if (fault) throw new Refusal(fault, { field: 'end' });
 }
 
-async function checkMayWork(
-  context: MemberContext,
-  { memberId, storeId, start, end }: Pick<Shift, 'memberId' | 'storeId' | 'start' | 'end'>,
-): Promise<void> {
-  const about = { field: 'memberId' };
-  const member = await context.db
-    .selectFrom('memberships')
-    .select(['status', 'erasesAt'])
-    .select(({ parens }) => parens(hasStoreAt([storeId], start)).as('hasStore'))
-    .select(({ parens }) => parens(isVisibleMember(context)).as('visible'))
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', about));
-  if (!member.visible) throw new Refusal('store_forbidden', about);
-  if (member.status !== 'active') throw new Refusal('shift_member_inactive', about);
-  if (!member.hasStore) throw new Refusal('shift_outside_stores', about);
-  if (member.erasesAt && end > member.erasesAt) throw new Refusal('shift_after_erasure', about);
-}
-
 // Names neither the other shift nor its store, which the caller may lack.
 const refuseOverlap = refuseOn('shifts_no_overlap', () => new Refusal('shift_overlap', { field: 'start' }));
 
-export const shiftsHandlers = [
-  handle(routes.listShifts, (context, { from, to, ...page }) => {
-    const { timezone } = context.brand;
-    let shifts = shiftRows(context).where(inStores(context, 'shifts'));
+export const shiftHandlers = [
+  handle(routes.listShifts, async (context, { from, to, memberId, ...page }) => {
+    await checkIds(context, 'memberships', { memberId });
+    let shifts = shiftRows(context)
+      .where(inStores(context, 'shifts'))
+      .where(withinDays('startsAt', { from, to }, context.brand.timezone));
+    if (memberId) shifts = shifts.where('memberId', '=', memberId);
     const readable = context.access.storesWith('shifts.read', context.storeIds);
     if (readable.length === 0) shifts = shifts.where('memberId', '=', context.memberId);
     else if (readable.length < context.storeIds.length)
       shifts = shifts.where((is) => is('memberId', '=', context.memberId).or(isAnyOf('storeId', readable)));
-    if (from) shifts = shifts.where('startsAt', '>=', startOfDay(from, timezone));
-    if (to) shifts = shifts.where('startsAt', '<', endOfDay(to, timezone));
     return fetchPage(shifts, page, { by: { startsAt: 'timestamptz', 'shifts.id': 'uuid' } });
   }),
 

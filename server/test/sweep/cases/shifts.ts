@@ -11,5 +11,6 @@ export const cases = {
     memberId: worker.memberId,
     note: 'Keys',
   })),
+  copyShifts: inStore('shifts.edit', ({ storeId }) => ({ storeId, fromWeek: '2020-01-06', toWeek: '2020-01-13' })),
   deleteShift: inStore('shifts.edit', aNew('shift')),
 };

@@ -1,35 +1,41 @@
-import { currencies } from '@backoffice/core';
+import { languageOf } from '@backoffice/core';
+import { useMemo } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText } from '@/components/form';
-import { Section } from '@/components/ui';
+import { Section, type Option } from '@/components/ui';
 import type { FieldForm } from '@/hooks/use-save-form';
-import { timezoneChoices } from '@/utils/timezones';
-
-const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, detail: name }));
+import { currencyOptions, timezoneName, timezoneOptions } from '../names';
 
 interface Props<Values extends FieldValues, Valid> {
   /** A form with `name`, `currency` and `timezone`. */
   form: FieldForm<Values, Valid>;
-  /** Listed first, also where the list knows it by another name. */
+  /** These two are listed first, also where they are not otherwise on offer. */
+  currency: string;
   timezone: string;
 }
 
-export function BrandFields<Values extends FieldValues, Valid>({ form, timezone }: Props<Values, Valid>) {
-  const { t } = useTranslation(['brands', 'common']);
-  const otherZones = timezoneChoices
-    .filter(({ name }) => name !== timezone)
-    .map(({ name, places }) => ({ value: name, label: name, detail: places }));
+const startingWith = (first: Option<string>, options: Option<string>[]) => [
+  options.find(({ value }) => value === first.value) ?? first,
+  ...options.filter(({ value }) => value !== first.value),
+];
+
+export function BrandFields<Values extends FieldValues, Valid>({ form, currency, timezone }: Props<Values, Valid>) {
+  const { t, i18n } = useTranslation(['brands', 'common']);
+  const language = languageOf(i18n.language);
+  const options = useMemo(
+    () => ({
+      currency: startingWith({ value: currency, label: currency }, currencyOptions(language)),
+      timezone: startingWith({ value: timezone, label: timezoneName(timezone, language) }, timezoneOptions(language)),
+    }),
+    [currency, timezone, language],
+  );
   return (
     <Section>
       <FormText form={form} name={'name' as Path<Values>} kind="name" label={t('common:name')} />
-      <FormChoice form={form} name={'currency' as Path<Values>} label={t('currency')} options={currencyOptions} />
-      <FormChoice
-        form={form}
-        name={'timezone' as Path<Values>}
-        label={t('timezone')}
-        options={[{ value: timezone, label: timezone }, ...otherZones]}
-      />
+      {(['currency', 'timezone'] as const).map((name) => (
+        <FormChoice key={name} form={form} name={name as Path<Values>} label={t(name)} options={options[name]} />
+      ))}
     </Section>
   );
 }

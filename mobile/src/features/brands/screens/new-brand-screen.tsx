@@ -1,4 +1,4 @@
-import { routes } from '@backoffice/core';
+import { isCurrentMoney, routes } from '@backoffice/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form';
@@ -12,9 +12,11 @@ export function NewBrandScreen() {
   const { t } = useTranslation('brands');
   const { back } = useOpen();
   const timezone = getCalendars()[0]?.timeZone ?? 'UTC';
+  const local = getLocales()[0]?.currencyCode;
+  const currency = local && isCurrentMoney(local) ? local : 'USD';
   const form = useSaveForm({
     schema: routes.createBrand.input,
-    values: { name: '', currency: getLocales()[0]?.currencyCode ?? 'USD', timezone },
+    values: { name: '', currency, timezone },
     async save(valid, send) {
       const brand = await send(routes.createBrand, valid);
       await refreshMe();
@@ -28,7 +30,7 @@ export function NewBrandScreen() {
   });
   return (
     <FormScreen form={form} title={t('newBrand')}>
-      <BrandFields form={form} timezone={timezone} />
+      <BrandFields form={form} currency={currency} timezone={timezone} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox } from '@/components/form';
 import { LinkRow, Loaded, Section } from '@/components/ui';
+import { ShutStoreButton } from '@/features/brands/components/shut-store-button';
 import { useStatusName } from '@/features/orders/use-status-name';
 import { useFormat } from '@/hooks/use-format';
 import { useScope } from '@/hooks/use-scope';
@@ -40,6 +41,7 @@ function StoreLinks({ store }: { store: Store }) {
             onPress={() => open(name, { storeId: store.id })}
           />
         ))}
+      <ShutStoreButton store={store} />
     </>
   );
 }
@@ -52,6 +54,7 @@ export function StoreSection() {
   const [chosenId, setChosenId] = useState(storeId);
   const store = stores.data?.find(({ id }) => id === chosenId) ?? stores.data?.[0];
   const choices = storeId ? [] : (stores.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  if (stores.data?.length === 0) return null;
   return (
     <Section title={t('common:store')} detail={choices.length > 1 ? undefined : store?.name}>
       {choices.length > 1 && (

@@ -3,18 +3,19 @@ import { View } from 'react-native';
 import { IconButton, Pill, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useOpen } from '@/navigation/use-open';
+import { useDayName } from '../use-week-wording';
 
 export function DayHeading({ day, isFree }: { day: string; isFree: boolean }) {
   const { t } = useTranslation('shifts');
   const { open, canOpen } = useOpen();
   const format = useFormat();
-  const name = format.moment(day, { weekday: 'long', month: 'short', day: 'numeric' });
+  const name = useDayName()(day);
   return (
     <View className="flex-row items-center gap-2 border-t border-line pl-1 pt-3">
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text kind="strong" role="heading" aria-level={2}>
-            {name.charAt(0).toUpperCase() + name.slice(1)}
+            {name}
           </Text>
           {day === format.today() && (
             <View>

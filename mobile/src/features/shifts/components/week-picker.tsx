@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
+import { useWeekName } from '../use-week-wording';
 
 interface Props {
   monday: string;
@@ -12,8 +13,8 @@ interface Props {
 
 export function WeekPicker({ monday, detail, onChange }: Props) {
   const { t } = useTranslation('shifts');
-  const format = useFormat();
-  const thisMonday = weekOf(format.today());
+  const weekName = useWeekName();
+  const thisMonday = weekOf(useFormat().today());
   return (
     <View className="rounded-2xl border border-line bg-card p-2">
       <View className="flex-row items-center gap-2">
@@ -26,7 +27,7 @@ export function WeekPicker({ monday, detail, onChange }: Props) {
         />
         <View aria-live="polite" className="flex-1">
           <Text kind="strong" className="text-center">
-            {`${format.moment(monday, { month: 'short', day: 'numeric' })} – ${format.date(addDays(monday, 6))}`}
+            {weekName(monday)}
           </Text>
           {detail ? (
             <Text kind="small" className="text-center">

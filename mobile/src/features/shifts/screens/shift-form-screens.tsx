@@ -1,10 +1,12 @@
-import { dayOf, field, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
+import { dayOf, field, hasStore, inZone, routes, shiftTimesOn, type Shift } from '@backoffice/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DeleteButton, FormChoice, FormDateOrTime, FormScreen, FormText, StoreField } from '@/components/form';
 import { Fact, Loaded, Section } from '@/components/ui';
+import { nameOf } from '@/features/members/members';
+import { useCoverText } from '@/features/members/wording';
 import { useFormat } from '@/hooks/use-format';
 import { useAll, useRead } from '@/hooks/use-read';
 import { useRecordForm } from '@/hooks/use-record-form';
@@ -12,6 +14,7 @@ import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
 import { useHoursText } from '../use-hours-text';
+import { useZoneNote } from '../use-week-wording';
 
 // The route takes two moments. The form asks for a day and what the brand's clocks show.
 const clockTime = z.iso.time({ precision: -1 });
@@ -23,7 +26,7 @@ const clockValues = ({ start, end }: Shift, zone: string) => ({
   end: inZone(end, zone).toISOTime({ includeOffset: false }).slice(0, 5),
 });
 
-function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
+function ShiftForm({ shift, day, memberId }: { shift?: Shift; day?: string; memberId?: string }) {
   const { t } = useTranslation('shifts');
   const { t: common } = useTranslation();
   const { brandId, storeId: chosenStoreId, timezone } = useScope();
@@ -31,6 +34,8 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const format = useFormat();
   const hoursText = useHoursText();
   const storeName = useStoreName();
+  const coverText = useCoverText();
+  const zoneNote = useZoneNote();
   const [isDeleted, setIsDeleted] = useState(false);
 
   const form = useRecordForm({
@@ -39,7 +44,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
     valuesOf: (saved) =>
       saved
         ? { storeId: saved.storeId, memberId: saved.memberId, note: saved.note ?? '', ...clockValues(saved, timezone) }
-        : { storeId: chosenStoreId ?? undefined, day, start: '09:00', end: '17:00', note: '' },
+        : { storeId: chosenStoreId ?? undefined, memberId, day, start: '09:00', end: '17:00', note: '' },
     together: [['day', 'start', 'end']],
     save({ day, start, end, ...rest }, send, onlyChanged) {
       const fields = { ...rest, ...shiftTimesOn(day, start, end, timezone) };
@@ -56,10 +61,16 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   const length = hoursText([shiftTimesOn(chosenDay, start, end, timezone)]);
   const members = useAll(routes.listMemberships, { brandId, storeId, status: 'active' }, { enabled: !!storeId });
 
-  const memberOptions = (members.data ?? []).map(({ id, name, email }) => ({
-    value: id,
-    label: name ?? email ?? '',
-    detail: email ?? undefined,
+  const memberOptions = (members.data ?? []).map((member) => ({
+    value: member.id,
+    label: nameOf(member),
+    // Someone who only covers here can work only while the cover lasts.
+    detail: hasStore(member, storeId)
+      ? (member.email ?? undefined)
+      : member.assignments
+          .filter((cover) => hasStore(cover, storeId))
+          .map(coverText)
+          .join('; '),
   }));
   // A past shift may belong to someone who has since left the store.
   if (shift && !memberOptions.some(({ value }) => value === shift.memberId))
@@ -82,13 +93,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
         />
         {members.isError && <Loaded reading={members}>{() => null}</Loaded>}
         <FormDateOrTime form={form} name="day" mode="date" label={t('day')} />
-        <FormDateOrTime
-          form={form}
-          name="start"
-          mode="time"
-          label={t('start')}
-          hint={t('timesIn', { zone: timezone.replaceAll('_', ' ') })}
-        />
+        <FormDateOrTime form={form} name="start" mode="time" label={t('start')} hint={zoneNote} />
         <FormDateOrTime
           form={form}
           name="end"
@@ -116,7 +121,7 @@ function ShiftForm({ shift, day }: { shift?: Shift; day?: string }) {
   );
 }
 
-export const NewShiftScreen = () => <ShiftForm day={useParams<'NewShift'>().day} />;
+export const NewShiftScreen = () => <ShiftForm {...useParams<'NewShift'>()} />;
 
 export function EditShiftScreen() {
   const { shift } = useParams<'EditShift'>();

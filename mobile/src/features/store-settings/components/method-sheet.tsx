@@ -34,7 +34,7 @@ function MethodActions({ method: { id, name, enabled, used }, onToggled, onDelet
           <DeleteButton
             className="flex-1"
             label={t('common:delete')}
-            question={{ title: t('deleteMethod', { name }), detail: t('deleteDetail') }}
+            question={{ title: t('deleteNamed', { name }), detail: t('deleteDetail') }}
             remove={(send) => send(routes.deletePaymentMethod, { id })}
             done={t('methodDeleted')}
             onDeleted={onDeleted}

@@ -1,6 +1,6 @@
 import { routes } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '@/components/form';
+import { DeleteButton, FormScreen } from '@/components/form';
 import { BrandFields } from '@/features/brands/components/brand-fields';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
@@ -21,7 +21,14 @@ export function BrandDetailsScreen() {
   });
   return (
     <FormScreen form={form} title={t('screens.BrandDetails')}>
-      <BrandFields form={form} timezone={timezone} />
+      <BrandFields form={form} currency={currency} timezone={timezone} />
+      <DeleteButton
+        label={t('deleteBrand')}
+        question={{ title: t('deleteNamed', { name: brandName }), detail: t('deleteBrandDetail') }}
+        remove={(send) => send(routes.deleteBrand, { id: brandId }).finally(() => refreshMe({ byOwnHand: true }))}
+        done={t('brandDeleted')}
+        onDeleted={back}
+      />
     </FormScreen>
   );
 }
