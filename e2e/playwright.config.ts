@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -12,7 +12,8 @@ export default defineConfig({
   timeout: 180_000,
   // Longer than the app's poll.
   expect: { timeout: 25_000 },
-  workers: 2,
+  // Much of a test is spent waiting for the app's poll. They all share one server process.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,

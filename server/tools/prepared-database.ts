@@ -1,7 +1,7 @@
 // Making and migrating a database takes seconds, so tools and tests open a cached dump. `npm ci` clears the cache.
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { openInMemory } from '../src/db/embedded';
@@ -29,10 +29,18 @@ async function openCached(name: string, make: typeof openInMemory): ReturnType<t
   return database;
 }
 
+async function forgetEarlierSchemas(): Promise<void> {
+  for (const entry of await readdir(databaseCache)) {
+    if (/^[\da-f]{16}/.test(entry) && !entry.startsWith(schemaDigest))
+      await rm(join(databaseCache, entry), { recursive: true, force: true });
+  }
+}
+
 /** An in-memory database that has every migration and no data. */
 export const openMigratedInMemory = () =>
   openCached(schemaDigest, async () => {
     const database = await openCached('blank', openInMemory);
     await migrate(database);
+    await forgetEarlierSchemas();
     return database;
   });

@@ -13,7 +13,7 @@ const versions = readdirSync(folder).flatMap((file) => /^(.+)\.backup$/.exec(fil
 // Once a version is released its two files never change. A failure here needs a migration, not a new fixture.
 test.each(versions)('the data of release %s opens, reads the same and trades on', async (version) => {
   const facts = JSON.parse(readFileSync(join(folder, `${version}.json`), 'utf8'));
-  const settings = { ...(await newDatabase()), ...facts.settings };
+  const settings = { ...(await newDatabase({ migrated: false })), ...facts.settings };
   const restored = await release.run(settings, 'restore', join(folder, `${version}.backup`));
   expect(restored).toEqual({ status: 0, output: expect.stringContaining('Restored') });
 
