@@ -5,6 +5,10 @@ import { AppState } from 'react-native';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { App } from '@/app';
+// Compiled now, so that no test's wait runs out while Jest compiles a deferred part.
+import '@/signed-in-app';
+import '@/components/draggable-list';
+import '@/features/reports/components/sales-chart';
 import { useServerAddress } from '@/config/server-address';
 import { useAlerts } from '@/features/alerts/state';
 import { queryClient } from '@/services/api/cache';
