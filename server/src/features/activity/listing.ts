@@ -75,10 +75,12 @@ export const activityHandlers = [
 
   handle(routes.listActivityAuthors, (context, page) => {
     const places = hiddenFromPlanner(placesOf(context), 'uuid[]');
-    const authors = // A limit, not EXISTS, which the planner may answer by reading all the activity.
-    context.db.selectFrom('memberships').select(['id', 'name']).where('brandId', '=', context.brand.id)
-      .where(sql<boolean>`(select true from activity where member_id = memberships.id and place_id = any(${places})
-        order by place_id, kind limit 1)`);
-    return fetchPage(authors, page, { by: { id: 'uuid' } });
+    // One index lookup for each place. With EXISTS the planner may read all of a person's rows.
+    const hasActed = sql<boolean>`(
+      select true from unnest(${places}) as place, lateral (
+        select from activity where member_id = memberships.id and place_id = place order by kind, at, seq limit 1
+      ) as first limit 1)`;
+    const members = context.db.selectFrom('memberships').select(['id', 'name']).where('brandId', '=', context.brand.id);
+    return fetchPage(members.where(hasActed), page, { by: { id: 'uuid' } });
   }),
 ];
