@@ -5,6 +5,9 @@ import { choose, pricedOptions, rows, seeFigure, test } from './shop';
 
 const POLL_MS = 15_000;
 
+const expectOrders = (page, ...numbers) =>
+  expect(rows(page, /Order #/)).toHaveText(numbers.map((number) => new RegExp(`#${number}`)));
+
 async function openFirstOrder(page, business) {
   await enterStore(page, business.manager);
   await tap(page, /^Orders/, 'tab');
@@ -61,6 +64,7 @@ test('an order from the public menu is noticed, advanced, paid and completed', a
   await expect(page.getByRole('tab', { name: 'Orders, 1 unfinished' })).toBeVisible();
   await expectAccessible(page);
   await tap(page, /Order #1.*\$4\.40.*Ana Ruiz.*New.*Online.*Unpaid/);
+  await see(page, /Contact.*NameAna RuizPhone555 0101/);
   await tap(page, 'Mark as Preparing');
   await tap(page, 'Mark as Ready');
   await expect(rows(page, 'Mark as Completed')).toBeEnabled();
@@ -140,8 +144,6 @@ test('an owner in All stores records a sale with add-ons, a new customer and an 
   };
   await page.route('**/orders', failAfterSaving, { times: 1 });
   await tap(page, 'Record sale · $19.36');
-  await see(page, "Couldn't save – try again");
-  await tap(page, 'Record sale · $19.36');
   for (const text of ['Order #1', 'Sofia Staff', '+ Large ($1.00)', '+ Oat ($0.50)', '12 × Bun', 'Card'])
     await see(page, text);
   await tap(page, 'Back');
@@ -162,27 +164,65 @@ test('orders are filtered by channel, status and date, and a manager sees only t
   await sell(business, mug, { store: storeB });
   const lines = [{ productId: mug.id, qty: 1 }];
   await owner.call('placeOnlineOrder', { slug: storeA.publicSlug, name: 'Ana', phone: '555 0101', lines });
-  const expectOrders = (...numbers) =>
-    expect(rows(page, /Order #/)).toHaveText(numbers.map((number) => new RegExp(`#${number}`)));
   await enterStore(page, business.manager);
   await tap(page, 'Orders, 2 unfinished', 'tab');
-  await expectOrders(3, 2, 1);
+  await expectOrders(page, 3, 2, 1);
 
   await choose(page, 'Status', 'New');
-  await expectOrders(3, 2);
+  await expectOrders(page, 3, 2);
   await choose(page, 'Channel', 'Online');
-  await expectOrders(3);
+  await expectOrders(page, 3);
   await choose(page, 'New', 'Completed');
   await see(page, 'Nothing matches');
   await choose(page, 'Online', 'All');
   await choose(page, 'Completed', 'All');
   await choose(page, 'Date', 'Last 7 days');
-  await expectOrders(3, 2);
+  await expectOrders(page, 3, 2);
   await tap(page, 'Last 7 days');
   await fill(page, 'To', '2024-03-10');
   await expectAccessible(page);
   await tap(page, 'Show orders');
-  await expectOrders(1);
+  await expectOrders(page, 1);
+});
+
+test('orders are searched, and found by payment, by a removed step and from Home’s tile', async ({
+  page,
+  business,
+}) => {
+  const { owner, brandId, storeA } = business;
+  const mug = await createProduct(business);
+  const ana = await owner.call('createCustomer', { brandId, name: 'Ana Núñez' });
+  await sell(business, mug, { createdAt: '2024-03-10T12:00:00Z', externalPaymentRef: 'TX-9041' });
+  await owner.call('refundOrder', { id: (await sell(business, mug, { customerId: ana.id })).id, amountMinor: 1 });
+  await owner.call('updateStore', { id: storeA.id, orderFlow: ['QA Check', 'completed'] });
+  await sell(business, mug, { payments: [], complete: false });
+  await owner.call('updateStore', { id: storeA.id, orderFlow: ['new', 'completed'] });
+  await enterStore(page, business.manager);
+  await tap(page, 'Orders today: 1');
+  await expectOrders(page, 3, 2);
+  await choose(page, 'Today', 'Any date');
+
+  for (const [text, number] of [
+    ['TX-9041', 1],
+    ['nunez', 2],
+    ['#3', 3],
+  ]) {
+    await fill(page, 'Search', text);
+    await expectOrders(page, number);
+  }
+  await tap(page, 'Clear search');
+  await choose(page, 'Payment', 'Unpaid');
+  await expectOrders(page, 3);
+  await choose(page, 'Unpaid', 'Refunded');
+  await expectOrders(page, 2);
+  await choose(page, 'Refunded', 'All');
+  await expectOrders(page, 3, 2, 1);
+  await choose(page, 'Status', 'QA Check');
+  await expectOrders(page, 3);
+
+  await tap(page, 'Home', 'tab');
+  await tap(page, /^Cash in drawer/);
+  await see(page, /Cash sale\$10\.00Mar 10, 2024/);
 });
 
 test('an order is paid in parts, refunded by line and by amount, and cancelled', async ({ page, business }) => {

@@ -21,6 +21,7 @@ async function openShop(origin) {
   await sell(business, mug, { createdAt: daysAgo(7) });
   await sell(business, grinder, { store: storeB, createdAt: daysAgo(2), payments: [{ methodId: card.id }] });
   await createStock(business, { onHand: 3, avgUnitCostMinor: 259 });
+  await createStock(business);
   const day = daysAgo(1).slice(0, 10);
   await owner.call('createShift', {
     storeId: storeA.id,
@@ -79,10 +80,14 @@ test('Acceptance 10: Export PDF for the last 7 days holds the totals on screen',
     range,
     '</title><b>Corner Café',
     'All stores',
-    'Sales $1,265.56 Orders 3 Refunds $5.00',
+    'Sales $1,265.56 Orders 3 Gross sales $1,270.56 Refunds $5.00 Tax $5.17 Net sales $1,260.39 Discounts $0.00',
+    '20% on $25.83 $5.17',
+    'Gross sales $36.00 · Refunds $5.00 · Tax $5.17',
+    'Total No difference',
+    '1 stocked item has no cost',
     '</td><h1>Card $1,234.56 Cash $31.00',
     `${MARKUP} 3 sold $30.00`,
-    'Cash in $36.00 Cash out $5.00 Net $31.00',
+    'Cash in $36.00 Cash out $5.00 Net $31.00 Net without floats $31.00',
     'at average cost $7.77',
   ])
     expect(english).toContain(text);
@@ -122,6 +127,23 @@ test('a report follows its store and range, and the chart names a touched day', 
   await tap(page, 'Apply');
   await figure(page, 'Sales: $43.00');
   await see(page, 'Sales by month');
+
+  await tap(page, 'Performance');
+  await see(page, 'Hours scheduled');
+  await figure(page, 'Sales: $43.00');
+});
+
+test('a refund of an earlier sale makes its own day negative', async ({ page, baseURL }) => {
+  const business = await createBusiness({ origin: baseURL });
+  const { id } = await sell(business, await createProduct(business), { createdAt: daysAgo(10) });
+  await business.owner.call('refundOrder', { id });
+  await enterStore(page, business.manager);
+  await tap(page, 'Reports');
+  await figure(page, 'Sales: -$10.00');
+  await expect(page.getByRole('img', { name: /More was refunded than sold/ })).toContainText('-10-50');
+  await tap(page, 'Last 7 days');
+  await tap(page, 'Last 30 days', 'radio');
+  await expect(page.getByRole('img', { name: /Best day.*\$10\.00/ })).toContainText('-10-50510');
 });
 
 test('a manager’s Performance covers their own store and adds up to its report', async ({ page, baseURL }) => {

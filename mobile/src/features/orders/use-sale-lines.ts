@@ -25,14 +25,16 @@ export function useSaleLines(form: SaleForm) {
   const lines = useWatch({ control: form.control, name: 'lines' });
 
   /** Keeps only lines that can be priced, so that drawing them never fails. */
-  function setLines(next: WantedLine[], known = products) {
+  function tryLines(next: WantedLine[], known = products): Refusal | undefined {
     const totals = attempt(() => totalsOf(price(next, known)));
-    if (totals instanceof Refusal) return setRefusal(totals);
+    if (totals instanceof Refusal) return totals;
     setRefusal(undefined);
     setProducts(known);
     form.setValue('lines', next, { shouldDirty: true });
     form.clearErrors('lines');
+    return undefined;
   }
+  const setLines = (next: WantedLine[], known?: Products) => setRefusal(tryLines(next, known));
   const setQty = (index: number, qty: number) =>
     setLines(lines.map((line, place) => (place === index ? { ...line, qty } : line)).filter((line) => line.qty > 0));
   function add(product: Product, addonOptionIds: string[]) {
@@ -54,5 +56,12 @@ export function useSaleLines(form: SaleForm) {
   }
 
   const priced = price(lines, products);
-  return { priced, totals: priced.length > 0 ? totalsOf(priced) : undefined, refusal, add, setQty, reprice };
+  const discount = (offEach: (line: PricedLine) => number) =>
+    tryLines(
+      priced.map((line) => {
+        const { productId, qty, addonOptionIds } = line;
+        return { productId, qty, addonOptionIds, unitDiscountMinor: offEach(line) };
+      }),
+    );
+  return { priced, totals: priced.length > 0 ? totalsOf(priced) : undefined, refusal, add, setQty, discount, reprice };
 }

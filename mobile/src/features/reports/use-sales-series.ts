@@ -7,7 +7,7 @@ const MOST_DAYS = 92;
 
 export interface SalesSeries {
   title: string;
-  /** Names the best point. Absent when nothing was sold. */
+  /** Names the best point. Absent when every point is zero. */
   summary?: string;
   points: { name: string; tick: string; totalMinor: number }[];
 }
@@ -35,11 +35,13 @@ export function useSalesSeries({ salesByDay }: Report): SalesSeries {
     totalMinor,
   }));
   const [best] = [...points].sort((a, b) => b.totalMinor - a.totalMinor);
+  const withoutBest = points.some(({ totalMinor }) => totalMinor < 0) ? t('onlyRefunds') : undefined;
   return {
     title: t(isDaily ? 'salesByDay' : 'salesByMonth'),
-    summary: best?.totalMinor
-      ? t(isDaily ? 'bestDay' : 'bestMonth', { name: best.name, amount: money(best.totalMinor) })
-      : undefined,
+    summary:
+      best && best.totalMinor > 0
+        ? t(isDaily ? 'bestDay' : 'bestMonth', { name: best.name, amount: money(best.totalMinor) })
+        : withoutBest,
     points,
   };
 }

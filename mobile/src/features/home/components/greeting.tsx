@@ -40,10 +40,10 @@ export function Greeting() {
         role="button"
         aria-label={`${t('switchStore')}: ${place}`}
         onPress={() => open('StorePicker')}
-        className="min-h-11 flex-row items-center gap-2 rounded-2xl bg-ink/20 px-4 active:opacity-70"
+        className="min-h-11 flex-row items-center gap-2 rounded-2xl bg-ink/20 px-4 py-2 active:opacity-70"
       >
         <Icon name="storefront-outline" color="white" />
-        <Text kind="label" tone="white" numberOfLines={1} className="flex-1">
+        <Text kind="label" tone="white" className="flex-1">
           {place}
         </Text>
         <Icon name="chevron-down" color="white" />

@@ -1,25 +1,41 @@
-import { planCancellation, Refusal, routes, type FullOrder } from '@backoffice/core';
+import { CANCELLED, planCancellation, Refusal, routes, type FullOrder } from '@backoffice/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-save';
+import { FormSheet, FormText } from '@/components/form';
+import { Button, Text, toast } from '@/components/ui';
+import { useSaveForm } from '@/hooks/use-save-form';
 import { attempt } from '../attempt';
+
+function CancelSheet({ order, onClose }: { order: FullOrder; onClose: () => void }) {
+  const { t } = useTranslation('orders');
+  const { id, status, number } = order;
+  const form = useSaveForm({
+    schema: routes.cancelOrder.input,
+    values: { reason: '' },
+    save: ({ reason }, send) => send(routes.cancelOrder, { id, reason, expected: { status } }),
+    done: t('cancelDone'),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet form={form} title={t('cancelTitle', { number })} submitLabel={t('cancelOrder')} onClose={onClose}>
+      <Text>{t('cancelDetail')}</Text>
+      <FormText form={form} name="reason" label={t('optionalReason')} />
+    </FormSheet>
+  );
+}
 
 export function CancelButton({ order }: { order: FullOrder }) {
   const { t } = useTranslation(['orders', 'errors']);
-  const { run, isSaving } = useAction();
-  async function cancel() {
+  const [isAsking, setIsAsking] = useState(false);
+  function ask() {
     const plan = attempt(() => planCancellation(order));
-    if (plan instanceof Refusal) return toast({ tone: 'amber', title: t(`errors:${plan.code}`) });
-    await run((send) => send(routes.cancelOrder, { id: order.id, expected: { status: order.status } }), {
-      question: {
-        icon: 'close-circle-outline',
-        title: t('cancelTitle', { number: order.number }),
-        detail: t('cancelDetail'),
-        confirmLabel: t('cancelOrder'),
-        cancelLabel: t('keepOrder'),
-      },
-      done: t('cancelDone'),
-    });
+    if (plan instanceof Refusal) toast({ tone: 'amber', title: t(`errors:${plan.code}`) });
+    else setIsAsking(true);
   }
-  return <Button kind="danger" label={t('cancelOrder')} busy={isSaving} onPress={cancel} />;
+  return (
+    <>
+      {order.status !== CANCELLED && <Button kind="danger" label={t('cancelOrder')} onPress={ask} />}
+      {isAsking && <CancelSheet order={order} onClose={() => setIsAsking(false)} />}
+    </>
+  );
 }

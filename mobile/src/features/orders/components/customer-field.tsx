@@ -15,16 +15,17 @@ export function CustomerField({ form }: { form: SaleForm }) {
   const [customer, setCustomer] = useState<Customer>();
   const [isPicking, setIsPicking] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
+  const { brandId, can } = useScope();
   const search = useSearch();
-  const customers = useList(routes.listCustomers, { brandId: useScope().brandId, q: search.q }, { enabled: isPicking });
+  const customers = useList(routes.listCustomers, { brandId, q: search.q }, { enabled: isPicking });
   function pick(picked?: Customer) {
     setCustomer(picked);
     onChange(picked?.id ?? null);
     setIsPicking(false);
     search.setText('');
   }
-  return (
-    <FieldWithAction icon="person-add-outline" label={t('customers:addCustomer')} onPress={() => setIsAdding(true)}>
+  const picker = (
+    <>
       <PickerBox
         label={t('customer')}
         shown={customer?.name ?? t('noCustomer')}
@@ -43,6 +44,12 @@ export function CustomerField({ form }: { form: SaleForm }) {
           footer={customer && <Button kind="outline" label={t('noCustomer')} onPress={pick} />}
         />
       )}
+    </>
+  );
+  if (!can('customers.add')) return picker;
+  return (
+    <FieldWithAction icon="person-add-outline" label={t('customers:addCustomer')} onPress={() => setIsAdding(true)}>
+      {picker}
       {isAdding && <CustomerSheet onSaved={pick} onClose={() => setIsAdding(false)} />}
     </FieldWithAction>
   );

@@ -1,25 +1,20 @@
-import { addDays } from '@backoffice/core';
+import { addDays, type DayRange } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateOrTimeBox } from '@/components/form';
 import { Button, Chip, Chips, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 
-export interface OrderDays {
-  from: string;
-  to: string;
-}
-
 export function DateFilter({
   value,
   onChange,
 }: {
-  value: OrderDays | undefined;
-  onChange: (days: OrderDays | undefined) => void;
+  value: DayRange | undefined;
+  onChange: (days: DayRange | undefined) => void;
 }) {
   const { t } = useTranslation('orders');
   const format = useFormat();
-  const [draft, setDraft] = useState<OrderDays>();
+  const [draft, setDraft] = useState<DayRange>();
   const today = format.today();
   const yesterday = addDays(today, -1);
   const presets = [
@@ -32,7 +27,7 @@ export function DateFilter({
   const label = value
     ? (presets[current]?.label ?? [...new Set([value.from, value.to])].map(format.date).join(' – '))
     : t('date');
-  const apply = (days: OrderDays | undefined) => {
+  const apply = (days: DayRange | undefined) => {
     onChange(days);
     setDraft(undefined);
   };

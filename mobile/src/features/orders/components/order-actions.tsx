@@ -1,11 +1,10 @@
-import { COMPLETED, routes, stepsAhead, type FullOrder } from '@backoffice/core';
+import { canTakePayment, COMPLETED, routes, stepsAhead, type FullOrder } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useAction } from '@/hooks/use-save';
 import { useStatusName } from '../use-status-name';
-import { awaitsPayment } from './order-pills';
 
-export const hasNextAction = (order: FullOrder): boolean => stepsAhead(order).length > 0 || awaitsPayment(order);
+export const hasNextAction = (order: FullOrder): boolean => stepsAhead(order).length > 0 || canTakePayment(order);
 
 /** Paying comes first once the order is about to be handed over. */
 export function OrderActions({ order, onPay }: { order: FullOrder; onPay: () => void }) {
@@ -13,7 +12,7 @@ export function OrderActions({ order, onPay }: { order: FullOrder; onPay: () => 
   const statusName = useStatusName();
   const { run, isSaving } = useAction();
   const [next] = stepsAhead(order);
-  const isPaymentDue = awaitsPayment(order) && (next ?? COMPLETED) === COMPLETED;
+  const isPaymentDue = canTakePayment(order) && (next ?? COMPLETED) === COMPLETED;
   return (
     <>
       {next ? (
@@ -24,7 +23,7 @@ export function OrderActions({ order, onPay }: { order: FullOrder; onPay: () => 
           onPress={() => run((send) => send(routes.advanceOrder, { id: order.id, from: order.status }))}
         />
       ) : null}
-      {awaitsPayment(order) && (
+      {canTakePayment(order) && (
         <Button kind={isPaymentDue ? 'main' : 'outline'} icon="card-outline" label={t('takePayment')} onPress={onPay} />
       )}
     </>

@@ -1,9 +1,7 @@
-import { CANCELLED, COMPLETED, stillPaid, stillToPay, type Order } from '@backoffice/core';
+import { CANCELLED, canTakePayment, COMPLETED, stillPaid, type Order } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
 import { useStatusName } from '../use-status-name';
-
-export const awaitsPayment = (order: Order): boolean => order.status !== CANCELLED && stillToPay(order) > 0;
 
 export function OrderPills({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
@@ -13,7 +11,7 @@ export function OrderPills({ order }: { order: Order }) {
     <>
       <Pill label={statusName(status)} tone={status === COMPLETED ? 'green' : status === CANCELLED ? 'grey' : 'blue'} />
       <Pill label={t(channel)} icon={channel === 'online' ? 'globe-outline' : 'storefront-outline'} />
-      {awaitsPayment(order) && <Pill tone="amber" label={t(paidMinor > 0 ? 'partlyPaid' : 'unpaid')} />}
+      {canTakePayment(order) && <Pill tone="amber" label={t(paidMinor > 0 ? 'partlyPaid' : 'unpaid')} />}
       {refundedMinor > 0 && <Pill tone="violet" label={t(stillPaid(order) > 0 ? 'partlyRefunded' : 'refunded')} />}
     </>
   );

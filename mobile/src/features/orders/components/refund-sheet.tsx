@@ -2,7 +2,7 @@ import { routes, stillPaid, unitsLeft, valueOfUnits, type FullOrder } from '@bac
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldError, FormNumber, FormSheet } from '@/components/form';
+import { FieldError, FormNumber, FormSheet, FormSwitch, FormText } from '@/components/form';
 import { Chips, Fact, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useSaveForm } from '@/hooks/use-save-form';
@@ -17,7 +17,7 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
   const [way, setWay] = useState<Way>('everything');
   const form = useSaveForm({
     schema: routes.refundOrder.input,
-    values: {},
+    values: { restock: true, reason: '' },
     save: (refund, send) =>
       send(routes.refundOrder, {
         id: order.id,
@@ -27,10 +27,13 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
     done: t('refundDone'),
     onSaved: onClose,
   });
-  const [lines = [], amountMinor] = useWatch({ control: form.control, name: ['lines', 'amountMinor'] });
+  const [lines = [], amountMinor, restock] = useWatch({
+    control: form.control,
+    name: ['lines', 'amountMinor', 'restock'],
+  });
   const units = new Map(lines.map(({ lineId, qty }) => [lineId, qty]));
   const worth = { everything: stillPaid(order), lines: valueOfUnits(order.lines, units), amount: amountMinor }[way];
-
+  const concernsUnits = way !== 'amount' || amountMinor === stillPaid(order);
   const linesError = form.formState.errors.lines?.message;
 
   // A body with neither field refunds everything, so the other two ways start out invalid, never absent.
@@ -77,7 +80,16 @@ export function RefundSheet({ order, onClose }: { order: FullOrder; onClose: () 
       {way === 'amount' && (
         <FormNumber form={form} name="amountMinor" kind="money" label={t('amount')} whenEmpty={null} />
       )}
-      <Text kind="small">{`${t(`restocks.${way}`)} ${t('refundHint')}`}</Text>
+      {concernsUnits && (
+        <FormSwitch
+          form={form}
+          name="restock"
+          label={t('restock')}
+          hint={t(`restocks.${restock ? (way === 'lines' ? way : 'everything') : 'never'}`)}
+        />
+      )}
+      <FormText form={form} name="reason" label={t('optionalReason')} />
+      <Text kind="small">{concernsUnits ? t('refundHint') : `${t('restocks.amount')} ${t('refundHint')}`}</Text>
     </FormSheet>
   );
 }

@@ -8,15 +8,17 @@ import { useProductsForSale } from '@/features/catalog/use-catalog';
 import { useFormat } from '@/hooks/use-format';
 import type { SaleForm } from '../sale-form';
 import { identityOf, type SaleLines } from '../use-sale-lines';
+import { DiscountSheet } from './discount-sheet';
 import { ProductPicker } from './product-picker';
 import { RefusalNotice } from './refusal-notice';
 import { Totals } from './totals';
 import { UnitsRow } from './units-row';
 
-export function SaleProducts({ form, lines }: { form: SaleForm; lines: SaleLines }) {
+export function SaleProducts({ form, lines, mayDiscount }: { form: SaleForm; lines: SaleLines; mayDiscount: boolean }) {
   const { t } = useTranslation('orders');
   const { money } = useFormat();
-  const [isPicking, setIsPicking] = useState(false);
+  const [sheet, setSheet] = useState<'products' | 'discount'>();
+  const close = () => setSheet(undefined);
   const { errors } = useFormState({ control: form.control, name: 'lines' });
   // Fetched ahead, so that the picker opens full.
   useProductsForSale();
@@ -29,19 +31,26 @@ export function SaleProducts({ form, lines }: { form: SaleForm; lines: SaleLines
             key={identityOf(line)}
             line={line}
             detail={money(line.totalMinor)}
+            note={line.unitDiscountMinor > 0 ? t('offEach', { amount: money(line.unitDiscountMinor) }) : undefined}
             qty={line.qty}
             most={limits.lineQuantity}
             removable
-            error={(problems?.productId ?? problems?.addonOptionIds ?? problems?.qty)?.message}
+            error={
+              (problems?.productId ?? problems?.addonOptionIds ?? problems?.qty ?? problems?.unitDiscountMinor)?.message
+            }
             onChange={(qty) => lines.setQty(index, qty)}
           />
         );
       })}
       {lines.refusal && <RefusalNotice refusal={lines.refusal} />}
       <FieldError error={errors.lines?.message && (lines.totals ? errors.lines.message : t('addAProduct'))} />
-      <Button kind="outline" icon="add" label={t('addProduct')} onPress={() => setIsPicking(true)} />
-      {lines.totals && <Totals of={lines.totals} />}
-      {isPicking && <ProductPicker lines={lines} onClose={() => setIsPicking(false)} />}
+      <Button kind="outline" icon="add" label={t('addProduct')} onPress={() => setSheet('products')} />
+      {mayDiscount && lines.totals && (
+        <Button kind="outline" icon="pricetag-outline" label={t('discount')} onPress={() => setSheet('discount')} />
+      )}
+      {lines.totals && <Totals of={lines.totals} lines={lines.priced} />}
+      {sheet === 'products' && <ProductPicker lines={lines} onClose={close} />}
+      {sheet === 'discount' && <DiscountSheet lines={lines} onClose={close} />}
     </Section>
   );
 }

@@ -11,6 +11,7 @@ const SHORT_LINE = 30;
 interface Props {
   line: Pick<OrderLine, 'name' | 'addons'>;
   detail: string;
+  note?: string;
   error?: string;
   qty: number;
   most: number;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** A line whose units are stepped or typed. */
-export function UnitsRow({ line: { name, addons }, detail, error, qty, most, removable, onChange }: Props) {
+export function UnitsRow({ line: { name, addons }, detail, note, error, qty, most, removable, onChange }: Props) {
   const { t } = useTranslation('orders');
   // Emptying the box to type another number must not remove the line.
   const [isEmptied, setIsEmptied] = useState(false);
@@ -39,6 +40,7 @@ export function UnitsRow({ line: { name, addons }, detail, error, qty, most, rem
         <Text kind="strong">{name}</Text>
         {addons.length > 0 && <Text kind="small">{addons.map((addon) => addon.name).join(', ')}</Text>}
         <Text kind="label">{detail}</Text>
+        {note ? <Text kind="small">{note}</Text> : null}
         <FieldError error={error} />
       </View>
       <View className="flex-row items-center">

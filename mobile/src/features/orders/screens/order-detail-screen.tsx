@@ -1,41 +1,51 @@
-import { CANCELLED, routes } from '@backoffice/core';
+import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen } from '@/components/ui';
-import { useRead } from '@/hooks/use-read';
+import { Loaded, Notice, Screen } from '@/components/ui';
+import { useListedRow, useRead } from '@/hooks/use-read';
+import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useParams } from '@/navigation/use-open';
 import { CancelButton } from '../components/cancel-button';
 import { hasNextAction, OrderActions } from '../components/order-actions';
-import { OrderSections } from '../components/order-sections';
+import { OrderHeading, OrderSections } from '../components/order-sections';
 import { PaymentSheet } from '../components/payment-sheet';
-import { RefundSheet } from '../components/refund-sheet';
+import { Totals } from '../components/totals';
 
 export function OrderDetailScreen() {
   const { t } = useTranslation('orders');
   const { id } = useParams<'OrderDetail'>();
+  const { can } = useScope();
   const reading = useRead(routes.getOrder, { id }, { live: true });
+  const listed = useListedRow(routes.listOrders, id, reading);
   const storeName = useStoreName();
-  const [sheet, setSheet] = useState<'payment' | 'refund'>();
-  const close = () => setSheet(undefined);
+  const [isPaying, setIsPaying] = useState(false);
   const { data } = reading;
+  const storeId = (data ?? listed)?.storeId;
+  const mayAct = data && hasNextAction(data) && can('orders.sell', storeId);
   return (
     <Screen
       title={t('detailTitle')}
-      subtitle={data && storeName(data.storeId)}
+      subtitle={storeId && storeName(storeId)}
       onRefresh={reading.refetch}
-      footer={data && hasNextAction(data) && <OrderActions order={data} onPay={() => setSheet('payment')} />}
+      footer={mayAct && <OrderActions order={data} onPay={() => setIsPaying(true)} />}
     >
-      <Loaded reading={reading}>
-        {(order) => (
-          <>
-            <OrderSections order={order} onRefund={() => setSheet('refund')} />
-            {order.status !== CANCELLED && <CancelButton order={order} />}
-            {sheet === 'payment' && <PaymentSheet order={order} onClose={close} />}
-            {sheet === 'refund' && <RefundSheet order={order} onClose={close} />}
-          </>
-        )}
-      </Loaded>
+      {listed ? (
+        <OrderHeading order={listed}>
+          <Totals of={listed} />
+          <Notice title={t('restOnline')} />
+        </OrderHeading>
+      ) : (
+        <Loaded reading={reading}>
+          {(order) => (
+            <>
+              <OrderSections order={order} />
+              {can('orders.refund', storeId) && <CancelButton order={order} />}
+              {isPaying && <PaymentSheet order={order} onClose={() => setIsPaying(false)} />}
+            </>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 }

@@ -41,11 +41,11 @@ export function RecordSaleScreen() {
   const submitLabel = lines.totals ? `${t('recordSale')} · ${money(lines.totals.totalMinor)}` : t('recordSale');
   return (
     <FormScreen form={form} title={t('recordSale')} subtitle={storeName(storeId)} submitLabel={submitLabel}>
-      <SaleProducts form={form} lines={lines} />
+      <SaleProducts form={form} lines={lines} mayDiscount={scope.can('orders.discount', storeId)} />
       <Section>
         <StoreField form={form} name="storeId" />
         {storeId ? <SaleStoreFields form={form} storeId={storeId} /> : null}
-        <CustomerField form={form} />
+        {scope.can('customers.read') && <CustomerField form={form} />}
         <FormSwitch form={form} name="complete" label={t('complete')} hint={t('completeHint')} />
       </Section>
     </FormScreen>

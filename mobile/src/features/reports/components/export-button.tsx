@@ -15,18 +15,14 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
   const { t } = useTranslation(['reports', 'common']);
   const { membership } = useScope();
   const format = useFormat();
-  const tablesOf = useReportTables();
+  const { totals, tables } = useReportTables(report);
   const series = useSalesSeries(report);
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportPdf() {
     const title = `${t('title')} – ${membership.brandName}`;
     const { from, to } = filter.range;
-    const totals = [
-      { label: t('sales'), value: format.money(report.salesTotalMinor), strong: true },
-      { label: t('orders'), value: format.number(report.orderCount) },
-      { label: t('refunds'), value: format.money(report.refundsMinor) },
-    ];
+    const sales = { label: t('sales'), value: format.money(report.salesTotalMinor), strong: true };
     const periods = series.points.map(({ name, totalMinor }) => ({ label: name, value: format.money(totalMinor) }));
     const html = reportHtml({
       language: format.locale,
@@ -37,7 +33,11 @@ export function ExportButton({ report, filter }: { report: Report; filter: Repor
         t('exportedAt', { time: format.dateTime(new Date().toISOString()) }),
         ...(isOnline() ? [] : [t('common:offline')]),
       ],
-      tables: [{ title: t('totals'), rows: totals }, ...tablesOf(report), { title: series.title, rows: periods }],
+      tables: [
+        { title: t('totals'), rows: [sales, ...totals], note: t('salesNote') },
+        ...tables,
+        { title: series.title, rows: periods },
+      ],
       emptyText: t('noSales'),
     });
     setIsExporting(true);

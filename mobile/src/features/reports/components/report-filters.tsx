@@ -1,4 +1,4 @@
-import { languageOf, problemsIn, quickRanges, reportRange } from '@backoffice/core';
+import { languageOf, problemsIn, quickRanges, reportRange, type Permission } from '@backoffice/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,7 +20,7 @@ function CustomRangeSheet({ filter, onClose }: Props & { onClose: () => void }) 
     defaultValues: filter.range,
   });
   const apply = form.handleSubmit((range) => {
-    filter.setPeriod(range);
+    filter.choose({ period: range });
     onClose();
   });
   return (
@@ -32,13 +32,13 @@ function CustomRangeSheet({ filter, onClose }: Props & { onClose: () => void }) 
 }
 
 /** Chips for a `ChipRow`, with the sheets that they open. */
-export function ReportFilters({ filter }: Props) {
+export function ReportFilters({ filter, right = 'reports.read' }: Props & { right?: Permission }) {
   const { t } = useTranslation('reports');
   const { t: common } = useTranslation();
-  const { data: stores = [] } = useStores();
+  const { data: stores = [] } = useStores(right);
   const [sheet, setSheet] = useState<'store' | 'range' | 'custom'>();
   const close = () => setSheet(undefined);
-  const period = typeof filter.period === 'string' ? filter.period : 'custom';
+  const period = typeof filter.choice.period === 'string' ? filter.choice.period : 'custom';
   return (
     <>
       <Chip
@@ -60,7 +60,7 @@ export function ReportFilters({ filter }: Props) {
           isSelected={(value) => value === period}
           onPick={(value) => {
             if (value === 'custom') return setSheet('custom');
-            filter.setPeriod(value);
+            filter.choose({ period: value });
             close();
           }}
           onClose={close}
@@ -74,9 +74,9 @@ export function ReportFilters({ filter }: Props) {
             { value: null, label: common('allStores') },
             ...stores.map(({ id, name }) => ({ value: id, label: name })),
           ]}
-          isSelected={(value) => value === filter.storeId}
+          isSelected={(value) => value === filter.choice.storeId}
           onPick={(value) => {
-            filter.setStoreId(value);
+            filter.choose({ storeId: value });
             close();
           }}
           onClose={close}

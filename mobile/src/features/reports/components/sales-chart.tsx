@@ -12,6 +12,7 @@ import { useSalesSeries } from '../use-sales-series';
 
 const HEIGHT = 200;
 const RIGHT = 8;
+const BOTTOM = 26;
 const MOST_DOTS = 14;
 const LETTER_WIDTH = 7;
 const tickLabels = {
@@ -27,11 +28,13 @@ const scales = [
   [1e3, 'thousands'],
 ] as const;
 
-/** Round values from zero to past the highest, in at most four steps of at least one unit. */
-function amountTicks(highest: number): number[] {
-  const power = 10 ** Math.max(0, Math.floor(Math.log10(highest / 4)));
-  const step = power * ([1, 2, 5].find((factor) => factor * power * 4 >= highest) ?? 10);
-  return Array.from({ length: Math.ceil(highest / step) + 1 }, (_, index) => index * step);
+/** Round values that take in zero and every amount, in about four steps of at least one unit. */
+function amountTicks(amounts: number[]): number[] {
+  const [lowest, highest] = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
+  const power = 10 ** Math.max(0, Math.floor(Math.log10((highest - lowest) / 4)));
+  const step = power * ([1, 2, 5].find((factor) => factor * power * 4 >= highest - lowest) ?? 10);
+  const first = Math.floor(lowest / step);
+  return Array.from({ length: Math.ceil(highest / step) - first + 1 }, (_, index) => (first + index) * step);
 }
 
 export function SalesChart({ report }: { report: Report }) {
@@ -44,9 +47,9 @@ export function SalesChart({ report }: { report: Report }) {
   if (!summary) return <Section title={title} detail={t('noSales')} />;
 
   const data = points.map(({ totalMinor }, x) => ({ x, y: toMajor(totalMinor, currency).toNumber() }));
-  const amounts = amountTicks(Math.max(...data.map(({ y }) => y)));
+  const amounts = amountTicks(data.map(({ y }) => y));
   const shorten = (value: number) => {
-    const scale = scales.find(([size]) => value >= size);
+    const scale = scales.find(([size]) => Math.abs(value) >= size);
     return scale ? t(scale[1], { number: format.number(value / scale[0]) }) : format.number(value);
   };
   const left = 10 + LETTER_WIDTH * Math.max(...amounts.map((amount) => shorten(amount).length));
@@ -73,8 +76,8 @@ export function SalesChart({ report }: { report: Report }) {
                 standalone={false}
                 width={width}
                 height={HEIGHT}
-                domain={{ x: [-0.5, points.length - 0.5], y: [0, Math.max(...amounts)] }}
-                padding={{ top: 10, right: RIGHT, bottom: 26, left }}
+                domain={{ x: [-0.5, points.length - 0.5], y: [Math.min(...amounts), Math.max(...amounts)] }}
+                padding={{ top: 10, right: RIGHT, bottom: BOTTOM, left }}
               >
                 <VictoryAxis
                   dependentAxis
@@ -86,6 +89,8 @@ export function SalesChart({ report }: { report: Report }) {
                 />
                 <VictoryAxis
                   crossAxis={false}
+                  orientation="bottom"
+                  offsetY={BOTTOM}
                   tickValues={dated}
                   tickFormat={(x: number) => points[x]?.tick ?? ''}
                   style={{ axis: { stroke: palette.line }, tickLabels }}

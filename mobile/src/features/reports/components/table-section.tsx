@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Fact, Section, Text } from '@/components/ui';
 import type { ReportRow, ReportTable } from '../use-report-tables';
 
-function BarRow({ label, detail, value, share = 0 }: ReportRow) {
+function BarRow({ label, detail, value, caption, share = 0 }: ReportRow) {
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
@@ -22,17 +22,19 @@ function BarRow({ label, detail, value, share = 0 }: ReportRow) {
           </Text>
         ) : null}
       </View>
+      {caption ? <Text kind="caption">{caption}</Text> : null}
     </View>
   );
 }
 
-export function TableSection({ title, detail, rows }: ReportTable) {
+export function TableSection({ title, detail, rows, note }: ReportTable) {
   const { t } = useTranslation('reports');
   return (
     <Section title={title} detail={rows.length > 0 ? detail : t('noSales')}>
       {rows.map((row, index) =>
         row.share === undefined ? <Fact key={index} {...row} /> : <BarRow key={index} {...row} />,
       )}
+      {note ? <Text kind="small">{note}</Text> : null}
     </Section>
   );
 }

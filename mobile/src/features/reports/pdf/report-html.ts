@@ -25,10 +25,13 @@ const style = `
   td + td { padding-left: 12pt; text-align: right; white-space: nowrap }
   td:first-child { width: 100% }
   td:nth-child(2) { color: ${palette.muted} }
+  td p { font-size: 9pt }
   .strong { font-weight: bold }`;
 
-const rowHtml = ({ label, detail = '', value, strong }: ReportRow): string =>
-  `<tr${strong ? ' class="strong"' : ''}>${[label, detail, value].map((text) => element('td', text)).join('')}</tr>`;
+function rowHtml({ label, caption, detail = '', value, strong }: ReportRow): string {
+  const name = `<td>${escaped(label)}${caption ? element('p', caption) : ''}</td>`;
+  return `<tr${strong ? ' class="strong"' : ''}>${name}${element('td', detail)}${element('td', value)}</tr>`;
+}
 
 export function reportHtml({ language, title, lines, tables, emptyText }: Page): string {
   const body = [
@@ -38,6 +41,7 @@ export function reportHtml({ language, title, lines, tables, emptyText }: Page):
       element('h2', table.title),
       table.detail ? element('p', table.detail) : '',
       table.rows.length ? `<table>${table.rows.map(rowHtml).join('')}</table>` : element('p', emptyText),
+      table.note ? element('p', table.note) : '',
     ]),
   ];
   const head = `<meta charset="utf-8">${element('title', title)}<style>${style}</style>`;

@@ -24,7 +24,7 @@ function Totals({ rows }: { rows: PerformanceRow[] }) {
 export function PerformanceScreen() {
   const { t, i18n } = useTranslation('reports');
   const format = useFormat();
-  const filter = useReportFilter();
+  const filter = useReportFilter('Performance');
   // Not useList, which would show the last range's figures under the new dates while it loads.
   const list = useAll(routes.listPerformance, filter.query);
 
