@@ -75,10 +75,11 @@ export const activityHandlers = [
 
   handle(routes.listActivityAuthors, (context, page) => {
     const places = hiddenFromPlanner(placesOf(context), 'uuid[]');
-    // One index lookup for each place. With EXISTS the planner may read all of a person's rows.
+    // A range in the order of the authors' index. Given equalities, the planner may read all of a place's rows.
     const hasActed = sql<boolean>`(
       select true from unnest(${places}) as place, lateral (
-        select from activity where member_id = memberships.id and place_id = place order by kind, at, seq limit 1
+        select from activity where (member_id, place_id) between (memberships.id, place) and (memberships.id, place)
+        order by member_id, place_id limit 1
       ) as first limit 1)`;
     const members = context.db.selectFrom('memberships').select(['id', 'name']).where('brandId', '=', context.brand.id);
     return fetchPage(members.where(hasActed), page, { by: { id: 'uuid' } });
