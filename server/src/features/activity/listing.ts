@@ -1,8 +1,9 @@
 import { activityKinds, routes, type ActivityRow, type RouteInput } from '@backoffice/core';
-import { sql } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { withinDays } from '../../db/day-bounds';
 import { hiddenFromPlanner } from '../../db/filters';
 import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
+import type { DB } from '../../db/tables';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
@@ -16,6 +17,10 @@ const placesOf = ({ brand, storeIds }: MemberContext, storeId?: string) => [
   brand.id,
   ...(storeId ? [storeId] : storeIds),
 ];
+
+/** Only the authors' index has this order. Given an equality, the planner may read all of a place's rows instead. */
+const byAuthor = <Row>(rows: SelectQueryBuilder<DB, 'activity', Row>, memberId: Expression<unknown>) =>
+  rows.where(sql<boolean>`member_id = any(array[${memberId}])`).orderBy('memberId');
 
 /** Each place, or place and kind, is one range of an index, so a page never reads past rows that it does not want. */
 function newestOfEachRange(context: MemberContext, filters: Filters) {
@@ -31,7 +36,7 @@ function newestOfEachRange(context: MemberContext, filters: Filters) {
     .where(sql<boolean>`${sql.ref(placeColumn)} = wanted.place`)
     .where(withinDays('at', filters, brand.timezone));
   if (kinds) range = range.where(sql<boolean>`kind = wanted.sort`);
-  if (memberId) range = range.where('memberId', '=', memberId);
+  if (memberId) range = byAuthor(range, sql`${memberId}::uuid`);
   const ranges = sql`(select * from unnest(${hiddenFromPlanner(places, 'uuid[]')}) as place
     ${kinds ? sql`, unnest(${hiddenFromPlanner(kinds, 'text[]')}) as sort` : sql``})`;
 
@@ -75,12 +80,12 @@ export const activityHandlers = [
 
   handle(routes.listActivityAuthors, (context, page) => {
     const places = hiddenFromPlanner(placesOf(context), 'uuid[]');
-    // A range in the order of the authors' index. Given equalities, the planner may read all of a place's rows.
-    const hasActed = sql<boolean>`(
-      select true from unnest(${places}) as place, lateral (
-        select from activity where (member_id, place_id) between (memberships.id, place) and (memberships.id, place)
-        order by member_id, place_id limit 1
-      ) as first limit 1)`;
+    const inPlace = context.db
+      .selectFrom('activity')
+      .selectAll()
+      .where(sql<boolean>`place_id = place`);
+    const first = byAuthor(inPlace, sql.ref('memberships.id')).limit(sql.lit(1));
+    const hasActed = sql<boolean>`(select true from unnest(${places}) as place, lateral ${first} as first limit 1)`;
     const members = context.db.selectFrom('memberships').select(['id', 'name']).where('brandId', '=', context.brand.id);
     return fetchPage(members.where(hasActed), page, { by: { id: 'uuid' } });
   }),
