@@ -16,10 +16,10 @@ const homes = {
 export function useRecordOpener(): (row: ActivityRow) => (() => void) | undefined {
   const { access, timezone } = useScope();
   const { open, canOpen } = useOpen();
-  return ({ recordType, recordId: id, storeId, at }) => {
+  return ({ recordType, recordId: id, storeId, at, datedAt }) => {
     const [screen, right] = homes[recordType];
     if (!id || !canOpen(screen) || !access.can(right, storeId)) return undefined;
     if (screen !== 'DrawerCloses') return () => open(screen, { id });
-    return storeId ? () => open(screen, { storeId, to: dayOf(at, timezone) }) : undefined;
+    return storeId ? () => open(screen, { storeId, to: dayOf(datedAt ?? at, timezone) }) : undefined;
   };
 }

@@ -105,7 +105,7 @@ test('the right alone shows no cost and no customer, and nobody is shown what wa
   expect(points).toMatchObject({ qty: 5, recordId: null });
   expect(JSON.stringify(await activityOf(owner, business))).not.toContain('Ruiz');
 
-  await owner.call('deleteCustomer', { id: ana.id });
+  await owner.call('eraseCustomer', { id: ana.id });
   expect(await activityOf(owner, business, { kind: 'point_adjustment' })).toMatchObject([{ qty: 5, recordId: null }]);
 });
 

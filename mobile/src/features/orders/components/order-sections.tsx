@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Fact, LinkRow, Pill, Section, StepLine, Text } from '@/components/ui';
 import { useByline } from '@/hooks/use-byline';
 import { useFormat } from '@/hooks/use-format';
-import { useStores } from '@/hooks/use-stores';
+import { useStoresWithShut } from '@/hooks/use-stores';
 import { useOpen } from '@/navigation/use-open';
 import { useStatusName } from '../use-status-name';
 import { OrderPills } from './order-pills';
@@ -40,7 +40,7 @@ function ContactSection({ contact }: { contact: NonNullable<FullOrder['contact']
 function LinesSection({ order }: { order: FullOrder }) {
   const { t } = useTranslation('orders');
   const { money } = useFormat();
-  const store = useStores().data?.find(({ id }) => id === order.storeId);
+  const store = useStoresWithShut().data?.find(({ id }) => id === order.storeId);
   return (
     <Section title={t('lines')}>
       {order.lines.map((line) => (

@@ -13,7 +13,7 @@ import { Button, Fact, Section, Tappable, Text } from '@/components/ui';
 import { useVoidNote } from '@/features/payments/use-void-note';
 import { useByline } from '@/hooks/use-byline';
 import { useFormat } from '@/hooks/use-format';
-import { useScope } from '@/hooks/use-scope';
+import { useMayChange } from '@/hooks/use-may-change';
 import { RefundSheet } from './refund-sheet';
 import { VoidPaymentSheet } from './void-payment-sheet';
 
@@ -56,7 +56,7 @@ function PaymentRow({ payment, onVoid }: { payment: OrderPayment; onVoid?: () =>
 export function PaymentsSection({ order }: { order: FullOrder }) {
   const { t } = useTranslation('orders');
   const { money } = useFormat();
-  const mayRefund = useScope().can('orders.refund', order.storeId);
+  const mayRefund = useMayChange()('orders.refund', order);
   const [isRefunding, setIsRefunding] = useState(false);
   const [slip, setSlip] = useState<OrderPayment>();
   return (

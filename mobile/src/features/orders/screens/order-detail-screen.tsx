@@ -2,8 +2,8 @@ import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Notice, Screen } from '@/components/ui';
+import { useMayChange } from '@/hooks/use-may-change';
 import { useListedRow, useRead } from '@/hooks/use-read';
-import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useParams } from '@/navigation/use-open';
 import { CancelButton } from '../components/cancel-button';
@@ -15,14 +15,14 @@ import { Totals } from '../components/totals';
 export function OrderDetailScreen() {
   const { t } = useTranslation('orders');
   const { id } = useParams<'OrderDetail'>();
-  const { can } = useScope();
+  const mayChange = useMayChange();
   const reading = useRead(routes.getOrder, { id }, { live: true });
   const listed = useListedRow(routes.listOrders, id, reading);
   const storeName = useStoreName();
   const [isPaying, setIsPaying] = useState(false);
   const { data } = reading;
   const storeId = (data ?? listed)?.storeId;
-  const mayAct = data && hasNextAction(data) && can('orders.sell', storeId);
+  const mayAct = data && hasNextAction(data) && mayChange('orders.sell', data);
   return (
     <Screen
       title={t('detailTitle')}
@@ -40,7 +40,7 @@ export function OrderDetailScreen() {
           {(order) => (
             <>
               <OrderSections order={order} />
-              {can('orders.refund', storeId) && <CancelButton order={order} />}
+              {mayChange('orders.refund', order) && <CancelButton order={order} />}
               {isPaying && <PaymentSheet order={order} onClose={() => setIsPaying(false)} />}
             </>
           )}

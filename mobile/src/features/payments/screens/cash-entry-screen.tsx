@@ -2,8 +2,8 @@ import { canVoidCashEntry, routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loaded, Screen } from '@/components/ui';
+import { useMayChange } from '@/hooks/use-may-change';
 import { useRead } from '@/hooks/use-read';
-import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
 import { CashEntryCard } from '../components/cash-entry-card';
@@ -11,7 +11,7 @@ import { VoidEntrySheet } from '../components/void-entry-sheet';
 
 export function CashEntryScreen() {
   const { t } = useTranslation('payments');
-  const { can } = useScope();
+  const mayChange = useMayChange();
   const { back } = useOpen();
   const storeName = useStoreName();
   const reading = useRead(routes.getCashEntry, useParams<'CashEntry'>());
@@ -27,7 +27,7 @@ export function CashEntryScreen() {
         {(entry) => (
           <>
             <CashEntryCard entry={entry} />
-            {canVoidCashEntry(entry) && can('cash.manage', entry.storeId) && (
+            {canVoidCashEntry(entry) && mayChange('cash.manage', entry) && (
               <Button kind="danger" icon="ban-outline" label={t('voidEntry')} onPress={() => setIsVoiding(true)} />
             )}
             {isVoiding && <VoidEntrySheet entry={entry} onVoided={leave} onClose={close} />}

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateOrTime } from '@/components/form';
 import { Button, Chip, ChoiceSheet, Sheet } from '@/components/ui';
-import { useStores } from '@/hooks/use-stores';
+import { useStoresWithShut } from '@/hooks/use-stores';
 import type { ReportFilter } from '../use-report-filter';
 
 interface Props {
@@ -35,7 +35,7 @@ function CustomRangeSheet({ filter, onClose }: Props & { onClose: () => void }) 
 export function ReportFilters({ filter, right = 'reports.read' }: Props & { right?: Permission }) {
   const { t } = useTranslation('reports');
   const { t: common } = useTranslation();
-  const { data: stores = [] } = useStores(right);
+  const { data: stores = [] } = useStoresWithShut(right);
   const [sheet, setSheet] = useState<'store' | 'range' | 'custom'>();
   const close = () => setSheet(undefined);
   const period = typeof filter.choice.period === 'string' ? filter.choice.period : 'custom';
