@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createBusiness } from './people';
 
 /** A product at 10.00 without tax, in a category of its own. */
 export async function createProduct({ owner, brandId }, fields = {}) {
@@ -35,4 +36,36 @@ export async function sell(business, product, { store = business.storeA, qty = 1
     complete: true,
     ...fields,
   });
+}
+
+/** Moves the clock to just after the next midnight in UTC, so that a test has a whole day. Call it before signing in. */
+export function startOfNextDay(server) {
+  const minutesToday = (Date.parse(server.services.now()) / 60_000) % 1440;
+  server.moveClock({ minutes: Math.ceil(1440 - minutesToday) + 10 });
+}
+
+/** A new business whose store A takes cash and card, with its day's report and its drawer at hand. */
+export async function openBooks(server) {
+  const business = await createBusiness(server);
+  const { owner, manager, storeA } = business;
+  const storeId = storeA.id;
+  const today = () => server.services.now().slice(0, 10);
+  return {
+    ...business,
+    storeId,
+    mug: await createProduct(business),
+    cash: await cashMethodOf(business, storeA),
+    card: await owner.call('createPaymentMethod', { storeId, name: 'Card', type: 'card_terminal' }),
+    today,
+    report: (from = today(), to = from) => owner.call('getReport', { storeId, from, to }),
+    drawer: async () => (await owner.call('getStoreSummary', { id: storeId })).cashInDrawerMinor,
+    enter: (kind, amountMinor) => owner.call('createCashEntry', { storeId, kind, amountMinor }),
+    /** Answers with the day that has ended. */
+    async nextDay() {
+      const ended = today();
+      server.moveClock({ days: 1 });
+      await Promise.all([owner.refresh(), manager.refresh()]);
+      return ended;
+    },
+  };
 }

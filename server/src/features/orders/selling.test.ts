@@ -24,10 +24,10 @@ const cashEntriesOf = async (order) =>
     ({ note }) => note === `#${order.number}`,
   );
 
-async function createLatte(priceDeltaMinor = 50) {
+async function createLatte() {
   const beans = await createStock(business, { unit: 'g', onHand: 100, reorderLevel: 50 });
   const options = [
-    { name: 'Extra shot', priceDeltaMinor, itemId: beans.itemId, qty: 9.1 },
+    { name: 'Extra shot', priceDeltaMinor: 50, itemId: beans.itemId, qty: 9.1 },
     { name: 'Decaf', priceDeltaMinor: 0 },
   ];
   const latte = await createProduct(business, {
@@ -103,7 +103,9 @@ test('a sale takes from its own store, which starts at zero', async () => {
 });
 
 test('add-on choices are checked', async () => {
-  const { latte, shot, decaf } = await createLatte(-351);
+  const { latte, shot, decaf } = await createLatte();
+  // Release 0.1.0 could store an add-on that takes the price below zero.
+  await server.query('update addon_options set price_delta_minor = -351 where id = $1', [shot]);
   for (const [addonOptionIds, status, code] of [
     [[], 400, 'too_few_addons'],
     [[decaf, decaf], 400, 'addon_repeated'],

@@ -28,6 +28,14 @@ test('an unused method can be renamed, given another type and deleted', async ()
   expect(await methodsOf(storeId)).toMatchObject([{ name: 'Cash' }]);
 });
 
+test('two methods of one store cannot share a name', async () => {
+  const { storeId, card } = await storeWithCashAndCard();
+  const taken = refused(409, 'method_name_taken', 'name');
+  expect(await owner.attempt('createPaymentMethod', { storeId, name: ' CASH', type: 'other' })).toMatchObject(taken);
+  expect(await owner.attempt('updatePaymentMethod', { id: card.id, name: 'cash' })).toMatchObject(taken);
+  expect((await owner.call('updatePaymentMethod', { id: card.id, name: 'CARD' })).name).toBe('CARD');
+});
+
 test('a used method can be renamed and disabled, but not deleted or given another type', async () => {
   const { storeId, card } = await storeWithCashAndCard();
   const { id } = card;
