@@ -95,6 +95,9 @@ create table addon_groups (
   constraint addon_groups_brand_id_product_id_fkey FOREIGN KEY (brand_id, product_id) REFERENCES products(brand_id, id)
 );
 CREATE INDEX addon_groups_product_id_idx ON addon_groups USING btree (product_id);
+CREATE TRIGGER renew_menu_on_delete AFTER DELETE ON addon_groups REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON addon_groups REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE ON addon_groups REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
 alter table addon_groups enable row level security;
 create policy scope on addon_groups as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN true ELSE false END);
@@ -116,10 +119,21 @@ create table addon_options (
 );
 CREATE INDEX addon_options_group_id_idx ON addon_options USING btree (group_id);
 CREATE INDEX addon_options_item_id_idx ON addon_options USING btree (item_id) WHERE item_id IS NOT NULL;
+CREATE TRIGGER renew_menu_on_delete AFTER DELETE ON addon_options REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON addon_options REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE ON addon_options REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
 alter table addon_options enable row level security;
 create policy scope on addon_options as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN true ELSE false END);
 grant delete, insert, select, update on addon_options to backoffice_request;
+
+create table app.menu_changes (
+  subject_id uuid not null,
+  id uuid not null default gen_random_uuid(),
+  brand_id uuid not null,
+  constraint menu_changes_pkey PRIMARY KEY (subject_id, id),
+  constraint menu_changes_brand_id_fkey FOREIGN KEY (brand_id) REFERENCES brands(id) ON DELETE CASCADE
+);
 
 create table assignments (
   id uuid not null default gen_random_uuid(),
@@ -235,6 +249,9 @@ create table categories (
   constraint categories_brand_id_fkey FOREIGN KEY (brand_id) REFERENCES brands(id)
 );
 CREATE INDEX categories_brand_id_sort_name_key_id_idx ON categories USING btree (brand_id, sort, name_key, id);
+CREATE TRIGGER renew_menu_on_delete AFTER DELETE ON categories REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON categories REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE ON categories REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
 alter table categories enable row level security;
 create policy scope on categories as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN true ELSE false END);
@@ -554,6 +571,7 @@ CREATE INDEX refunded_orders ON orders USING btree (store_id, channel, created_a
 CREATE INDEX unpaid_orders ON orders USING btree (store_id, channel, created_at, number, id) WHERE paid_minor < total_minor AND status <> 'cancelled'::text;
 CREATE CONSTRAINT TRIGGER count_completion AFTER UPDATE OF completed_at ON orders DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (old.completed_at IS NULL AND new.completed_at IS NOT NULL) EXECUTE FUNCTION app.count_event();
 CREATE CONSTRAINT TRIGGER count_sale AFTER INSERT ON orders DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (new.completed_at IS NOT NULL) EXECUTE FUNCTION app.count_event();
+CREATE TRIGGER forget_address AFTER UPDATE OF status, paid_minor ON orders FOR EACH ROW WHEN (new.channel = 'online'::text AND ((new.status = ANY (ARRAY['completed'::text, 'cancelled'::text])) OR new.paid_minor >= GREATEST(new.total_minor, 1::bigint))) EXECUTE FUNCTION app.forget_order_address();
 alter table orders enable row level security;
 create policy scope on orders as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
@@ -699,7 +717,11 @@ create table products (
 );
 CREATE INDEX products_brand_id_name_key_id_idx ON products USING btree (brand_id, name_key, id);
 CREATE INDEX products_category_id_name_key_id_idx ON products USING btree (category_id, name_key, id);
+CREATE INDEX products_on_menu ON products USING btree (category_id, name_key, id) WHERE active AND online_visible;
 CREATE INDEX products_photo_id_idx ON products USING btree (photo_id) WHERE photo_id IS NOT NULL;
+CREATE TRIGGER renew_menu_on_delete AFTER DELETE ON products REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON products REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE ON products REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
 alter table products enable row level security;
 create policy scope on products as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN true ELSE false END);
@@ -764,6 +786,9 @@ create table recipe_lines (
   constraint recipe_lines_qty_check CHECK (qty > 0::numeric)
 );
 CREATE INDEX recipe_lines_item_id_idx ON recipe_lines USING btree (item_id);
+CREATE TRIGGER renew_menu_on_delete AFTER DELETE ON recipe_lines REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON recipe_lines REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE ON recipe_lines REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION app.renew_brand_menus();
 alter table recipe_lines enable row level security;
 create policy scope on recipe_lines as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN true ELSE false END);
@@ -832,6 +857,20 @@ alter table sign_ins enable row level security;
 create policy scope on sign_ins as permissive for all
   using (false);
 
+create table sold_out_products (
+  brand_id uuid not null,
+  store_id uuid not null,
+  product_id uuid not null,
+  constraint sold_out_products_pkey PRIMARY KEY (store_id, product_id),
+  constraint sold_out_products_brand_id_product_id_fkey FOREIGN KEY (brand_id, product_id) REFERENCES products(brand_id, id),
+  constraint sold_out_products_brand_id_store_id_fkey FOREIGN KEY (brand_id, store_id) REFERENCES stores(brand_id, id)
+);
+CREATE TRIGGER renew_menu AFTER INSERT OR DELETE ON sold_out_products FOR EACH ROW EXECUTE FUNCTION app.renew_store_menu();
+alter table sold_out_products enable row level security;
+create policy scope on sold_out_products as permissive for all
+  using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
+grant delete, insert, select on sold_out_products to backoffice_request;
+
 create table stock_items (
   id uuid not null default gen_random_uuid(),
   brand_id uuid not null,
@@ -851,6 +890,8 @@ create table stock_items (
   constraint stock_items_brand_id_store_id_fkey FOREIGN KEY (brand_id, store_id) REFERENCES stores(brand_id, id)
 );
 CREATE INDEX stock_items_brand_id_store_id_idx ON stock_items USING btree (brand_id, store_id) WHERE low;
+CREATE TRIGGER renew_menu_on_insert AFTER INSERT ON stock_items FOR EACH ROW WHEN (new.on_hand >= 1::numeric) EXECUTE FUNCTION app.renew_store_menu();
+CREATE TRIGGER renew_menu_on_update AFTER UPDATE OF on_hand ON stock_items FOR EACH ROW WHEN ((old.on_hand >= 1::numeric) <> (new.on_hand >= 1::numeric)) EXECUTE FUNCTION app.renew_store_menu();
 alter table stock_items enable row level security;
 create policy scope on stock_items as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
@@ -965,6 +1006,20 @@ alter table tills enable row level security;
 create policy scope on tills as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
 grant insert, select, update on tills to backoffice_request;
+
+create table unpaid_online_orders (
+  order_id uuid not null,
+  brand_id uuid not null,
+  store_id uuid not null,
+  address_digest text not null,
+  constraint unpaid_online_orders_pkey PRIMARY KEY (order_id),
+  constraint unpaid_online_orders_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id)
+);
+CREATE INDEX unpaid_online_orders_address_digest_idx ON unpaid_online_orders USING btree (address_digest);
+alter table unpaid_online_orders enable row level security;
+create policy scope on unpaid_online_orders as permissive for all
+  using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
+grant insert, select on unpaid_online_orders to backoffice_request;
 
 create table users (
   id uuid not null default gen_random_uuid(),
@@ -1184,7 +1239,7 @@ declare
 begin
   perform app.lock_brand(brand_id, lock_mode) from stores where public_slug = slug;
 
-  select s.brand_id, b.currency, b.timezone, s.id as store_id, s.online_ordering and exists (
+  select s.brand_id, b.currency, b.timezone, s.id as store_id, s.online_ordering and not s.archived and exists (
     select from memberships m where m.brand_id = b.id and m.status = 'active' and not m.awaits_deletion) as takes_orders
   into menu
   from stores s join brands b on b.id = s.brand_id
@@ -1228,6 +1283,17 @@ CREATE OR REPLACE FUNCTION app.follow_timezone()
 AS $function$
 begin
   perform app.rebuild_totals(new.id);
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION app.forget_order_address()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  delete from unpaid_online_orders where order_id = new.id;
   return null;
 end $function$;
 
@@ -1343,6 +1409,18 @@ CREATE OR REPLACE FUNCTION app.lock_totals(store uuid)
  RETURNS void
  LANGUAGE sql
 RETURN pg_advisory_xact_lock(hashtextextended(('totals '::text || (store)::text), (0)::bigint));
+
+CREATE OR REPLACE FUNCTION app.menu_version(store uuid)
+ RETURNS text
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return string_agg(id::text, ' ' order by id) from app.menu_changes
+  where subject_id in (store, app.brand_id()) and brand_id = app.brand_id();
+end $function$;
+grant execute on routine app.menu_version(uuid) to backoffice_request;
 
 CREATE OR REPLACE FUNCTION app.money_tallies(measure text, key uuid, amount_minor bigint, at timestamp with time zone, voided_at timestamp with time zone)
  RETURNS SETOF app.tally
@@ -1488,6 +1566,41 @@ begin
   insert into cash_drawers select brand, store, * from app.drawer_before(store, 'infinity', 0)
   on conflict (store_id) do update
     set counted_at = excluded.counted_at, counted_seq = excluded.counted_seq, balance_minor = excluded.balance_minor;
+end $function$;
+
+CREATE OR REPLACE FUNCTION app.renew_brand_menus()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  perform app.renew_menu(brand_id, brand_id) from (select distinct brand_id from changed) as touched;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION app.renew_menu(brand uuid, subject uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+begin
+  if current_setting('app.renewed_menu', true) = subject::text then return; end if;
+  perform set_config('app.renewed_menu', subject::text, true);
+  delete from app.menu_changes where subject_id = subject
+    and id = any (array(select id from app.menu_changes where subject_id = subject for update skip locked));
+  -- The brand is gone if it is being erased.
+  insert into app.menu_changes (subject_id, brand_id) select subject, id from brands where id = brand;
+end $function$;
+
+CREATE OR REPLACE FUNCTION app.renew_store_menu()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  perform app.renew_menu(coalesce(new.brand_id, old.brand_id), coalesce(new.store_id, old.store_id));
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION app.revise_close_after(entry cash_entries)

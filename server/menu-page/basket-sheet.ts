@@ -1,15 +1,16 @@
-import type { ErrorBody } from '@backoffice/core';
 import { basketTotals, changeBasket, priced } from './basket';
 import { contactField } from './contact-fields';
 import { money, productsById, word } from './data';
-import { alertLine, element, iconButton, openSheet, spread } from './elements';
-import { sendOrder } from './send-order';
+import { ignoreEcho } from './double-tap';
+import { alertLine, element, iconButton, spread } from './elements';
+import { attemptInDoubt, sendOrder, settle, type Refused } from './send-order';
+import { openSheet } from './sheet';
 import { state, update, type BasketLine, type PlacedOrder } from './state';
 
-export function openConfirmation({ number, totalMinor }: PlacedOrder): void {
+export function openConfirmation({ number, totalMinor, isOfAnotherPage }: PlacedOrder): void {
   const back = element('button', { className: 'main', onclick: () => sheet.close() }, word('backToMenu'));
   const sheet = openSheet(
-    word('thanks'),
+    word(isOfAnotherPage ? 'placedEarlier' : 'thanks'),
     element('p', { className: 'highlight placed' }, word('orderNumber'), ' ', element('strong', {}, `#${number}`)),
     element('p', {}, word('toPay', { total: money(totalMinor) })),
     back,
@@ -39,18 +40,51 @@ function contents(onChange: (problem?: string) => void): HTMLElement[] {
   return [
     element('ul', {}, ...state.lines.map((line) => lineRow(line, onChange))),
     ...(taxMinor > 0 ? [totalRow(word('subtotal'), subtotalMinor), totalRow(word('tax'), taxMinor)] : []),
-    totalRow(word('total'), state.unconfirmed?.totalMinor ?? totalMinor, 'row total'),
+    totalRow(word('total'), totalMinor, 'row total'),
   ];
 }
 
 /** The message, after the name of the product that it is about. */
-function explain({ message, fields = {} }: ErrorBody['error']): string {
+function explain({ message, fields = {} }: Refused): string {
   const index = Object.keys(fields)[0]?.match(/^lines\.(\d+)/)?.[1];
   const product = productsById.get(state.lines[Number(index)]?.productId ?? '');
   return product ? `${product.name}: ${message}` : message;
 }
 
-export function openBasket(): void {
+/** Refusals that leave the menu as it is shown, so that the basket can be mended or sent again. */
+const mendable: Refused['code'][] = ['invalid_input', 'too_few_left', 'too_many_requests', 'too_many_unpaid_orders'];
+
+let isSending = false;
+/** Draws the basket's sheet again, while that is open. */
+let redraw: ((problem?: string | Refused) => void) | undefined;
+
+/** Opens the basket again if need be: a customer who closed it still needs to hear how the order went. */
+const report = (problem: string | Refused) => (redraw ?? openBasket)(problem);
+
+/** Finds out what became of an unanswered order, if there is one, and says so. True if it was placed. */
+export async function resolveDoubt(): Promise<boolean> {
+  const [attempt, wasOfThisBasket] = [attemptInDoubt(), state.unconfirmed !== undefined];
+  if (!attempt) return false;
+  await settle(attempt);
+  if (state.placed) openConfirmation(state.placed);
+  else if (wasOfThisBasket) report(word('notPlaced'));
+  return state.placed !== undefined;
+}
+
+async function place(): Promise<void> {
+  isSending = true;
+  redraw?.();
+  const wasPlacedEarlier = await resolveDoubt();
+  const refusal = wasPlacedEarlier ? undefined : await sendOrder();
+  isSending = false;
+  if (wasPlacedEarlier) return;
+  if (refusal) return report(refusal);
+  if (state.placed) return openConfirmation(state.placed);
+  report('');
+  await resolveDoubt();
+}
+
+export function openBasket(firstProblem?: string | Refused): void {
   const fields = (['name', 'phone', 'email'] as const).map(contactField);
   const lines = element('div');
   const hint = element('p', { className: 'hint' }, word('contactHint'));
@@ -59,48 +93,44 @@ export function openBasket(): void {
   const submit = element('button', { className: 'main' });
   const reload = element(
     'button',
-    { type: 'button', className: 'main', hidden: true, onclick: () => location.reload() },
+    { type: 'button', className: 'main', onclick: () => location.reload() },
     word('updateMenu'),
   );
   const form = element('form', { noValidate: true }, editable, error, reload, submit);
   const sheet = openSheet(word('basket'), form);
 
-  function draw(problem = ''): void {
-    if (state.lines.length === 0 && !state.unconfirmed) return sheet.close();
-    const focused = [...lines.querySelectorAll('button')].findIndex((button) => button === document.activeElement);
-    lines.replaceChildren(...contents(draw));
-    lines.querySelectorAll('button')[focused]?.focus();
-    editable.disabled = state.unconfirmed !== undefined;
-    error.textContent = state.unconfirmed ? word('unconfirmed') : problem;
-    submit.textContent = word(state.unconfirmed ? 'tryAgain' : 'placeOrder');
-    submit.disabled = false;
+  function step(problem?: string): void {
+    if (state.lines.length < lines.querySelectorAll('li').length) ignoreEcho();
+    if (state.lines.length === 0) sheet.close();
+    else draw(problem);
   }
 
-  async function place(): Promise<void> {
-    editable.disabled = submit.disabled = true;
-    error.textContent = '';
-    submit.textContent = word('sending');
-    const refusal = await sendOrder();
-    if (state.placed) {
-      sheet.close();
-      return openConfirmation(state.placed);
-    }
-    // Closed while sending: the customer still needs to hear how it went.
-    if (!sheet.open) {
-      document.body.append(sheet);
-      sheet.showModal();
-    }
-    for (const { name, showError } of fields) showError(refusal?.fields?.[name]);
-    const wrongField = fields.find(({ name }) => refusal?.fields?.[name]);
-    draw(refusal && !wrongField ? explain(refusal) : '');
+  function draw(problem: string | Refused = ''): void {
+    const focused = [...lines.querySelectorAll('button')].findIndex((button) => button === document.activeElement);
+    lines.replaceChildren(...contents(step));
+    lines.querySelectorAll('button')[focused]?.focus();
+    const isInDoubt = !isSending && state.unconfirmed !== undefined;
+    editable.disabled = submit.disabled = isSending || isInDoubt;
+    submit.textContent = word(isSending ? 'sending' : isInDoubt ? 'checking' : 'placeOrder');
+    reload.hidden = typeof problem === 'string' || mendable.includes(problem.code);
+    submit.hidden = !reload.hidden;
+    if (typeof problem === 'string') error.textContent = isInDoubt ? word('unconfirmed') : problem;
+    else showRefusal(problem);
+  }
+
+  function showRefusal(refusal: Refused): void {
+    ignoreEcho();
+    for (const { name, showError } of fields) showError(refusal.fields?.[name]);
+    const wrongField = fields.find(({ name }) => refusal.fields?.[name]);
+    error.textContent = wrongField ? '' : explain(refusal);
     wrongField?.input.focus();
-    submit.hidden = Boolean(refusal && !wrongField && refusal.code !== 'too_many_requests');
-    reload.hidden = !submit.hidden;
   }
 
   form.addEventListener('submit', (event) => {
     event.preventDefault();
     void place();
   });
-  draw();
+  sheet.addEventListener('close', () => redraw === draw && (redraw = undefined));
+  redraw = draw;
+  draw(firstProblem);
 }

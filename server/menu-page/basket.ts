@@ -1,9 +1,11 @@
 import {
   checkAddonChoices,
   limits,
+  MOST_ONLINE_ORDER_UNITS,
   priceLine,
   Refusal,
   totalsOf,
+  unitsIn,
   type PricedLine,
   type SoldProduct,
 } from '@backoffice/core';
@@ -14,6 +16,7 @@ import { state, update, type BasketLine } from './state';
 function productOf({ productId }: BasketLine): SoldProduct {
   const product = productsById.get(productId);
   if (!product) throw new Refusal('product_unavailable');
+  if (product.soldOut) throw new Refusal('sold_out');
   const addonGroups = product.addonGroups.map((group, index) => ({
     ...group,
     id: String(index),
@@ -51,8 +54,9 @@ export function changeBasket(changed: BasketLine, by: number): string | undefine
   const lines = (state.lines.some(isSame) ? state.lines : [...state.lines, { ...changed, qty: 0 }])
     .map((line) => (isSame(line) ? { ...line, qty: line.qty + by } : line))
     .filter((line) => line.qty > 0);
-  if (lines.length > limits.publicOrderLines || lines.some(({ qty }) => qty > limits.publicLineQuantity))
-    return word('basketFull', { lines: limits.publicOrderLines, qty: limits.publicLineQuantity });
+  const most = { lines: limits.publicOrderLines, qty: limits.publicLineQuantity, units: MOST_ONLINE_ORDER_UNITS };
+  if (lines.length > most.lines || lines.some(({ qty }) => qty > most.qty) || unitsIn(lines) > most.units)
+    return word('basketFull', most);
   const problem = problemWith(lines);
   if (!problem) update({ lines });
   return problem;

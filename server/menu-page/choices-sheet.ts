@@ -1,7 +1,9 @@
 import type { MenuGroup, MenuProduct } from '@backoffice/core';
 import { changeBasket, priced, problemWith } from './basket';
 import { money, word } from './data';
-import { alertLine, element, openSheet, spread } from './elements';
+import { ignoreEcho } from './double-tap';
+import { alertLine, element, spread } from './elements';
+import { openSheet } from './sheet';
 
 function ruleOf({ minChoices: min, maxChoices: max }: MenuGroup): string {
   return word(min === max ? 'chooseExactly' : min === 0 ? 'chooseUpTo' : 'chooseBetween', { min, max });
@@ -31,6 +33,7 @@ function groupPicker(group: MenuGroup, index: number) {
   fieldset.addEventListener('change', ({ target }) => {
     error.textContent = '';
     for (const { input } of choices) {
+      if (input === target && input.parentElement) ignoreEcho(input.parentElement);
       if (maxChoices === 1) input.checked &&= input === target;
       else input.disabled = !input.checked && chosenIds().length >= maxChoices;
     }

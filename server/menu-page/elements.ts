@@ -1,5 +1,3 @@
-import { word } from './data';
-
 type Child = Node | string | false;
 
 /** Strings become text nodes, so nothing that anyone typed is read as markup. */
@@ -27,17 +25,3 @@ export function alertLine(): HTMLParagraphElement {
 }
 
 export const spread = (...children: Child[]): HTMLElement[] => children.map((child) => element('span', {}, child));
-
-/** A bottom sheet that lasts until it is closed. */
-export function openSheet(title: string, ...children: Child[]): HTMLDialogElement {
-  const close = () => sheet.close();
-  const heading = element('div', { className: 'row' }, element('h2', {}, title), iconButton('×', word('close'), close));
-  const sheet = element('dialog', {}, element('div', { className: 'sheet' }, heading, ...children));
-  sheet.setAttribute('aria-label', title);
-  sheet.addEventListener('close', () => sheet.remove());
-  // Only the backdrop belongs to the dialog itself.
-  sheet.addEventListener('click', ({ target }) => target === sheet && close());
-  document.body.append(sheet);
-  sheet.showModal();
-  return sheet;
-}

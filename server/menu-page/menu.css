@@ -9,6 +9,7 @@
   --muted: #475569;
   --gutter: max(16px, 50vw - 320px);
   scroll-padding: 64px 0 96px;
+  touch-action: manipulation;
 }
 * {
   box-sizing: border-box;
@@ -339,4 +340,24 @@ fieldset > .hint {
     width: 56px;
     height: 56px;
   }
+}
+.sold-out {
+  flex: none;
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: var(--border);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.part {
+  display: block;
+  margin-top: 12px;
+  padding: 12px 16px;
+  color: var(--red);
+  font-weight: 700;
+  text-align: center;
+}
+.untappable,
+.untappable ::backdrop {
+  pointer-events: none;
 }

@@ -8,36 +8,48 @@ export interface BasketLine {
 }
 
 export type Contact = Record<'name' | 'phone' | 'email', string>;
-export type PlacedOrder = RouteOutput<typeof routes.placeOnlineOrder>;
+export type PlacedOrder = RouteOutput<typeof routes.placeOnlineOrder> & { isOfAnotherPage?: boolean };
+
+/** An order that was sent and may have arrived. */
+export interface Attempt {
+  key: string;
+  sentAt: number;
+}
 
 export interface State {
   lines: BasketLine[];
   contact: Contact;
-  /** An order that was sent and may have arrived. Until the server says, it can only be sent again as it is. */
-  unconfirmed?: { key: string; body: string; totalMinor: number };
+  /** Until the server says what became of it, the basket cannot be changed or sent. */
+  unconfirmed?: Attempt;
   placed?: PlacedOrder;
 }
+
+type Shelf = 'sessionStorage' | 'localStorage';
 
 const storageKey = `basket ${menu.slug}`;
 
 // A browser that blocks storage throws on any use of it. The basket then lasts as long as the page.
-function stored(): Partial<State> {
+export function readShelf(shelf: Shelf): Partial<State> {
   try {
-    return JSON.parse(sessionStorage.getItem(storageKey) ?? '{}') as Partial<State>;
+    return JSON.parse(window[shelf].getItem(storageKey) ?? '{}') as Partial<State>;
   } catch {
     return {};
   }
 }
 
-export const state: State = { lines: [], contact: { name: '', phone: '', email: '' }, ...stored() };
+export function writeShelf(shelf: Shelf, contents: Partial<State>): void {
+  try {
+    window[shelf].setItem(storageKey, JSON.stringify(contents));
+  } catch {
+    // As above.
+  }
+}
+
+export const state: State = { lines: [], contact: { name: '', phone: '', email: '' }, ...readShelf('sessionStorage') };
 export const stateEvents = new EventTarget();
 
 export function update(changes: Partial<State>): void {
   Object.assign(state, changes);
-  try {
-    sessionStorage.setItem(storageKey, JSON.stringify(state));
-  } catch {
-    // As above.
-  }
+  writeShelf('sessionStorage', state);
   stateEvents.dispatchEvent(new Event('change'));
 }

@@ -9,6 +9,7 @@ import {
   nothing,
   percentage,
   positiveQuantity,
+  quantity,
   searchText,
   signedAmount,
   text,
@@ -52,6 +53,9 @@ const product = z.object({
   itemId: z.string().nullable(),
   recipe: z.array(z.object({ itemId: z.string(), qty: z.number() })),
   addonGroups: z.array(addonGroup),
+  /** These two come only in a list that names a store: marked there by hand, and with no stock left there. */
+  soldOut: z.boolean().optional(),
+  outOfStock: z.boolean().optional(),
 });
 export type Product = z.output<typeof product>;
 
@@ -135,6 +139,9 @@ const addonGroups = z
     ),
   );
 
+const stockTracking = z.strictObject({ storeId: id, onHand: quantity.nullish() });
+export type StockTracking = z.output<typeof stockTracking>;
+
 const productFields = z.strictObject({
   categoryId: id,
   name,
@@ -147,6 +154,8 @@ const productFields = z.strictObject({
   active: z.boolean().optional(),
   /** The stocked item that a sale takes one of, for as long as the product has no recipe. */
   itemId: id.nullish(),
+  /** Makes the stocked item in that store, under the product's name, and links it. */
+  trackStock: stockTracking.nullish(),
   recipe: recipe.optional(),
   addonGroups: addonGroups.optional(),
 });
@@ -161,6 +170,8 @@ const categories = resource({
 });
 const products = resource({ noun: 'product', path: '/products', record: 'products', entity: product, ...access });
 
+const furtherRights = ({ trackStock }: { trackStock?: unknown }) => [Boolean(trackStock) && ('stock.edit' as const)];
+
 export const catalogRoutes = {
   listCategories: categories.list(brandList({})),
   getCategory: categories.get,
@@ -169,6 +180,7 @@ export const catalogRoutes = {
   deleteCategory: categories.remove,
   listProducts: products.list(
     brandList({
+      storeId: id.optional(),
       categoryId: id.optional(),
       active: flag.optional(),
       q: searchText,
@@ -176,8 +188,18 @@ export const catalogRoutes = {
     }),
   ),
   getProduct: products.get,
-  createProduct: products.create(productFields.extend({ brandId: id })),
-  updateProduct: products.update(productFields.partial()),
+  createProduct: route({ ...products.create(productFields.extend({ brandId: id })), furtherRights }),
+  updateProduct: route({ ...products.update(productFields.partial()), furtherRights }),
+  markSoldOut: route({
+    summary: 'Mark a product as sold out on one store’s menu, or take the mark off',
+    method: 'POST',
+    path: '/products/:id/sold-out',
+    access: 'orders.sell',
+    record: 'products',
+    scopedBy: { field: 'storeId', record: 'stores' },
+    input: z.strictObject({ storeId: id, soldOut: z.boolean() }),
+    output: z.object({ productId: z.string(), storeId: z.string(), soldOut: z.boolean() }),
+  }),
   uploadPhoto: route({
     summary: 'Upload a product photo',
     method: 'POST',

@@ -11,6 +11,31 @@ export const catalogErrors = {
     en: 'This add-on belongs to another product',
     es: 'Este complemento pertenece a otro producto',
   },
+  too_many_options: {
+    status: 400,
+    en: 'A product can have at most {{limit}} options, in all its groups together',
+    es: 'Un producto puede tener como máximo {{limit}} opciones entre todos sus grupos',
+  },
+  addons_below_zero: {
+    status: 400,
+    en: 'With its cheapest add-ons this would cost less than nothing. Raise the price, or lower what they take off',
+    es: 'Con sus complementos más baratos costaría menos de cero. Sube el precio o reduce lo que descuentan',
+  },
+  uses_archived_item: {
+    status: 409,
+    en: '{{item}} is archived. Restore it in Inventory, or choose another item',
+    es: '{{item}} está archivado. Restáuralo en Inventario o elige otro artículo',
+  },
+  already_takes_stock: {
+    status: 409,
+    en: 'This product already has a recipe or a stocked item',
+    es: 'Este producto ya tiene una receta o un artículo en existencias',
+  },
+  too_many_uploads: {
+    status: 429,
+    en: 'Too many files are being sent at once. Try again in a moment',
+    es: 'Se están enviando demasiados archivos a la vez. Inténtalo en un momento',
+  },
   unknown_photo: {
     status: 404,
     en: 'This photo was not uploaded here, or has expired. Add it again',

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { amount, clearable, email, name, phone } from '../contract/fields';
+import { amount, clearable, email, id, name, nothing, phone } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
+import { idempotencyKey } from '../contract/service';
 import { orderedLine } from '../orders/contract';
+import { MOST_ONLINE_ORDER_UNITS, unitsIn } from './order-size';
 
 const onlineOrder = z
   .strictObject({
@@ -13,7 +15,14 @@ const onlineOrder = z
     lines: z
       .array(orderedLine.extend({ qty: z.int().min(1).max(limits.publicLineQuantity) }))
       .min(1)
-      .max(limits.publicOrderLines),
+      .max(limits.publicOrderLines)
+      .refine(
+        (lines) => unitsIn(lines) <= MOST_ONLINE_ORDER_UNITS,
+        problem({
+          en: `An online order holds at most ${MOST_ONLINE_ORDER_UNITS} units`,
+          es: `Un pedido en línea admite como máximo ${MOST_ONLINE_ORDER_UNITS} unidades`,
+        }),
+      ),
     /** The total that the customer saw. The order is refused if it would cost anything else. */
     expectedTotalMinor: amount.optional(),
   })
@@ -22,6 +31,8 @@ const onlineOrder = z
     problem({ en: 'Give a phone number or an email', es: 'Indica un teléfono o un correo' }, 'phone'),
   );
 
+const placedOrder = z.object({ number: z.number(), totalMinor: z.number() });
+
 export const menuRoutes = {
   // Not strict: links shared on social media come back with tracking parameters.
   getMenu: route({
@@ -29,7 +40,11 @@ export const menuRoutes = {
     method: 'GET',
     path: '/menu/:slug',
     access: 'public',
-    input: z.object({}),
+    input: z.object({
+      /** The product that this part of a long menu starts at. */
+      from: id.optional().catch(undefined),
+      preview: z.string().optional().catch(undefined),
+    }),
     serves: 'text/html; charset=utf-8',
   }),
   placeOnlineOrder: route({
@@ -38,7 +53,24 @@ export const menuRoutes = {
     path: '/menu/:slug/orders',
     access: 'public',
     input: onlineOrder,
-    output: z.object({ number: z.number(), totalMinor: z.number() }),
+    output: placedOrder,
     creates: true,
+  }),
+  settleOnlineOrder: route({
+    summary: 'Learn whether the online order with this key was placed. If not, it never will be',
+    method: 'POST',
+    path: '/menu/:slug/outcome',
+    access: 'public',
+    input: z.strictObject({ key: idempotencyKey }),
+    output: z.object({ saved: z.boolean(), order: placedOrder.nullable() }),
+  }),
+  getMenuPreview: route({
+    summary: 'Get a short-lived address that shows a store’s menu even while its ordering is off',
+    method: 'GET',
+    path: '/stores/:id/menu-preview',
+    access: 'catalog.edit',
+    record: 'stores',
+    input: nothing,
+    output: z.object({ previewUrl: z.string() }),
   }),
 };

@@ -1,2 +1,3 @@
 export * from './contract';
+export * from './order-size';
 export * from './page';

@@ -13,16 +13,17 @@ export interface MenuGroup {
   options: MenuOption[];
 }
 
-/** All that the public may know of a product: nothing of its recipe or stock. */
+/** All that the public may know of a product: nothing of its recipe, items or costs. */
 export interface MenuProduct {
   id: string;
   name: string;
   priceMinor: number;
   taxRatePct: number;
+  soldOut: boolean;
   addonGroups: MenuGroup[];
 }
 
-/** What the menu page hands to its script. */
+/** What each part of the menu hands to the page's script. */
 export interface MenuData {
   slug: string;
   language: Language;
@@ -44,6 +45,8 @@ export const menuWordings = {
   emptyMenuHint: { en: 'Please come back later.', es: 'Vuelve más tarde.' },
   needsScript: { en: 'Turn on JavaScript to order.', es: 'Activa JavaScript para hacer un pedido.' },
   categories: { en: 'Categories', es: 'Categorías' },
+  more: { en: 'Show more', es: 'Ver más' },
+  fromTheStart: { en: 'Go to the start of the menu', es: 'Ir al inicio del menú' },
   payOnPickup: { en: 'Order here and pay when you pick up.', es: 'Pide aquí y paga al recoger.' },
   beforeTax: { en: 'Prices are before tax.', es: 'Los precios no incluyen impuestos.' },
   add: { en: 'Add {{name}}', es: 'Añadir {{name}}' },
@@ -55,11 +58,12 @@ export const menuWordings = {
   chooseBetween: { en: 'Choose {{min}} to {{max}}', es: 'Elige de {{min}} a {{max}}' },
   chooseAtLeast: { en: 'Choose at least {{min}}', es: 'Elige al menos {{min}}' },
   basketFull: {
-    en: 'An online order holds up to {{lines}} different items, and {{qty}} of each',
-    es: 'Un pedido en línea admite hasta {{lines}} artículos distintos y {{qty}} de cada uno',
+    en: 'An online order holds up to {{lines}} different items, {{qty}} of each and {{units}} in all',
+    es: 'Un pedido en línea admite hasta {{lines}} artículos distintos, {{qty}} de cada uno y {{units}} en total',
   },
   close: { en: 'Close', es: 'Cerrar' },
   viewBasket: { en: 'View basket ({{count}})', es: 'Ver cesta ({{count}})' },
+  basketWaits: { en: 'Your basket is waiting for a connection…', es: 'Tu cesta espera a que haya conexión…' },
   basket: { en: 'Your basket', es: 'Tu cesta' },
   subtotal: { en: 'Subtotal', es: 'Subtotal' },
   tax: { en: 'Tax', es: 'Impuestos' },
@@ -74,10 +78,15 @@ export const menuWordings = {
   placeOrder: { en: 'Place order', es: 'Hacer pedido' },
   sending: { en: 'Sending…', es: 'Enviando…' },
   unconfirmed: {
-    en: 'We couldn’t confirm your order. Try again: it won’t be placed twice.',
-    es: 'No pudimos confirmar tu pedido. Inténtalo de nuevo: no se duplicará.',
+    en: 'We couldn’t confirm your order yet. We’ll keep checking, so please don’t order it again.',
+    es: 'Aún no pudimos confirmar tu pedido. Seguiremos comprobándolo: no lo repitas.',
   },
-  tryAgain: { en: 'Try again', es: 'Reintentar' },
+  checking: { en: 'Checking…', es: 'Comprobando…' },
+  notPlaced: {
+    en: 'Your order was not placed. You can send it again.',
+    es: 'Tu pedido no se realizó. Puedes enviarlo de nuevo.',
+  },
+  placedEarlier: { en: 'Your earlier order was placed', es: 'Tu pedido anterior se realizó' },
   updateMenu: { en: 'Update the menu', es: 'Actualizar el menú' },
   linesDropped: {
     en: 'The menu has changed, so some items have left your basket',

@@ -13,6 +13,7 @@ export interface IncomingRequest {
   /** The client's network address, for limits. */
   address: string;
   userAgent: string | undefined;
+  acceptEncoding: string | undefined;
   keyedWrite: KeyedWrite | undefined;
   setHeader: (name: string, value: string) => void;
   /** For a page, which says what went wrong itself. */

@@ -5,7 +5,10 @@ import { asSystem } from '../db/system';
 export interface Keys {
   accessTokens: webcrypto.CryptoKey;
   /** A keyed digest. Each purpose gives unrelated digests. */
-  digest: (purpose: 'refresh' | 'code' | 'attempt' | 'idempotency', content: string | Buffer) => string;
+  digest: (
+    purpose: 'refresh' | 'code' | 'attempt' | 'idempotency' | 'address' | 'preview',
+    content: string | Buffer,
+  ) => string;
 }
 
 async function storedSecret(database: Database): Promise<string> {

@@ -33,6 +33,7 @@ export const publicCases = {
   resetPassword: [403, () => ({ email: newEmail(), code: 'ABCD-EFGH-JKMN', newPassword: PASSWORD })],
   getPhoto: [200, ({ photoUrl }) => ({ id: photoUrl.split('/').at(-1) })],
   getMenu: [200, ({ store }) => ({ slug: store.publicSlug })],
+  settleOnlineOrder: [200, ({ store }) => ({ slug: store.publicSlug, key: newName() })],
   placeOnlineOrder: [
     201,
     ({ store, product }) => ({

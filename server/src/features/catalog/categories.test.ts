@@ -44,3 +44,14 @@ test('a category is deleted only once it holds no product, active or not', async
   expect((await owner.attempt('deleteCategory', { id })).status).toBe(204);
   expect(await owner.attempt('getCategory', { id })).toMatchObject(refused(404, 'not_found'));
 });
+
+test('a name is taken whatever its case and outer spaces, and stored twins can still be edited', async () => {
+  const { brandId, manager } = await createBusiness(server);
+  const taken = refused(409, 'category_name_taken', 'name');
+  await manager.call('createCategory', { brandId, name: 'Tea' });
+  const { id } = await manager.call('createCategory', { brandId, name: 'Cakes' });
+  expect(await manager.attempt('createCategory', { brandId, name: ' TEA ' })).toMatchObject(taken);
+  expect(await manager.attempt('updateCategory', { id, name: 'tea' })).toMatchObject(taken);
+  await server.query(`update categories set name = 'Tea', name_key = 'tea' where id = $1`, [id]);
+  expect(await manager.call('updateCategory', { id, name: 'Tea', sort: 5 })).toMatchObject({ name: 'Tea', sort: 5 });
+});

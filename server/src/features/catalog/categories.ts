@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { refuseOn } from '../../db/errors';
 import { fetchPage } from '../../db/paging';
 import { hasChanges, nameKeyOf, notFound } from '../../db/rows';
+import { claimName } from '../../db/unique-names';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 
@@ -21,7 +22,9 @@ export const categoryHandlers = [
   handle(routes.getCategory, (context, { id }) => readCategory(context, id)),
 
   handle(routes.createCategory, {
-    run({ db }, { brandId, name, sort }) {
+    async run(context, { brandId, name, sort }) {
+      const { db } = context;
+      await claimName(context, 'categories', { name });
       const afterTheLast = db
         .selectFrom('categories')
         .select(sql<number>`coalesce(max(sort) + 1, 0)`.as('sort'))
@@ -35,16 +38,17 @@ export const categoryHandlers = [
     replay: readCategory,
   }),
 
-  handle(routes.updateCategory, (context, { id, ...changes }) =>
-    hasChanges(changes)
+  handle(routes.updateCategory, async (context, { id, ...changes }) => {
+    await claimName(context, 'categories', { id, name: changes.name });
+    return hasChanges(changes)
       ? context.db
           .updateTable('categories')
           .set({ ...changes, nameKey: nameKeyOf(changes.name) })
           .where('id', '=', id)
           .returning(columns)
           .executeTakeFirstOrThrow(notFound)
-      : readCategory(context, id),
-  ),
+      : readCategory(context, id);
+  }),
 
   handle(routes.deleteCategory, async ({ db }, { id }) => {
     await db

@@ -1,4 +1,5 @@
 import { limits, Refusal } from '@backoffice/core';
+import pLimit from 'p-limit';
 
 const LOADERS = ['Jpeg', 'Png', 'Webp', 'Heif', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`);
 
@@ -13,6 +14,9 @@ async function loadSharp() {
 }
 let loading: ReturnType<typeof loadSharp> | undefined;
 
+// One photo can take hundreds of megabytes to decode. The upload gate bounds how many wait here.
+const oneAtATime = pLimit(1);
+
 function refuse(): never {
   throw new Refusal('not_a_photo', { field: 'file' });
 }
@@ -26,5 +30,6 @@ export async function squarePhoto(file: Buffer | undefined): Promise<Buffer> {
   const { width, height } = await photo.metadata().catch(refuse);
   if (width * height > limits.photoPixels) throw new Refusal('photo_too_many_pixels', { field: 'file' });
   const side = Math.min(width, height, limits.photoSide);
-  return photo.resize(side, side).flatten({ background: 'white' }).jpeg({ progressive: true }).toBuffer().catch(refuse);
+  const square = photo.resize(side, side).flatten({ background: 'white' }).jpeg({ progressive: true });
+  return oneAtATime(() => square.toBuffer()).catch(refuse);
 }

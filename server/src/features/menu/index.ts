@@ -1,4 +1,5 @@
 import { menuHandler } from './menu';
-import { onlineOrderHandler } from './online-orders';
+import { onlineOrderHandlers } from './online-orders';
+import { previewHandler } from './preview';
 
-export const menuHandlers = [menuHandler, onlineOrderHandler];
+export const menuHandlers = [menuHandler, previewHandler, ...onlineOrderHandlers];

@@ -1,55 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createBusiness, refused, signUp, visitor } from '../../../test/support/people';
+import { openMenuCafe, productsOn } from '../../../test/support/menu';
+import { refused, signUp, visitor } from '../../../test/support/people';
+import { cashMethodOf } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
 
-async function openCafe() {
-  const business = await createBusiness(server);
-  const { owner, brandId, storeA } = business;
-  const coffee = await owner.call('createCategory', { brandId, name: 'Coffee' });
-  const addProduct = (fields) =>
-    owner.call('createProduct', { brandId, categoryId: coffee.id, priceMinor: 400, taxRatePct: 10, ...fields });
-  const beans = await owner.call('createStockItem', {
-    storeId: storeA.id,
-    name: 'House blend',
-    unit: 'g',
-    reorderLevel: 0,
-    onHand: 100,
-  });
-  const latte = await addProduct({
-    name: 'Latte',
-    recipe: [{ itemId: beans.itemId, qty: 18 }],
-    addonGroups: [
-      {
-        name: 'Extras',
-        minChoices: 0,
-        maxChoices: 1,
-        options: [{ name: 'Double', priceDeltaMinor: 50, itemId: beans.itemId, qty: 9 }],
-      },
-    ],
-  });
-  const slug = storeA.publicSlug;
-  const double = latte.addonGroups[0].options[0];
-  const order = {
-    slug,
-    name: 'Ana',
-    phone: '555 0101',
-    lines: [{ productId: latte.id, qty: 2, addonOptionIds: [double.id] }],
-  };
-  return {
-    ...business,
-    addProduct,
-    beans,
-    latte,
-    slug,
-    page: (headers) => visitor(server).call('getMenu', { slug }, headers),
-    place: (changes, headers) => visitor(server).attempt('placeOnlineOrder', { ...order, ...changes }, headers),
-    orders: async () => (await owner.call('listOrders', { brandId })).items,
-    customers: async () => (await owner.call('listCustomers', { brandId })).items,
-  };
-}
+const openCafe = () => openMenuCafe(server);
 
 test('the page shows what is active and visible, by category, and nothing of recipes or stock', async () => {
   const { owner, brandId, addProduct, beans, page } = await openCafe();
@@ -91,7 +49,7 @@ test('whatever people type stays text, and no inline script could run', async ()
   expect(body).toContain(
     '<h3>&#60;/script&#62;&#60;u a=&#34;b&#34; c=&#39;d&#39;&#62;Fish &#38; Chips {{name}} $&#38;</h3>',
   );
-  expect(JSON.parse(body.match(/id="menu-data">(.*?)<\/script>/)[1]).products[1]).toMatchObject({ name, addonGroups });
+  expect(productsOn(body)[1]).toMatchObject({ name, addonGroups });
   expect(headers.get('content-security-policy')).toMatch(/^default-src 'none'; script-src 'self';/);
   expect(headers.get('content-security-policy')).not.toContain('unsafe');
 });
@@ -168,13 +126,17 @@ test.each([
   expect(await cafe.place(changes)).toMatchObject(refused(400, 'invalid_input', field));
 });
 
-test('with ordering off the page says so and shows no products, and orders are refused', async () => {
-  const { owner, storeA, page, place } = await openCafe();
-  await owner.call('updateStore', { id: storeA.id, onlineOrdering: false });
-  expect(await page()).toContain('Not accepting online orders');
-  expect(await page()).not.toContain('Latte');
-  expect(await place()).toMatchObject(refused(409, 'ordering_off'));
-});
+test.each([{ onlineOrdering: false }, { archived: true }])(
+  'with %j the page shows no products, and orders are refused',
+  async (change) => {
+    const { owner, storeA, page, place } = await openCafe();
+    expect(await page()).toContain('Latte');
+    await owner.call('updateStore', { id: storeA.id, ...change });
+    expect(await page()).toContain('Not accepting online orders');
+    expect(await page()).not.toContain('Latte');
+    expect(await place()).toMatchObject(refused(409, 'ordering_off'));
+  },
+);
 
 test('a brand whose only member awaits deletion takes no orders', async () => {
   const owner = await signUp(server);
@@ -197,9 +159,54 @@ test('a repeated order is placed once, and still answered after ordering goes of
   expect(await orders()).toHaveLength(1);
 });
 
+test('an order holds at most 200 units', async () => {
+  const lines = Array(4).fill({ ...line, qty: 50 });
+  const over = await cafe.place({ lines: [...lines, line] });
+  expect(over).toMatchObject(refused(400, 'invalid_input', 'lines'));
+  expect(over.body.error.fields.lines).toContain('200 units');
+  expect((await cafe.place({ lines })).status).toBe(201);
+});
+
+test('the outcome of a key gives its order, or else closes the key', async () => {
+  const { slug, place, orders } = await openCafe();
+  const outcome = (key, menu = slug) => visitor(server).call('settleOnlineOrder', { slug: menu, key });
+  await place({}, { 'idempotency-key': 'arrived' });
+  expect(await outcome('arrived')).toEqual({ saved: true, order: { number: 1, totalMinor: 990 } });
+  expect(await outcome('arrived', cafe.slug)).toEqual({ saved: false, order: null });
+
+  expect(await outcome('delayed')).toEqual({ saved: false, order: null });
+  expect(await place({}, { 'idempotency-key': 'delayed' })).toMatchObject(refused(409, 'idempotency_key_closed'));
+  expect(await orders()).toHaveLength(1);
+});
+
+test('one address has at most 20 open unpaid orders in a store, and is forgotten with them', async () => {
+  const shop = await openCafe();
+  const address = '198.19.0.2';
+  const fromOneAddress = ({ place } = shop) => place({}, { 'x-forwarded-for': address });
+  const answers = await Promise.all(Array.from({ length: 22 }, () => fromOneAddress()));
+  expect(answers.filter(({ status }) => status !== 201)).toMatchObject(
+    Array(2).fill(refused(429, 'too_many_unpaid_orders')),
+  );
+  expect((await fromOneAddress(cafe)).status).toBe(201);
+
+  const [paid, cancelled] = await shop.orders();
+  await shop.owner.call('payOrder', {
+    id: paid.id,
+    methodId: (await cashMethodOf(shop, shop.storeA)).id,
+    amountMinor: 990,
+  });
+  await shop.owner.call('cancelOrder', { id: cancelled.id });
+  const kept = await server.query('select * from unpaid_online_orders where store_id = $1', [shop.storeA.id]);
+  expect(kept).toHaveLength(18);
+  expect(JSON.stringify(kept)).not.toContain(address);
+  for (const status of [201, 201, 429]) expect((await fromOneAddress()).status).toBe(status);
+  expect((await shop.place()).status).toBe(201);
+});
+
 test('one address places at most 30 orders a minute', async () => {
-  const fromOneAddress = () => cafe.place({}, { 'x-forwarded-for': '198.19.0.1' });
-  for (let count = 0; count < 30; count++) expect((await fromOneAddress()).status).toBe(201);
+  const cafes = [cafe, await openCafe()];
+  const fromOneAddress = ({ place } = cafe) => place({}, { 'x-forwarded-for': '198.19.0.1' });
+  for (let count = 0; count < 30; count++) expect((await fromOneAddress(cafes[count % 2])).status).toBe(201);
   expect(await fromOneAddress()).toMatchObject(refused(429, 'too_many_requests'));
   expect((await cafe.place()).status).toBe(201);
   server.moveClock({ minutes: 1 });

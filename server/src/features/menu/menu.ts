@@ -1,8 +1,13 @@
+import { gunzipSync } from 'node:zlib';
 import { errorTable, Refusal, routes } from '@backoffice/core';
+import { negotiate } from '@fastify/accept-negotiator';
+import type { MenuContext } from '../../http/context';
 import { asMenuVisitor } from '../../http/guard';
 import { handlePublic } from '../../http/handlers';
-import { menuPage, noticePage } from './page';
-import { readMenu } from './read-menu';
+import { menuPage, noticePage, type MenuView } from './page';
+import { cachedPage } from './page-cache';
+import { admitsToPreview } from './preview';
+import { readHeading, readPart } from './read-menu';
 
 const CONTENT_POLICY = [
   "default-src 'none'",
@@ -16,11 +21,26 @@ const CONTENT_POLICY = [
   "frame-ancestors 'self'",
 ].join('; ');
 
-export const menuHandler = handlePublic(routes.getMenu, async (request, { slug }) => {
+/** The version and the part are read in one snapshot, so a cached page is never older than its version. */
+async function gzippedPage(context: MenuContext, view: MenuView): Promise<Buffer> {
+  const heading = await readHeading(context);
+  // A store that takes no online orders has not published its catalog.
+  const showsProducts = heading.takesOrders || view.preview !== undefined;
+  return cachedPage({ heading, view }, async () =>
+    menuPage(heading, showsProducts ? await readPart(context, view.from) : undefined, view),
+  );
+}
+
+export const menuHandler = handlePublic(routes.getMenu, async (request, { slug, from, preview: pass }) => {
   const { language, locale } = request;
   request.setHeader('content-security-policy', CONTENT_POLICY);
   try {
-    return menuPage(await asMenuVisitor(request, { slug, lock: 'none' }, readMenu), { slug, language, locale });
+    const preview = pass && (await admitsToPreview(request, slug, pass)) ? pass : undefined;
+    const view = { slug, language, locale, from, preview };
+    const page = await asMenuVisitor(request, { slug, lock: 'none' }, (context) => gzippedPage(context, view));
+    if (negotiate(request.acceptEncoding ?? '', ['gzip']) !== 'gzip') return gunzipSync(page);
+    request.setHeader('content-encoding', 'gzip');
+    return page;
   } catch (error) {
     // A customer gets a page, not the API's JSON.
     if (!(error instanceof Refusal)) throw error;

@@ -3,14 +3,20 @@ import {
   formatMoney,
   menuWordings as words,
   fillWording,
+  requestOf,
+  routes,
   type Language,
   type MenuData,
   type Wording,
 } from '@backoffice/core';
 import { embeddedJson, html, type Markup } from './html';
-import type { Menu, MenuEntry } from './read-menu';
+import type { MenuEntry, MenuHeading, MenuPart } from './read-menu';
 
-type Reader = Pick<MenuData, 'slug' | 'language' | 'locale'>;
+export interface MenuView extends Pick<MenuData, 'slug' | 'language' | 'locale'> {
+  from: string | undefined;
+  /** A pass that has been checked. */
+  preview: string | undefined;
+}
 
 const page = (language: Language, title: string, body: Markup): string =>
   html`<!doctype html>
@@ -35,8 +41,12 @@ const notice = (language: Language, title: Wording, hint: Wording) =>
   </main>`;
 
 function productCard({ product, photoUrl }: MenuEntry, { language, locale, currency }: MenuData): Markup {
-  const { id, name, priceMinor, addonGroups } = product;
+  const { id, name, priceMinor, addonGroups, soldOut } = product;
   const choices = addonGroups.map((group) => `${group.name}: ${group.options.map((option) => option.name).join(', ')}`);
+  const label = fillWording(words.add, language, { name });
+  const action = soldOut
+    ? html`<span class="sold-out">${fillWording(errorTable.sold_out, language)}</span>`
+    : html`<button type="button" class="add" data-product="${id}" aria-label="${label}">+</button>`;
   return html`<li class="product">
     ${photoUrl && html`<img src="${photoUrl}" alt="" width="80" height="80" loading="lazy" />`}
     <div>
@@ -44,20 +54,24 @@ function productCard({ product, photoUrl }: MenuEntry, { language, locale, curre
       ${choices.length > 0 && html`<p class="hint choices">${choices.join(' · ')}</p>`}
       <p class="price">${formatMoney(priceMinor, currency, locale)}</p>
     </div>
-    <button type="button" class="add" data-product="${id}" aria-label="${fillWording(words.add, language, { name })}">
-      +
-    </button>
+    ${action}
   </li>`;
 }
 
-function orderableMenu({ categories, currency }: Menu, reader: Reader): Markup {
-  const { language } = reader;
-  const products = categories.flatMap(({ entries }) => entries.map(({ product }) => product));
-  const data: MenuData = { ...reader, currency, products };
-  const links = categories.map(({ name }, index) => html`<a href="#category-${index}">${name}</a>`);
-  const sections = categories.map(
-    ({ name, entries }, index) =>
-      html`<section id="category-${index}">
+function orderableMenu({ currency }: MenuHeading, part: MenuPart, { slug, language, locale, preview }: MenuView) {
+  const { categories, nextProductId } = part;
+  const products = part.sections.flatMap(({ entries }) => entries.map(({ product }) => product));
+  const data: MenuData = { slug, language, locale, currency, products };
+  const firstId = categories[0]?.firstProductId;
+  const partUrl = (from?: string) =>
+    requestOf(routes.getMenu, { slug, from: from === firstId ? undefined : from, preview }).url;
+  const links = categories.map(
+    ({ id, name, firstProductId }) => html`<a href="${partUrl(firstProductId)}#category-${id}">${name}</a>`,
+  );
+  const categoryStarts = new Set<unknown>(categories.map(({ firstProductId }) => firstProductId));
+  const sections = part.sections.map(
+    ({ id, name, entries }) =>
+      html`<section id="category-${id}" class="${!categoryStarts.has(entries[0]?.product.id) && 'continued'}">
         <h2>${name}</h2>
         <ul>
           ${entries.map((entry) => productCard(entry, data))}
@@ -65,13 +79,19 @@ function orderableMenu({ categories, currency }: Menu, reader: Reader): Markup {
       </section>`,
   );
   const isTaxed = products.some((product) => product.taxRatePct > 0);
+  const toStart = html`<a class="part" rel="first" href="${partUrl()}"
+    >${fillWording(words.fromTheStart, language)}</a
+  >`;
+  const toNext = html`<a class="part" rel="next" href="${partUrl(nextProductId)}"
+    >${fillWording(words.more, language)}</a
+  >`;
   return html`${links.length > 1 && html`<nav aria-label="${fillWording(words.categories, language)}">${links}</nav>`}
     <main>
       <p class="highlight">
         ${fillWording(words.payOnPickup, language)} ${isTaxed && fillWording(words.beforeTax, language)}
         <noscript>${fillWording(words.needsScript, language)}</noscript>
       </p>
-      ${sections}
+      ${products[0]?.id !== firstId && toStart} ${sections} ${nextProductId !== undefined && toNext}
     </main>
     <script type="application/json" id="menu-data">
       ${embeddedJson(data)}
@@ -79,21 +99,22 @@ function orderableMenu({ categories, currency }: Menu, reader: Reader): Markup {
     <script src="/menu-page/menu.js"></script>`;
 }
 
-function contentOf(menu: Menu, reader: Reader): Markup {
-  if (!menu.takesOrders) return notice(reader.language, errorTable.ordering_off, words.closedHint);
-  if (menu.categories.length === 0) return notice(reader.language, words.emptyMenu, words.emptyMenuHint);
-  return orderableMenu(menu, reader);
+function contentOf(heading: MenuHeading, part: MenuPart | undefined, view: MenuView): Markup {
+  if (!part) return notice(view.language, errorTable.ordering_off, words.closedHint);
+  if (part.sections.length === 0) return notice(view.language, words.emptyMenu, words.emptyMenuHint);
+  return orderableMenu(heading, part, view);
 }
 
-export const menuPage = (menu: Menu, reader: Reader): string =>
+/** Without a part, the page says that the store takes no online orders. */
+export const menuPage = (heading: MenuHeading, part: MenuPart | undefined, view: MenuView): string =>
   page(
-    reader.language,
-    `${menu.brandName} · ${menu.storeName}`,
+    view.language,
+    `${heading.brandName} · ${heading.storeName}`,
     html`<header class="band">
-        <h1>${menu.brandName}</h1>
-        <p>${menu.storeName}${menu.address && ` · ${menu.address}`}</p>
+        <h1>${heading.brandName}</h1>
+        <p>${heading.storeName}${heading.address && ` · ${heading.address}`}</p>
       </header>
-      ${contentOf(menu, reader)}`,
+      ${contentOf(heading, part, view)}`,
   );
 
 export const noticePage = (notice: 'unknownMenu' | 'unavailable', language: Language): string =>

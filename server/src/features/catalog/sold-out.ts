@@ -1,0 +1,28 @@
+import { routes } from '@backoffice/core';
+import { sql } from 'kysely';
+import { checkIds } from '../../http/guard';
+import { handle } from '../../http/handlers';
+
+export const isMarkedSoldOut = (storeId: string) => sql<boolean>`(
+  select count(*) > 0 from sold_out_products where store_id = ${storeId} and product_id = products.id)`;
+
+/** What a store has of a stocked product, where a missing level is zero. Null for any other product. */
+export const unitsLeft = (storeId: string) => sql<number | null>`
+  case when products.item_id is not null
+    and (select count(*) = 0 from recipe_lines where product_id = products.id)
+  then coalesce((select on_hand from stock_items where item_id = products.item_id and store_id = ${storeId}), 0) end`;
+
+export const isOutOfStock = (storeId: string) => sql<boolean>`coalesce(${unitsLeft(storeId)} < 1, false)`;
+
+export const soldOutHandler = handle(routes.markSoldOut, async (context, { id: productId, storeId, soldOut }) => {
+  const { db, brand } = context;
+  await checkIds(context, 'products', { id: productId });
+  const write = soldOut
+    ? db
+        .insertInto('soldOutProducts')
+        .values({ brandId: brand.id, storeId, productId })
+        .onConflict((conflict) => conflict.doNothing())
+    : db.deleteFrom('soldOutProducts').where((where) => where.and({ storeId, productId }));
+  await write.execute();
+  return { productId, storeId, soldOut };
+});
