@@ -1,5 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { root } from '../scripts/run.mjs';
 import { PASSWORD } from '../server/test/support/people';
 
 export const tap = (page, name, role = 'button') =>
@@ -33,6 +35,16 @@ export async function enterStore(page, person, store) {
   await signIn(page, person.email);
   await tap(page, /Corner Café/);
   if (store) await tap(page, new RegExp(`^${store}`));
+}
+
+/** What the operator's command gives. */
+export function resetCodeFor(email) {
+  const output = execFileSync('node', ['dist/backoffice.js', 'reset-password', email], {
+    cwd: root,
+    env: { ...process.env, DATA_DIR: process.env.E2E_DATA_DIR, DATABASE_URL: '' },
+    encoding: 'utf8',
+  });
+  return /\w{4}-\w{4}-\w{4}/.exec(output.replace(email, ''))[0];
 }
 
 /** Fails on any finding of axe at one of the given impacts. */

@@ -93,8 +93,10 @@ test('an expired invitation is marked, resent, revoked and made again', async ({
   expect((await person.call('getMe', {})).invites).toEqual([]);
 
   await tap(page, 'Former', 'radio');
-  await openMember(page, person.email);
-  await tap(page, 'Invite again');
+  await see(page, 'Nothing matches');
+  await tap(page, 'Invite');
+  await fill(page, 'Email', person.email);
+  await toggleStore(page, 'Airport');
   await tap(page, 'Invite');
   await person.call('acceptInvite', { id, code: await page.getByText(CODE).innerText() });
 });
@@ -106,6 +108,7 @@ test('an invitation waits in Brand picker, takes a typed code, and can be declin
   const declined = await inviteStaff(bakery, person.email);
   await signIn(page, person.email);
   await see(page, 'Night Bakery invites you as Staff');
+  await fill(page, 'Code', declined.code);
   await tap(page, 'Decline');
   await tap(page, 'Decline');
   await see(page, 'Welcome back');
@@ -137,4 +140,42 @@ test('a link opened under another account says so, and survives the change of ac
   await tap(page, 'Sign in');
   await tap(page, 'Accept');
   await see(page, 'Low stock');
+});
+
+test('someone removed and invited again while their app was closed gets the new link’s code', async ({ page, browser, baseURL }) => {
+  const { owner, staff } = await createBusiness({ origin: baseURL });
+  const phone = await browser.newPage();
+  await enterStore(phone, staff);
+  await see(phone, 'Low stock');
+  await phone.goto('/health');
+  await owner.call('removeMembership', { id: staff.memberId });
+
+  await openTeam(page, owner);
+  await tap(page, 'Former', 'radio');
+  await openMember(page, 'Sofia Staff');
+  await tap(page, 'Invite again');
+  await tap(page, 'Invite');
+  await phone.goto(await page.getByText(/^http/).innerText());
+  await expect(phone.getByLabel('Code', { exact: true })).toHaveValue(await page.getByText(CODE).innerText());
+  await tap(phone, 'Accept');
+  await see(phone, 'Low stock');
+});
+
+test('a link’s code replaces a wrong one and its error, and is still there after Not now', async ({ page, baseURL }) => {
+  const business = await createBusiness({ origin: baseURL });
+  const person = await signUpByApi({ origin: baseURL });
+  const { id } = await inviteStaff(business, person.email);
+  const codeBox = page.getByLabel('Code', { exact: true });
+  await signIn(page, person.email);
+  await codeBox.fill('aaaa aaaa aaaa');
+  await tap(page, 'Accept');
+  await see(page, 'This code is wrong');
+
+  const { link, code } = await business.owner.call('resendInvite', { id });
+  await page.goto(link);
+  await expect(codeBox).toHaveValue(code);
+  await expect(page.getByText('This code is wrong')).toHaveCount(0);
+  await tap(page, 'Not now');
+  await tap(page, /Corner Café.*Invitation/);
+  await expect(codeBox).toHaveValue(code);
 });

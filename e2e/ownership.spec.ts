@@ -48,7 +48,7 @@ test('the last owner cannot leave, hands the brand over instead, and stays as a 
   await fill(page, 'Your password', PASSWORD);
   await expectAccessible(page);
   await tap(page, 'Transfer ownership');
-  await see(page, 'you are now Manager. Your stores: Airport, Beach.');
+  await see(page, 'you are now Manager in Airport, Beach.');
   expect(await manager.call('getBrand', { id: brandId })).toMatchObject({ ownerId: manager.id });
 });
 
@@ -75,4 +75,54 @@ test('a sole owner’s deletion request leads to the transfer, and can be withdr
   await expectAccessible(page);
   await tap(page, 'Withdraw the request');
   await see(page, 'Corner Café');
+});
+
+test('a mistyped password is dropped with the role that asked for it', async ({ page, baseURL }) => {
+  const { owner, staff } = await createBusiness({ origin: baseURL });
+  await openTeam(page, owner);
+  await openMember(page, 'Sofia Staff');
+  await changeGrant(page, { role: 'Owner' });
+  await fill(page, 'Your password', 'a guess');
+  await tap(page, 'Save');
+  await see(page, 'That is not your password');
+  await tap(page, 'Manager', 'radio');
+  await tap(page, 'Save');
+  await see(page, 'From Staff to Manager');
+  expect((await staff.call('getMe', {})).memberships).toMatchObject([{ role: 'manager' }]);
+});
+
+test('a demotion’s preview names all that goes, and its log entry outlasts a new store', async ({ page, baseURL }) => {
+  const { owner, manager, brandId, storeA } = await createBusiness({ origin: baseURL });
+  await owner.call('updateMembership', { id: manager.memberId, role: 'owner', password: PASSWORD });
+  await manager.call('createTill', { storeId: storeA.id, name: 'Front' });
+  for (const role of ['manager', 'staff'])
+    await manager.call('invite', { brandId, email: `new-${role}@example.com`, role, storeIds: [storeA.id] });
+
+  await openTeam(page, owner);
+  await openMember(page, 'Marco Manager');
+  await changeGrant(page, { role: 'Manager', store: 'Airport' });
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveText([/tills will stop.*Front · Airport$/, /will be revokednew-manager@example.com$/]);
+  await expect(page.getByRole('group', { name: 'Loses' })).toHaveText(
+    /Stores that open in the future.*Beach, and any future shifts.*Invite to any role.*Outside the chosen stores.*See orders/,
+  );
+  await tap(page, 'Save');
+  await see(page, 'From every store to only Airport');
+
+  await owner.call('createStore', { brandId, name: 'Harbour' });
+  await page.reload();
+  await tap(page, 'Team', 'tab');
+  await tap(page, 'Access log');
+  await see(page, 'From every store to only Airport');
+  await see(page, 'Till stopped: Front');
+  await expect(page.getByText('Harbour').filter({ visible: true })).toHaveCount(0);
+});
+
+test('owners see who has asked for deletion, and are offered nothing that would fail', async ({ page, baseURL }) => {
+  const { owner, manager } = await createBusiness({ origin: baseURL });
+  await manager.call('requestDeletion', {});
+  await openTeam(page, owner);
+  await openMember(page, 'Marco Manager.*Account ends');
+  await expect(page.getByRole('button', { name: /Transfer ownership|Add a role/ })).toHaveCount(0);
+  await tap(page, 'Change role or stores');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText(['Manager', 'Staff']);
 });

@@ -62,11 +62,11 @@ test('an owner demotes a manager who has Orders open: the screen and its data go
   await openMember(page, 'Marco Manager');
   await changeGrant(page, { role: 'Staff' });
   await see(page, 'Loses');
-  await see(page, 'See, record, refund and cancel orders');
+  await see(page, 'Refund and cancel orders');
   await expectAccessible(page);
   await tap(page, 'Save');
 
-  await see(manager, 'In Corner Café you are now Staff. Your stores: Airport.');
+  await see(manager, 'In Corner Café you are now Staff in Airport.');
   await see(manager, 'You can no longer');
   await expectAccessible(manager);
   await tap(manager, 'OK');
@@ -93,7 +93,7 @@ test('promotion, a move and removal each reach an open app without a new sign-in
   await owner.call('updateMembership', { id: staff.memberId, storeIds: [storeB.id] });
   // A refused read brings the news at once, without waiting for the poll.
   await tap(page, 'Reports');
-  await see(page, 'Your stores in Corner Café are now: Beach.');
+  await see(page, 'In Corner Café you are now Manager in Beach.');
   await tap(page, 'OK');
   expect((await textOf(page)) + (await storageOf(page))).not.toContain('Airport');
 

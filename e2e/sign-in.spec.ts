@@ -1,8 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
-import { root } from '../scripts/run.mjs';
 import { createBusiness, PASSWORD, signUp } from '../server/test/support/people';
-import { enterStore, expectAccessible, fill, see, signIn, storageOf, tap } from './app';
+import { enterStore, expectAccessible, fill, resetCodeFor, see, signIn, storageOf, tap } from './app';
 
 const NEW_PASSWORD = 'a newer password';
 
@@ -21,12 +19,7 @@ test('a forgotten password is reset with the operator’s code while the server 
   await see(page, 'ask whoever runs it');
   await expectAccessible(page);
 
-  const output = execFileSync('node', ['dist/backoffice.js', 'reset-password', email], {
-    cwd: root,
-    env: { ...process.env, DATA_DIR: process.env.E2E_DATA_DIR, DATABASE_URL: '' },
-    encoding: 'utf8',
-  });
-  await fill(page, 'Code', /\w{4}-\w{4}-\w{4}/.exec(output.replace(email, ''))[0]);
+  await fill(page, 'Code', resetCodeFor(email));
   await fill(page, 'New password', NEW_PASSWORD);
   await tap(page, 'Set password');
   await see(page, 'Password changed');

@@ -16,10 +16,10 @@ export async function signUp(server, name = 'Sam', email = newEmail(name)) {
   return Object.assign(person, person.tokens.user);
 }
 
-/** Invites a person, who accepts. Sets their `memberId`. */
+/** Invites a person to a built-in role or `{roleId}`, and they accept. Sets their `memberId`. */
 export async function join(owner, person, brandId, role, storeIds = []) {
   const password = role === 'owner' ? PASSWORD : undefined;
-  const { id, code } = await owner.call('invite', { brandId, email: person.email, role, storeIds, password });
+  const { id, code } = await owner.call('invite', { brandId, email: person.email, ...(role.roleId ? role : { role }), storeIds, password });
   await person.call('acceptInvite', { id, code });
   return Object.assign(person, { memberId: id });
 }
@@ -41,6 +41,18 @@ export async function createBusiness(server, brandFields = {}) {
   await join(owner, manager, brand.id, 'manager', [storeA.id]);
   await join(owner, staff, brand.id, 'staff', [storeA.id]);
   return { brand, brandId: brand.id, storeA, storeB, owner, manager, staff };
+}
+
+/** A new member of store A, in a named role of their own with these rights. Sets their `roleId`. */
+export async function joinWithRights({ owner, brandId, storeA }, permissions, storeIds = [storeA.id]) {
+  const { id: roleId } = await owner.call('createRole', { brandId, name: `Role ${randomUUID().slice(0, 8)}`, permissions });
+  return Object.assign(await join(owner, await signUp(owner), brandId, { roleId }, storeIds), { roleId });
+}
+
+/** A new till, and a client that calls with its key. */
+export async function createTill({ owner, storeA }, fields = {}) {
+  const till = await owner.call('createTill', { storeId: storeA.id, name: 'Front till', ...fields });
+  return Object.assign(new ApiClient(owner.origin, { authorization: `Bearer ${till.key}` }), till);
 }
 
 /** For `toMatchObject` on the answer of `attempt`. */

@@ -1,21 +1,19 @@
 import { readFile } from 'node:fs/promises';
-import { permissions, permissionTable, reachOf, roles } from '@backoffice/core';
+import { permissions, permissionTable } from '@backoffice/core';
 import { expect, test } from 'vitest';
 
-const words = { brand: 'yes', stores: 'own stores', self: 'self', none: 'no' };
-
-const cell = (role, permission) => {
-  const narrower = permissionTable[permission].narrower?.[role]?.en;
-  return words[reachOf(role, permission)] + (narrower ? ` (${narrower})` : '');
-};
+const holders = { builtInRoles: 'Manager, Staff', managers: 'Manager', owners: 'Neither', ownersOnly: 'Owners only' };
+const quoted = (right) => `\`${right}\``;
 
 // After a change to the table: npx vitest run sweep/docs --update
 test('docs/access.md holds the permission table', async () => {
-  const rows = permissions.map((permission) => [
-    permissionTable[permission].wording.en,
-    ...roles.map((role) => cell(role, permission)),
-  ]);
-  const table = [['Right', 'Owner', 'Manager', 'Staff'], ['---', '---', '---', '---'], ...rows].map(
+  const rows = permissions
+    .filter((right) => permissionTable[right].heldBy !== 'everyMember')
+    .map((right) => {
+      const { en, heldBy, brandWide, brings = [] } = permissionTable[right];
+      return [quoted(right), en + (brandWide ? ' †' : ''), holders[heldBy], brings.map(quoted).join(', ')];
+    });
+  const table = [['Right', 'They can', 'Manager or Staff', 'Brings'], ['---', '---', '---', '---'], ...rows].map(
     (row) => `| ${row.join(' | ')} |`,
   );
   const page = '../../../docs/access.md';

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { refused, signUp } from '../support/people';
 import { startTestServer } from '../support/server';
 import { memberCases } from './cases';
-import { rightsOfRole } from './rights';
+import { fieldsIn, fieldsLike, idsOf } from './replies';
+import { rightsOfRole, suffice } from './rights';
 import { publicCases, signedInCases } from './open-cases';
 import { createWorld, fresh } from './world';
 
@@ -15,28 +16,13 @@ const { nobody, owner, manager, staff } = people;
 const MONEY = /minor|cost|price|amount|total|(?<!su)spend|tax|cash|paid|refund|sales|value/i;
 const UUID = /^[0-9a-f-]{36}$/;
 
-/** Every field at any depth, with its path. */
-const fieldsIn = (value, path: string[] = []) =>
-  Object.entries(value && typeof value === 'object' ? value : {}).flatMap(([key, inner]) => [
-    { path: [...path, key], value: inner },
-    ...fieldsIn(inner, [...path, key]),
-  ]);
-const moneyIn = (body) =>
-  fieldsIn(body)
-    .map(({ path }) => path.join('.'))
-    .filter((path) => MONEY.test(path));
+const moneyIn = (body) => fieldsLike(MONEY, body);
 
 function withValueAt(input, path, value) {
   const copy = structuredClone(input);
   path.slice(0, -1).reduce((inner, key) => inner[key], copy)[path.at(-1)] = value;
   return copy;
 }
-
-const idsOf = ({ storeId, worker, stock, cash, shift, order, purchase }) => [
-  storeId,
-  worker.memberId,
-  ...[stock, cash, shift, order, purchase].map(({ id }) => id),
-];
 
 /** Sends a request, and checks that its reply holds nothing that the caller may not see. */
 async function ask(person, name, input) {
@@ -54,10 +40,10 @@ async function ask(person, name, input) {
 }
 
 function expectedStatus(name, who, where) {
-  const { right, isBrandWide } = memberCases[name];
+  const { isBrandWide } = memberCases[name];
   if (who === 'nobody') return 401;
   if (where === 'otherBrand' || ['stranger', 'invited', 'removed'].includes(who)) return 404;
-  if (!rightsOfRole[who].includes(right)) return 403;
+  if (!suffice(rightsOfRole[who], memberCases[name])) return 403;
   if (where === 'otherStore' && !isBrandWide && who !== 'owner') return 403;
   return successStatus(routes[name]);
 }
@@ -158,6 +144,12 @@ test.each(['acceptInvite', 'declineInvite'])('%s is for the invited address alon
   const request = await signedInCases[name][1](ownStore, await signUp(server));
   for (const person of Object.values(people))
     expect((await ask(person, name, request)).status).toBe(person === nobody ? 401 : 404);
+});
+
+test('revokeDevice is for the device’s own account alone', async () => {
+  const request = await signedInCases.revokeDevice[1](ownStore, await signUp(server));
+  for (const person of Object.values(people))
+    expect((await ask(person, 'revokeDevice', request)).status).toBe(person === nobody ? 401 : 404);
 });
 
 test.each(Object.entries(publicCases))('%s answers everyone alike', async (name, [status, input]) => {

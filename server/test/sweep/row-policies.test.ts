@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { transact } from '../../src/db/transaction';
+import { asMember } from '../../src/http/guard';
+import { accessTokenReader } from '../../src/security/tokens';
+import { createTill, joinWithRights } from '../support/people';
 import { startTestServer } from '../support/server';
 import { furnishEveryTable } from './cases';
-import { createWorld } from './world';
+import { createWorld, fresh } from './world';
 
 const server = await startTestServer();
 const { people, ownStore, otherStore, otherBrand } = await createWorld(server);
@@ -17,13 +20,15 @@ const tables = await server.query(`
   order by 1`);
 const readable = tables.filter((table) => table.readable).map(({ name }) => name);
 
-async function selectAs(person, table) {
-  const [{ id }] = await server.query('select id from sign_ins where user_id = $1', [person.id]);
-  const opening = `begin; select * from app.enter('${id}', 'brands', '${ownStore.brandId}', 'none', now(), null)`;
-  return transact(
-    server.services.database,
-    opening,
-    async ({ client }) => (await client.query(`select * from ${table}`)).rows,
+const everyRowOf = (table) => `select to_json(t)::text as row from ${table} t`;
+const parsed = (rows) => rows.map(({ row }) => JSON.parse(row));
+
+/** What a handler that had left out every filter would get, on a route with this right. */
+async function selectAs(person, table, permission = 'brand.read') {
+  const caller = await accessTokenReader(server.services)(person.headers.authorization ?? `Bearer ${person.tokens.accessToken}`);
+  const guard = { permission, target: { kind: 'brands', id: ownStore.brandId }, lock: 'none' };
+  return asMember({ services: server.services, caller }, guard, async ({ db }) =>
+    parsed((await sql.raw(everyRowOf(table)).execute(db)).rows),
   );
 }
 
@@ -31,7 +36,7 @@ function isWithinReach(who, table, row) {
   if (table === 'idempotency_keys') return row.caller_id === people[who].id;
   const brandId = table === 'brands' ? row.id : row.brand_id;
   const storeId = table === 'stores' ? row.id : row.store_id;
-  return brandId === ownStore.brandId && (who === 'owner' || storeId === undefined || storeId === ownStore.storeId);
+  return brandId === ownStore.brandId && (who === 'owner' || !storeId || storeId === ownStore.storeId);
 }
 
 const sorted = (rows) => rows.map((row) => JSON.stringify(row)).toSorted();
@@ -51,15 +56,15 @@ test('requests cannot read accounts or secrets', () => {
   expect(closed).toEqual(['attempts', 'password_resets', 'secrets', 'sign_ins', 'users']);
 });
 
-test('requests can only add to the access log', async () => {
+test.each(['access_log', 'activity'])('requests can only add to %s', async (table) => {
   const granted = await server.query(`
     select privilege from unnest(array['insert', 'update', 'delete', 'truncate']) as privilege
-    where has_table_privilege('backoffice_request', 'access_log', privilege)`);
+    where has_table_privilege('backoffice_request', '${table}', privilege)`);
   expect(granted).toEqual([{ privilege: 'insert' }]);
 });
 
 test.each(readable)('an unfiltered select on %s returns just the caller’s rows', async (table) => {
-  const all = await server.query(`select * from ${table}`);
+  const all = parsed(await server.query(everyRowOf(table)));
   // Without rows to hide, this would pass under any policy.
   expect(all.some((row) => !isWithinReach('owner', table, row))).toBe(true);
   if ('store_id' in all[0]) expect(all.map((row) => row.store_id)).toContain(otherStore.storeId);
@@ -68,4 +73,23 @@ test.each(readable)('an unfiltered select on %s returns just the caller’s rows
     expect(sorted(await selectAs(people[who], table)), who).toEqual(
       sorted(all.filter((row) => isWithinReach(who, table, row))),
     );
+});
+
+test('the database alone hides the store where the route’s right is not held', async () => {
+  const { owner, brandId, store } = ownStore;
+  const business = { owner, brandId, storeA: store };
+  const [mixed, seller, till] = [await fresh.member(ownStore), await joinWithRights(business, ['orders.sell']), await createTill(business)];
+  const cover = { role: 'manager', storeIds: [otherStore.storeId] };
+  await owner.call('createAssignment', { ...cover, memberId: mixed.memberId, endsAt: new Date(Date.now() + 60_000).toISOString() });
+  await owner.call('createAssignment', { ...cover, memberId: seller.memberId, role: 'staff' });
+  const storesIn = async (...reading) => new Set((await selectAs(...reading)).map((row) => row.store_id));
+  const [here, there] = [ownStore.storeId, otherStore.storeId];
+
+  for (const [table, right] of [['orders', 'orders.read'], ['period_totals', 'reports.read'], ['cash_entries', 'cash.read']])
+    expect(await storesIn(mixed, table, right)).toEqual(new Set([there]));
+  expect(await storesIn(mixed, 'stock_items', 'stock.read')).toEqual(new Set([here, there]));
+  for (const caller of [seller, till]) expect(await storesIn(caller, 'orders', 'orders.read')).toEqual(new Set([here]));
+
+  server.moveClock({ minutes: 2 });
+  expect(await storesIn(mixed, 'stock_items', 'stock.read')).toEqual(new Set([here]));
 });

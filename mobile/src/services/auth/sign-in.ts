@@ -37,7 +37,9 @@ async function adopt(me: Me, rest: Session, { byOwnHand = false } = {}): Promise
   const session = useSession.getState();
   const changes = changesBetween(session.me, me);
   useSession.setState({ me, ...rest, ...choiceUnder(me, { ...session, ...rest }) });
-  if (!byOwnHand) useAccessNews.setState((news) => ({ changes: [...news.changes, ...changes] }));
+  // An invitation that is on screen says more than that the membership before it has ended.
+  const untold = byOwnHand ? [] : changes.filter(({ before }) => before.id !== rest.invite?.id);
+  useAccessNews.setState((news) => ({ changes: [...news.changes, ...untold] }));
   await Promise.all(changes.map(({ before }) => eraseCache(before.brandId)));
 }
 

@@ -1,1 +1,1 @@
-export const params = ({ staff }) => ({ Member: { id: staff.memberId } });
+export const params = ({ staff }) => ({ Member: { id: staff.memberId }, RoleForm: {} });

@@ -58,7 +58,7 @@ function movesOf({ people, brandId, allStores }, { actor, target, grant, stayAs 
       allowed: mayAnswer(target),
       apply: () => (target.seat.status = 'active'),
     },
-    decline: { send: () => target.attempt('declineInvite', { id }), allowed: mayAnswer(target), apply: end },
+    decline: { send: () => target.attempt('declineInvite', { id, code: target.seat?.code ?? 'AAAA' }), allowed: mayAnswer(target), apply: end },
     change: {
       send: () => actor.attempt('updateMembership', { id, ...grant, password }),
       allowed:
