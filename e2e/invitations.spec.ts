@@ -142,7 +142,11 @@ test('a link opened under another account says so, and survives the change of ac
   await see(page, 'Low stock');
 });
 
-test('someone removed and invited again while their app was closed gets the new link’s code', async ({ page, browser, baseURL }) => {
+test('someone removed and invited again while their app was closed gets the new link’s code', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   const { owner, staff } = await createBusiness({ origin: baseURL });
   const phone = await browser.newPage();
   await enterStore(phone, staff);
@@ -161,7 +165,10 @@ test('someone removed and invited again while their app was closed gets the new 
   await see(phone, 'Low stock');
 });
 
-test('a link’s code replaces a wrong one and its error, and is still there after Not now', async ({ page, baseURL }) => {
+test('a link’s code replaces a wrong one and its error, and is still there after Not now', async ({
+  page,
+  baseURL,
+}) => {
   const business = await createBusiness({ origin: baseURL });
   const person = await signUpByApi({ origin: baseURL });
   const { id } = await inviteStaff(business, person.email);

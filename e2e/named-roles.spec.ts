@@ -11,12 +11,19 @@ function refusalsOn(page) {
   return refused;
 }
 
-test('a cashier and an accountant do their day’s work, and an edit to their roles reaches both', async ({ page, browser, business }) => {
+test('a cashier and an accountant do their day’s work, and an edit to their roles reaches both', async ({
+  page,
+  browser,
+  business,
+}) => {
   test.slow();
   const { itemId } = await createStock(business, { name: 'Beans', avgUnitCostMinor: 777 });
   await createProduct(business, { itemId, priceMinor: 4321 });
   await openTeam(page, business.owner);
-  for (const [role, person] of [['Cashier', 'Sofia Staff'], ['Accountant', 'Marco Manager']]) {
+  for (const [role, person] of [
+    ['Cashier', 'Sofia Staff'],
+    ['Accountant', 'Marco Manager'],
+  ]) {
     await tap(page, 'Roles');
     await tap(page, 'New role');
     await tap(page, role, 'radio');
@@ -68,7 +75,10 @@ test('a cashier and an accountant do their day’s work, and an edit to their ro
   expect(refused.flat()).toEqual([]);
 
   await tap(page, 'Roles');
-  for (const [role, right, person] of [['Accountant', 'See costs', 'Marco Manager'], ['Cashier', 'See orders', 'Sofia Staff']]) {
+  for (const [role, right, person] of [
+    ['Accountant', 'See costs', 'Marco Manager'],
+    ['Cashier', 'See orders', 'Sofia Staff'],
+  ]) {
     await tap(page, new RegExp(`^${role}`));
     await tap(page, right, 'checkbox');
     await tap(page, 'Save');
@@ -93,7 +103,10 @@ test('an owner gives cover, and Team shows it and answers who can refund', async
   await see(page, 'Refund and cancel orders');
   await expectAccessible(page);
   await tap(page, 'Save');
-  const lastDay = new Date(Date.now() + 6 * 86_400_000).toLocaleDateString('en-US', { weekday: 'long', timeZone: 'UTC' });
+  const lastDay = new Date(Date.now() + 6 * 86_400_000).toLocaleDateString('en-US', {
+    weekday: 'long',
+    timeZone: 'UTC',
+  });
   await see(page, `Manager in Beach until ${lastDay}`);
   await tap(page, 'Back');
 
@@ -105,11 +118,20 @@ test('an owner gives cover, and Team shows it and answers who can refund', async
 });
 
 for (const isOffline of [false, true])
-  test(`cover ends by itself and leaves nothing behind, ${isOffline ? 'offline' : 'online'}`, async ({ page, context, business }) => {
+  test(`cover ends by itself and leaves nothing behind, ${isOffline ? 'offline' : 'online'}`, async ({
+    page,
+    context,
+    business,
+  }) => {
     const { owner, staff, storeB } = business;
     const order = await sell(business, await createProduct(business, { priceMinor: 4321 }), { store: storeB });
     const endsAt = new Date(Date.now() + 600_000);
-    await owner.call('createAssignment', { memberId: staff.memberId, role: 'manager', storeIds: [storeB.id], endsAt: endsAt.toISOString() });
+    await owner.call('createAssignment', {
+      memberId: staff.memberId,
+      role: 'manager',
+      storeIds: [storeB.id],
+      endsAt: endsAt.toISOString(),
+    });
     await enterStore(page, staff, 'Beach');
     await tap(page, 'Orders', 'tab');
     await see(page, '$43.21');
@@ -120,7 +142,9 @@ for (const isOffline of [false, true])
     await see(page, 'In Corner Café you are now Staff in Airport.');
     await tap(page, 'OK');
     expect(await tabsOf(page)).toEqual(['Home', 'Shifts', 'Inventory', 'Customers', 'Settings']);
-    await expect.poll(async () => (await page.locator('body').textContent()) + (await storageOf(page))).not.toMatch(/Minor|43\.21|Beach/);
+    await expect
+      .poll(async () => (await page.locator('body').textContent()) + (await storageOf(page)))
+      .not.toMatch(/Minor|43\.21|Beach/);
   });
 
 test('a role with no rights at all still has a usable app', async ({ page, business }) => {

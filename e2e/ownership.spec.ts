@@ -101,7 +101,10 @@ test('a demotion’s preview names all that goes, and its log entry outlasts a n
   await openTeam(page, owner);
   await openMember(page, 'Marco Manager');
   await changeGrant(page, { role: 'Manager', store: 'Airport' });
-  await expect(page.getByRole('dialog').getByRole('status')).toHaveText([/tills will stop.*Front · Airport$/, /will be revokednew-manager@example.com$/]);
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveText([
+    /tills will stop.*Front · Airport$/,
+    /will be revokednew-manager@example.com$/,
+  ]);
   await expect(page.getByRole('group', { name: 'Loses' })).toHaveText(
     /Stores that open in the future.*Beach, and any future shifts.*Invite to any role.*Outside the chosen stores.*See orders/,
   );

@@ -21,8 +21,15 @@ export async function doubleTap(page, control, meanwhile = () => page.waitForTim
   const browser = await page.context().newCDPSession(page);
   const first = Date.now();
   const tapAfter = async (gapMs) => {
-    const touch = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp: (first + gapMs) / 1000 };
-    for (const type of ['mousePressed', 'mouseReleased']) await browser.send('Input.dispatchMouseEvent', { type, ...touch });
+    const touch = {
+      x: x + width / 2,
+      y: y + height / 2,
+      button: 'left',
+      clickCount: 1,
+      timestamp: (first + gapMs) / 1000,
+    };
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await browser.send('Input.dispatchMouseEvent', { type, ...touch });
   };
   await tapAfter(0);
   await tapAfter(60);
@@ -45,7 +52,8 @@ const NO_WRITES = ['refreshTokens', 'settleWrite', 'settleAccountWrite'];
 function writeNameOf(request) {
   const { pathname, searchParams } = new URL(request.url());
   if (request.method() === 'GET' || searchParams.get('dryRun') === 'true') return undefined;
-  const matches = ({ method, path }) => method === request.method() && new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`).test(pathname);
+  const matches = ({ method, path }) =>
+    method === request.method() && new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`).test(pathname);
   return Object.keys(routes).find((name) => matches(routes[name]) && !NO_WRITES.includes(name));
 }
 

@@ -52,7 +52,10 @@ async function open(page, business, { arrange, enter, steps, button }) {
   await follow(page, steps, shop);
   await controlNamed(page, button).waitFor();
   const before = network.saved().length;
-  expect(network.saved().filter((name) => name !== 'signIn'), 'no double tap on the way wrote anything').toEqual([]);
+  expect(
+    network.saved().filter((name) => name !== 'signIn'),
+    'no double tap on the way wrote anything',
+  ).toEqual([]);
   return { shop, troubleNext: network.troubleNext, saved: () => network.saved().slice(before) };
 }
 
@@ -69,7 +72,10 @@ async function goHome(page) {
 for (const [title, write] of Object.entries(table)) {
   const { route, button, again = [], check, colleague, elsewhere } = write;
 
-  test(`${title}: a colleague’s change, a lost request, then a double tap whose reply is lost`, async ({ page, business }) => {
+  test(`${title}: a colleague’s change, a lost request, then a double tap whose reply is lost`, async ({
+    page,
+    business,
+  }) => {
     const { shop, saved, troubleNext } = await open(page, business, write);
 
     troubleNext({ loses: 'request' });

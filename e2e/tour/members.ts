@@ -14,6 +14,15 @@ export const ways = {
 export async function furnish({ owner, manager, brandId, storeId }) {
   const name = 'Weekend and public holiday front counter supervisor';
   const { id: roleId } = await owner.call('createRole', { brandId, name, permissions: ['orders.sell', 'cash.manage'] });
-  await owner.call('createAssignment', { memberId: manager.memberId, roleId, storeIds: [storeId], endsAt: '2190-01-01T12:00:00Z' });
-  await owner.call('createTill', { storeId, name: 'Self-service kiosk beside the departure gates, upper floor', mayRefund: true });
+  await owner.call('createAssignment', {
+    memberId: manager.memberId,
+    roleId,
+    storeIds: [storeId],
+    endsAt: '2190-01-01T12:00:00Z',
+  });
+  await owner.call('createTill', {
+    storeId,
+    name: 'Self-service kiosk beside the departure gates, upper floor',
+    mayRefund: true,
+  });
 }

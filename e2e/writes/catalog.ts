@@ -7,12 +7,27 @@ import { radio } from '../write-steps';
 
 const milk = { name: 'Milk', minChoices: 0, maxChoices: 1, options: pricedOptions({ Oat: 50, Soy: 60, Almond: 70 }) };
 const aProduct = async (shop) => ({ product: await createProduct(shop, { addonGroups: [milk] }) });
-const aCategory = async ({ owner, brandId }) => ({ category: await owner.call('createCategory', { brandId, name: 'Tea' }) });
-const productForm = { file: 'catalog/screens/product-edit-screen', route: 'updateProduct', arrange: aProduct, button: 'Save' };
+const aCategory = async ({ owner, brandId }) => ({
+  category: await owner.call('createCategory', { brandId, name: 'Tea' }),
+});
+const productForm = {
+  file: 'catalog/screens/product-edit-screen',
+  route: 'updateProduct',
+  arrange: aProduct,
+  button: 'Save',
+};
 const typeOnSoy = (page) => page.getByLabel('Price change').nth(1).fill('9.99');
 
-const editsOptions = (change) => ({ manager, product: { id, addonGroups: [group] } }) =>
-  manager.call('updateProduct', { id, addonGroups: [{ ...group, options: change(group.options) }] });
+const editsOptions =
+  (change) =>
+  ({
+    manager,
+    product: {
+      id,
+      addonGroups: [group],
+    },
+  }) =>
+    manager.call('updateProduct', { id, addonGroups: [{ ...group, options: change(group.options) }] });
 
 async function pricesOf({ owner, product }) {
   const { addonGroups } = await owner.call('getProduct', { id: product.id });
@@ -20,7 +35,9 @@ async function pricesOf({ owner, product }) {
 }
 const soyIsSaved = async (shop) => expect(await pricesOf(shop)).toMatchObject({ Soy: 999, Almond: 70 });
 
-const buffer = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer();
+const buffer = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+  .png()
+  .toBuffer();
 
 export const writes = {
   'Add a product': {
@@ -36,7 +53,11 @@ export const writes = {
     steps: ['Catalog', /^Mug/, { Name: 'Mine' }],
     colleague: {
       does: ({ manager, product: { id, addonGroups } }) =>
-        manager.call('updateProduct', { id, priceMinor: 1200, addonGroups: [...addonGroups, { ...milk, name: 'Foam' }] }),
+        manager.call('updateProduct', {
+          id,
+          priceMinor: 1200,
+          addonGroups: [...addonGroups, { ...milk, name: 'Foam' }],
+        }),
       kept: reads('getProduct', 'product', { priceMinor: 1200, addonGroups: [{ name: 'Milk' }, { name: 'Foam' }] }),
     },
     check: reads('getProduct', 'product', { name: 'Mine' }),
@@ -59,14 +80,43 @@ export const writes = {
     },
     check: soyIsSaved,
   },
-  'Add a category': { file: 'catalog/components/category-sheet', route: 'createCategory', steps: ['Catalog', 'Categories', 'Add category', { Name: 'Mine' }], button: 'Save', colleague: IS_NEW, check: listsOnce('listCategories', 'Mine') },
-  'Rename a category': { file: 'catalog/components/category-sheet', route: 'updateCategory', arrange: aCategory, steps: ['Catalog', 'Categories', /^Tea/, { Name: 'Mine' }], button: 'Save', colleague: renames('updateCategory', 'category'), check: reads('getCategory', 'category', { name: 'Mine' }) },
-  'Delete a category': { file: 'catalog/components/category-sheet', route: 'deleteCategory', arrange: aCategory, steps: ['Catalog', 'Categories', /^Tea/, 'Delete category'], button: 'Delete', again: ['Delete category'], colleague: { does: edits('updateCategory', 'category', { name: 'Theirs' }) }, check: isGone('getCategory', 'category') },
+  'Add a category': {
+    file: 'catalog/components/category-sheet',
+    route: 'createCategory',
+    steps: ['Catalog', 'Categories', 'Add category', { Name: 'Mine' }],
+    button: 'Save',
+    colleague: IS_NEW,
+    check: listsOnce('listCategories', 'Mine'),
+  },
+  'Rename a category': {
+    file: 'catalog/components/category-sheet',
+    route: 'updateCategory',
+    arrange: aCategory,
+    steps: ['Catalog', 'Categories', /^Tea/, { Name: 'Mine' }],
+    button: 'Save',
+    colleague: renames('updateCategory', 'category'),
+    check: reads('getCategory', 'category', { name: 'Mine' }),
+  },
+  'Delete a category': {
+    file: 'catalog/components/category-sheet',
+    route: 'deleteCategory',
+    arrange: aCategory,
+    steps: ['Catalog', 'Categories', /^Tea/, 'Delete category'],
+    button: 'Delete',
+    again: ['Delete category'],
+    colleague: { does: edits('updateCategory', 'category', { name: 'Theirs' }) },
+    check: isGone('getCategory', 'category'),
+  },
   'Add a photo': {
     file: 'catalog/components/photo-field',
     route: 'uploadPhoto',
     arrange: aProduct,
-    steps: ['Catalog', /^Mug/, (page) => page.on('filechooser', (chooser) => chooser.setFiles({ name: 'mug.png', mimeType: 'image/png', buffer }))],
+    steps: [
+      'Catalog',
+      /^Mug/,
+      (page) =>
+        page.on('filechooser', (chooser) => chooser.setFiles({ name: 'mug.png', mimeType: 'image/png', buffer })),
+    ],
     button: 'Add photo',
     colleague: { does: edits('updateProduct', 'product', { name: 'Theirs' }) },
     // The photo joins the product only when the form is saved.

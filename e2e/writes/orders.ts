@@ -10,7 +10,10 @@ const anOrder = (paidMinor) => async (shop) => {
 const toOrder = [tab(/^Orders/), /#1/];
 const orderOf = ({ owner, order }) => owner.call('getOrder', { id: order.id });
 const advances = ({ manager, order }) => manager.call('advanceOrder', { id: order.id });
-const takes = (amountMinor) => ({ manager, order, cash }) => manager.call('payOrder', { id: order.id, methodId: cash.id, amountMinor });
+const takes =
+  (amountMinor) =>
+  ({ manager, order, cash }) =>
+    manager.call('payOrder', { id: order.id, methodId: cash.id, amountMinor });
 
 export const writes = {
   'Record sale': {
@@ -47,7 +50,8 @@ export const writes = {
     steps: [...toOrder, 'Take payment', { Amount: '5' }],
     button: 'Take payment',
     colleague: { does: takes(700), shows: ['Someone else has just changed this', '$13.00'] },
-    check: async (shop) => expect((await orderOf(shop)).payments.filter(({ amountMinor }) => amountMinor === 500)).toHaveLength(1),
+    check: async (shop) =>
+      expect((await orderOf(shop)).payments.filter(({ amountMinor }) => amountMinor === 500)).toHaveLength(1),
   },
   Refund: {
     file: 'orders/components/refund-sheet',

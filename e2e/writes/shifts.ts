@@ -7,21 +7,35 @@ async function aShift({ owner, staff, storeId }) {
   const times = { start: `${today}T09:00:00Z`, end: `${today}T17:00:00Z` };
   return { shift: await owner.call('createShift', { storeId, memberId: staff.memberId, ...times }) };
 }
-const givesItToMarco = ({ manager, shift }) => manager.call('updateShift', { id: shift.id, memberId: manager.memberId });
+const givesItToMarco = ({ manager, shift }) =>
+  manager.call('updateShift', { id: shift.id, memberId: manager.memberId });
 const file = 'shifts/screens/shift-form-screens';
 
 export const writes = {
   'Add a shift': {
-    file, route: 'createShift', steps: ['Shifts', 'New shift', /^Team member:/, radio('Sofia Staff')], button: 'Save', colleague: IS_NEW,
+    file,
+    route: 'createShift',
+    steps: ['Shifts', 'New shift', /^Team member:/, radio('Sofia Staff')],
+    button: 'Save',
+    colleague: IS_NEW,
     check: async ({ owner, storeId }) => expect((await owner.call('listShifts', { storeId })).items).toHaveLength(1),
   },
   'Edit a shift’s note': {
-    file, route: 'updateShift', arrange: aShift, steps: ['Shifts', /Sofia/, { Note: 'Keys' }], button: 'Save',
+    file,
+    route: 'updateShift',
+    arrange: aShift,
+    steps: ['Shifts', /Sofia/, { Note: 'Keys' }],
+    button: 'Save',
     colleague: { does: givesItToMarco, kept: reads('getShift', 'shift', { memberName: 'Marco Manager' }) },
     check: reads('getShift', 'shift', { note: 'Keys' }),
   },
   'Delete a shift': {
-    file, route: 'deleteShift', arrange: aShift, steps: ['Shifts', /Sofia/, 'Delete shift'], button: 'Delete', again: ['Delete shift'],
+    file,
+    route: 'deleteShift',
+    arrange: aShift,
+    steps: ['Shifts', /Sofia/, 'Delete shift'],
+    button: 'Delete',
+    again: ['Delete shift'],
     colleague: { does: givesItToMarco, shows: ['Someone else has just changed this', 'Marco Manager'] },
     check: isGone('getShift', 'shift'),
   },

@@ -5,7 +5,11 @@ import { tab } from '../write-steps';
 const aTill = async ({ owner, storeId }) => ({ till: await owner.call('createTill', { storeId, name: 'Front' }) });
 
 const keyAction = (label, route, isStopped) => ({
-  file: 'tills/screens/tills-screen', route, arrange: aTill, steps: [tab('Settings'), 'Tills', /^Front/, label], button: label,
+  file: 'tills/screens/tills-screen',
+  route,
+  arrange: aTill,
+  steps: [tab('Settings'), 'Tills', /^Front/, label],
+  button: label,
   colleague: { does: edits('rekeyTill', 'till', {}) },
   async check({ owner, storeId, till }) {
     expect((await owner.attempt('getOwnTill', {}, { authorization: `Bearer ${till.key}` })).status).toBe(401);
@@ -14,7 +18,14 @@ const keyAction = (label, route, isStopped) => ({
 });
 
 export const writes = {
-  'Add a till': { file: 'tills/components/new-till-sheet', route: 'createTill', steps: [tab('Settings'), 'Tills', 'Add till', { Name: 'Mine' }], button: 'Save', colleague: IS_NEW, check: listsOnce('listTills', 'Mine') },
+  'Add a till': {
+    file: 'tills/components/new-till-sheet',
+    route: 'createTill',
+    steps: [tab('Settings'), 'Tills', 'Add till', { Name: 'Mine' }],
+    button: 'Save',
+    colleague: IS_NEW,
+    check: listsOnce('listTills', 'Mine'),
+  },
   'Give a till a new key': keyAction('New key', 'rekeyTill', false),
   'Revoke a till': keyAction('Revoke', 'revokeTill', true),
 };

@@ -6,8 +6,16 @@ const cost = () => protectedField('costs.read', z.number());
 const row = () => z.object({ cost: cost() });
 
 test('marks are found through objects, lists and optional or nullable rows', () => {
-  const schema = z.object({ rows: z.array(row()), latest: row().nullable(), copy: row().extend({ id: z.string() }).optional() });
-  expect(protectedFieldsOf(schema).map(({ path }) => path.join('.'))).toEqual(['rows.cost', 'latest.cost', 'copy.cost']);
+  const schema = z.object({
+    rows: z.array(row()),
+    latest: row().nullable(),
+    copy: row().extend({ id: z.string() }).optional(),
+  });
+  expect(protectedFieldsOf(schema).map(({ path }) => path.join('.'))).toEqual([
+    'rows.cost',
+    'latest.cost',
+    'copy.cost',
+  ]);
 });
 
 test.each([
@@ -27,7 +35,12 @@ test.each([
 });
 
 test('a field is hidden by the store of its own row', () => {
-  const reply = { rows: [{ storeId: 'a', cost: 1 }, { storeId: 'b', cost: 2 }] };
+  const reply = {
+    rows: [
+      { storeId: 'a', cost: 1 },
+      { storeId: 'b', cost: 2 },
+    ],
+  };
   hideField(reply, ['rows', 'cost'], (storeId) => storeId === 'b');
   expect(reply.rows.map(({ cost }) => cost)).toEqual([undefined, 2]);
 });

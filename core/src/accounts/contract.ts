@@ -12,6 +12,8 @@ export const newPassword = z.string().normalize('NFKC').min(8).max(128);
 export const knownPassword = z.string().normalize('NFKC').max(128);
 
 export const DELETED_USER_NAME = 'Deleted user';
+/** How the installed app starts its User-Agent header. */
+export const APP_AGENT = 'Backoffice';
 export const DELETION_DELAY_DAYS = 14;
 
 const user = z.object({

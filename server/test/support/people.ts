@@ -19,7 +19,13 @@ export async function signUp(server, name = 'Sam', email = newEmail(name)) {
 /** Invites a person to a built-in role or `{roleId}`, and they accept. Sets their `memberId`. */
 export async function join(owner, person, brandId, role, storeIds = []) {
   const password = role === 'owner' ? PASSWORD : undefined;
-  const { id, code } = await owner.call('invite', { brandId, email: person.email, ...(role.roleId ? role : { role }), storeIds, password });
+  const { id, code } = await owner.call('invite', {
+    brandId,
+    email: person.email,
+    ...(role.roleId ? role : { role }),
+    storeIds,
+    password,
+  });
   await person.call('acceptInvite', { id, code });
   return Object.assign(person, { memberId: id });
 }
@@ -45,7 +51,11 @@ export async function createBusiness(server, brandFields = {}) {
 
 /** A new member of store A, in a named role of their own with these rights. Sets their `roleId`. */
 export async function joinWithRights({ owner, brandId, storeA }, permissions, storeIds = [storeA.id]) {
-  const { id: roleId } = await owner.call('createRole', { brandId, name: `Role ${randomUUID().slice(0, 8)}`, permissions });
+  const { id: roleId } = await owner.call('createRole', {
+    brandId,
+    name: `Role ${randomUUID().slice(0, 8)}`,
+    permissions,
+  });
   return Object.assign(await join(owner, await signUp(owner), brandId, { roleId }, storeIds), { roleId });
 }
 

@@ -27,16 +27,28 @@ async function staffWithCover(storeIds, times = {}) {
 // Each caller, with the rights that the docs give them in each store of the brand. Without `ownStore` they are outside it.
 const bothStores = [ownStore.storeId, otherStore.storeId];
 const callers = {
-  'staff here and manager there': { person: await staffWithCover([otherStore.storeId]), ownStore: staff, otherStore: manager },
-  'future cover': { person: await staffWithCover(bothStores, { startsAt: inMinutes(600) }), ownStore: staff },
+  'staff here and manager there': {
+    person: await staffWithCover([otherStore.storeId]),
+    ownStore: staff,
+    otherStore: manager,
+  },
+  'future cover': {
+    person: await staffWithCover(bothStores, { startsAt: inMinutes(600) }),
+    ownStore: staff,
+    isToldOf: otherStore.storeId,
+  },
   'a till': { person: await createTill(business), ownStore: rightsOfTill },
-  'a till that may refund': { person: await createTill(business, { mayRefund: true }), ownStore: [...rightsOfTill, 'orders.refund'] },
+  'a till that may refund': {
+    person: await createTill(business, { mayRefund: true }),
+    ownStore: [...rightsOfTill, 'orders.refund'],
+  },
   suspended: { person: await staffWithCover(bothStores) },
   'ended cover': { person: await staffWithCover(bothStores, { endsAt: inMinutes(1) }), ownStore: staff },
 };
 await owner.call('suspendMembership', { id: callers.suspended.person.memberId });
 server.moveClock({ minutes: 2 });
-for (const right of grantable) callers[right] = { person: await joinWithRights(business, [right]), ownStore: rightsOfHolder(right) };
+for (const right of grantable)
+  callers[right] = { person: await joinWithRights(business, [right]), ownStore: rightsOfHolder(right) };
 
 function rightsThatCount(name, caller, where) {
   const stores = memberCases[name].isBrandWide ? ['ownStore', 'otherStore'] : [where];
@@ -64,8 +76,15 @@ test.each(Object.keys(memberCases))('%s follows the rights held in each store', 
       const held = rightsThatCount(name, caller, where);
       for (const [right, fields] of Object.entries(fieldsOfRight))
         if (!held.includes(right)) expect.soft(fieldsLike(fields, body), about).toEqual([]);
-      const hidden = [...idsOf(otherBrand), ...(caller.otherStore ? [] : idsOf(otherStore))];
-      expect.soft(hidden.filter((id) => JSON.stringify(body).includes(id)), about).toEqual([]);
+      const hidden = [...idsOf(otherBrand), ...(caller.otherStore ? [] : idsOf(otherStore))].filter(
+        (id) => id !== caller.isToldOf,
+      );
+      expect
+        .soft(
+          hidden.filter((id) => JSON.stringify(body).includes(id)),
+          about,
+        )
+        .toEqual([]);
       if (status < 400) request = undefined;
     }
   }

@@ -82,7 +82,8 @@ describe.each(Object.entries(memberCases))('%s', (name, { input }) => {
       const { status } = await ask(owner, name, withValueAt(request, path, value));
       expect.soft(status, `another brand's ${path.join('.')}`).toBe(404);
     }
-    for (const { path, value } of await innerIds(otherStore)) {
+    // A read may filter by anyone of the brand, but a write must not join two stores' records.
+    for (const { path, value } of routes[name].method === 'GET' ? [] : await innerIds(otherStore)) {
       if (!['methodId', 'stockItemId', 'lineId', 'memberId', 'employeeId'].includes(path.at(-1))) continue;
       const mixed = withValueAt(request, path, value);
       expect.soft((await ask(manager, name, mixed)).status, `manager, ${path.join('.')}`).toBe(403);

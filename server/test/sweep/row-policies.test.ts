@@ -25,7 +25,9 @@ const parsed = (rows) => rows.map(({ row }) => JSON.parse(row));
 
 /** What a handler that had left out every filter would get, on a route with this right. */
 async function selectAs(person, table, permission = 'brand.read') {
-  const caller = await accessTokenReader(server.services)(person.headers.authorization ?? `Bearer ${person.tokens.accessToken}`);
+  const caller = await accessTokenReader(server.services)(
+    person.headers.authorization ?? `Bearer ${person.tokens.accessToken}`,
+  );
   const guard = { permission, target: { kind: 'brands', id: ownStore.brandId }, lock: 'none' };
   return asMember({ services: server.services, caller }, guard, async ({ db }) =>
     parsed((await sql.raw(everyRowOf(table)).execute(db)).rows),
@@ -78,14 +80,26 @@ test.each(readable)('an unfiltered select on %s returns just the caller’s rows
 test('the database alone hides the store where the route’s right is not held', async () => {
   const { owner, brandId, store } = ownStore;
   const business = { owner, brandId, storeA: store };
-  const [mixed, seller, till] = [await fresh.member(ownStore), await joinWithRights(business, ['orders.sell']), await createTill(business)];
+  const [mixed, seller, till] = [
+    await fresh.member(ownStore),
+    await joinWithRights(business, ['orders.sell']),
+    await createTill(business),
+  ];
   const cover = { role: 'manager', storeIds: [otherStore.storeId] };
-  await owner.call('createAssignment', { ...cover, memberId: mixed.memberId, endsAt: new Date(Date.now() + 60_000).toISOString() });
+  await owner.call('createAssignment', {
+    ...cover,
+    memberId: mixed.memberId,
+    endsAt: new Date(Date.now() + 60_000).toISOString(),
+  });
   await owner.call('createAssignment', { ...cover, memberId: seller.memberId, role: 'staff' });
   const storesIn = async (...reading) => new Set((await selectAs(...reading)).map((row) => row.store_id));
   const [here, there] = [ownStore.storeId, otherStore.storeId];
 
-  for (const [table, right] of [['orders', 'orders.read'], ['period_totals', 'reports.read'], ['cash_entries', 'cash.read']])
+  for (const [table, right] of [
+    ['orders', 'orders.read'],
+    ['period_totals', 'reports.read'],
+    ['cash_entries', 'cash.read'],
+  ])
     expect(await storesIn(mixed, table, right)).toEqual(new Set([there]));
   expect(await storesIn(mixed, 'stock_items', 'stock.read')).toEqual(new Set([here, there]));
   for (const caller of [seller, till]) expect(await storesIn(caller, 'orders', 'orders.read')).toEqual(new Set([here]));

@@ -46,7 +46,9 @@ test('a repeated sign-up signs in, but only with its password', async () => {
   const [person, key] = [visitor(server), randomUUID()];
   const account = { name: 'Sam', email: newEmail(), password: PASSWORD };
   const { user } = await person.call('signUp', account, keyed(key));
-  expect(await person.call('settleAccountWrite', { operationId: 'signUp', email: account.email, key })).toEqual({ saved: true });
+  expect(await person.call('settleAccountWrite', { operationId: 'signUp', email: account.email, key })).toEqual({
+    saved: true,
+  });
   expect((await person.call('signUp', account, keyed(key))).user).toEqual(user);
   expect((await person.attempt('signUp', { ...account, password: 'only a guess' }, keyed(key))).status).toBe(401);
 });
@@ -56,7 +58,8 @@ test('a question that races its write tells the truth', async () => {
   const answers = await Promise.all(
     Array.from({ length: 40 }, async (_, index) => {
       const key = randomUUID();
-      const write = () => owner.attempt('createCashEntry', { storeId, kind: 'pay_in', amountMinor: 1, note: key }, keyed(key));
+      const write = () =>
+        owner.attempt('createCashEntry', { storeId, kind: 'pay_in', amountMinor: 1, note: key }, keyed(key));
       const early = index % 2 ? write() : undefined;
       const [saved] = await Promise.all([wasSaved(owner, 'createCashEntry', key), early ?? write()]);
       return { key, saved };
@@ -71,7 +74,11 @@ const readerOf = (name) => Object.keys(routes).find((reader) => readsRecordOf(ro
 test.each(writes.filter(readerOf))('%s is refused unless its record is as expected', async (name) => {
   const input = await memberCases[name].input(ownStore);
   const record = await owner.call(readerOf(name), { id: input.id });
-  const answer = await owner.attempt(name, { ...input, id: record.id, expected: { [Object.keys(record).findLast((key) => !(key in input))]: 'stale' } });
+  const answer = await owner.attempt(name, {
+    ...input,
+    id: record.id,
+    expected: { [Object.keys(record).findLast((key) => !(key in input))]: 'stale' },
+  });
   expect(answer).toMatchObject(refused(409, 'changed_meanwhile'));
   expect(answer.body.error.current).toEqual(record);
   expect((await owner.attempt(name, { ...input, expected: record })).status).toBe(successStatus(routes[name]));
@@ -90,15 +97,25 @@ test('of simultaneous edits to one field exactly one is saved, and the same edit
 });
 
 test('a precondition tells nothing of a field that the caller may not see', async () => {
-  const count = (expected) => staff.attempt('createMovement', { id: ownStore.stock.id, reason: 'count', counted: 1, expected });
+  const count = (expected) =>
+    staff.attempt('createMovement', { id: ownStore.stock.id, reason: 'count', counted: 1, expected });
   const { avgUnitCostMinor } = await owner.call('getStockItem', { id: ownStore.stock.id });
-  for (const guess of [avgUnitCostMinor, 1]) expect(await count({ avgUnitCostMinor: guess })).toMatchObject(refused(400, 'invalid_input'));
+  for (const guess of [avgUnitCostMinor, 1])
+    expect(await count({ avgUnitCostMinor: guess })).toMatchObject(refused(400, 'invalid_input'));
   expect((await count({ unit: 'kg' })).body.error.current).not.toHaveProperty('avgUnitCostMinor');
 });
 
 test('a sale is booked only at the total that its seller saw', async () => {
   const product = await createProduct(ownStore, { priceMinor: 2500 });
-  const sell = (expectedTotalMinor) => owner.attempt('createOrder', { storeId: ownStore.storeId, lines: [{ productId: product.id, qty: 1 }], expectedTotalMinor });
-  expect(await sell(2000)).toMatchObject({ status: 409, body: { error: { code: 'total_changed', details: { totalMinor: 2500 } } } });
+  const sell = (expectedTotalMinor) =>
+    owner.attempt('createOrder', {
+      storeId: ownStore.storeId,
+      lines: [{ productId: product.id, qty: 1 }],
+      expectedTotalMinor,
+    });
+  expect(await sell(2000)).toMatchObject({
+    status: 409,
+    body: { error: { code: 'total_changed', details: { totalMinor: 2500 } } },
+  });
   expect((await sell(2500)).status).toBe(201);
 });

@@ -1,4 +1,4 @@
-import { routes } from '@backoffice/core';
+import { APP_AGENT, routes } from '@backoffice/core';
 import Bowser from 'bowser';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
@@ -11,7 +11,8 @@ import { writeAccount } from './writes';
 export function deviceKindOf(userAgent: string | undefined): string | null {
   if (!userAgent) return null;
   const { browser, os } = Bowser.parse(userAgent.slice(0, 300));
-  return [browser.name?.slice(0, 40), os.name].filter(Boolean).join(' · ') || null;
+  const program = userAgent.startsWith(APP_AGENT) ? APP_AGENT : browser.name?.slice(0, 40);
+  return [program, os.name].filter(Boolean).join(' · ') || null;
 }
 
 export const deviceHandlers = [

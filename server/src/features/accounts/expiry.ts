@@ -1,4 +1,4 @@
-import { asSystem } from '../../db/system';
+import { asSystemJob } from '../../db/system';
 import { IDEMPOTENCY_DAYS } from '../../http/idempotency';
 import type { Services } from '../../services';
 
@@ -9,7 +9,7 @@ export const daysAfter = (instant: string, days: number): string =>
 export const daysBefore = (instant: string, days: number): string => daysAfter(instant, -days);
 
 export async function forgetExpired({ database, now }: Services): Promise<void> {
-  await asSystem(database, async (db) => {
+  await asSystemJob(database, async (db) => {
     await db.deleteFrom('attempts').where('resetsAt', '<', now()).execute();
     await db.deleteFrom('passwordResets').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('signIns').where('refreshedAt', '<', daysBefore(now(), IDLE_SIGN_IN_DAYS)).execute();

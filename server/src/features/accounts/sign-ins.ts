@@ -53,7 +53,7 @@ async function signIn(request: IncomingRequest, { email, password }: { email: st
   const account = await asSystem(services.database, (db) =>
     db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst(),
   );
-  const isRight = await isPassword(services, `${email} ${address}`, password, account?.passwordHash);
+  const isRight = await isPassword(services, `${email} ${address}`, password, account?.passwordHash, address);
   if (!account || !isRight) throw new Refusal('wrong_credentials');
   return asSystem(services.database, async (db) => {
     // The password may have been reset while it was being checked.

@@ -30,6 +30,11 @@ const mayGive = (giver, { role, storeIds }) =>
     role === 'staff' &&
     storeIds.every((id) => giver.seat.storeIds.includes(id)));
 
+const ladder = ['staff', 'manager', 'owner'];
+const isMore = (grant, seat) =>
+  seat.role !== 'owner' &&
+  (ladder.indexOf(grant.role) > ladder.indexOf(seat.role) || grant.storeIds.some((id) => !seat.storeIds.includes(id)));
+
 /** Each move gives its request, whether the rules allow it, and what it then changes. */
 function movesOf({ people, brandId, allStores }, { actor, target, grant, stayAs }) {
   const id = target.seat?.id ?? brandId;
@@ -58,12 +63,17 @@ function movesOf({ people, brandId, allStores }, { actor, target, grant, stayAs 
       allowed: mayAnswer(target),
       apply: () => (target.seat.status = 'active'),
     },
-    decline: { send: () => target.attempt('declineInvite', { id, code: target.seat?.code ?? 'AAAA' }), allowed: mayAnswer(target), apply: end },
+    decline: {
+      send: () => target.attempt('declineInvite', { id, code: target.seat?.code ?? 'AAAA' }),
+      allowed: mayAnswer(target),
+      apply: end,
+    },
     change: {
       send: () => actor.attempt('updateMembership', { id, ...grant, password }),
       allowed:
         isOwner(actor) &&
         hasSeat &&
+        !(isActive(target) && target.isDeparting && isMore(grant, target.seat)) &&
         (isInvited(target) ? mayGive(target.seat.inviter, grant) : grant.role === 'owner' || hasOwnerBeside(target)),
       apply: () => Object.assign(target.seat, grant),
     },

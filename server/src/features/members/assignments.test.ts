@@ -7,13 +7,21 @@ const server = await startTestServer();
 
 const inMinutes = (minutes) => new Date(Date.parse(server.services.now()) + minutes * 60_000).toISOString();
 const giveCover = ({ owner, staff, storeB }, fields = {}) =>
-  owner.call('createAssignment', { memberId: staff.memberId, storeIds: [storeB.id], ...(!fields.roleId && { role: 'manager' }), ...fields });
+  owner.call('createAssignment', {
+    memberId: staff.memberId,
+    storeIds: [storeB.id],
+    ...(!fields.roleId && { role: 'manager' }),
+    ...fields,
+  });
 
 async function tradeInBothStores() {
   const business = await createBusiness(server);
   const { owner, brandId, storeA, storeB } = business;
   const customer = await owner.call('createCustomer', { brandId, name: 'Ana' });
-  for (const [store, minor] of [[storeA, 100], [storeB, 700]]) {
+  for (const [store, minor] of [
+    [storeA, 100],
+    [storeB, 700],
+  ]) {
     await createStock({ owner, storeA: store }, { onHand: 1, avgUnitCostMinor: minor });
     await sell(business, await createProduct(business, { priceMinor: minor }), { store, customerId: customer.id });
   }
@@ -27,11 +35,17 @@ test('staff in A and manager in B gets the figures of B alone, and costs on B’
   await giveCover(business);
   expect(await staff.call('getReport', range)).toMatchObject({ salesTotalMinor: 700, inventoryValueMinor: 700 });
   expect((await staff.call('listOrders', { brandId })).items).toMatchObject([{ storeId: storeB.id }]);
-  expect(await staff.call('getBrandSummary', { id: brandId })).toMatchObject({ salesTotalMinor: 700, cashInDrawerMinor: 700 });
+  expect(await staff.call('getBrandSummary', { id: brandId })).toMatchObject({
+    salesTotalMinor: 700,
+    cashInDrawerMinor: 700,
+  });
   expect(await staff.call('getStoreSummary', { id: storeA.id })).toEqual({ lowStockCount: 0, nextShift: null });
   expect(await staff.call('getCustomer', { id: customer.id })).toMatchObject({ totalSpendMinor: 700, visitCount: 1 });
   const { items } = await staff.call('listStockItems', { brandId });
-  expect(Object.fromEntries(items.map((item) => [item.storeId, item.avgUnitCostMinor]))).toStrictEqual({ [storeA.id]: undefined, [storeB.id]: 700 });
+  expect(Object.fromEntries(items.map((item) => [item.storeId, item.avgUnitCostMinor]))).toStrictEqual({
+    [storeA.id]: undefined,
+    [storeB.id]: 700,
+  });
 });
 
 test('a protected figure in a report comes only from the stores where its own right is held', async () => {
@@ -40,7 +54,11 @@ test('a protected figure in a report comes only from the stores where its own ri
   const { id: roleId } = await owner.call('createRole', { brandId, name: 'Analyst', permissions: ['reports.read'] });
   await giveCover(business);
   await giveCover(business, { roleId, storeIds: [storeA.id] });
-  expect(await staff.call('getReport', range)).toMatchObject({ salesTotalMinor: 800, inventoryValueMinor: 700, cashFlow: { inMinor: 700 } });
+  expect(await staff.call('getReport', range)).toMatchObject({
+    salesTotalMinor: 800,
+    inventoryValueMinor: 700,
+    cashFlow: { inMinor: 700 },
+  });
   const ofA = await staff.call('getReport', { ...range, storeId: storeA.id });
   expect([ofA.salesTotalMinor, ofA.inventoryValueMinor, ofA.cashFlow]).toEqual([100, undefined, undefined]);
 });
@@ -59,13 +77,22 @@ test('cover starts and ends by the clock, and Team says who can refund meanwhile
     ]);
     server.moveClock({ minutes: 3 });
   }
-  expect(seen).toEqual([[403, 'Olivia Owner', 1], [200, 'Olivia Owner,Sofia Staff', 1], [403, 'Olivia Owner', 0]]);
+  expect(seen).toEqual([
+    [403, 'Olivia Owner', 1],
+    [200, 'Olivia Owner,Sofia Staff', 1],
+    [403, 'Olivia Owner', 0],
+  ]);
 });
 
 test('cover with an end invites only staff, and its invitations end with it for good', async () => {
   const business = await createBusiness(server);
   const { owner, staff, brandId, storeB } = business;
-  const { id: roleId } = await owner.call('createRole', { brandId, name: 'Runner', permissions: [], managersMayInvite: true });
+  const { id: roleId } = await owner.call('createRole', {
+    brandId,
+    name: 'Runner',
+    permissions: [],
+    managersMayInvite: true,
+  });
   const { endsAt } = await giveCover(business, { endsAt: inMinutes(2) });
   const person = await signUp(server);
   const offer = { brandId, email: person.email, storeIds: [storeB.id] };
@@ -86,7 +113,12 @@ test('an invitation that comes to rest on cover alone is cut short to it', async
   const { owner, manager, brandId, storeA } = await createBusiness(server);
   const storeIds = [storeA.id];
   const { id } = await manager.call('invite', { brandId, email: 'new@example.com', role: 'staff', storeIds });
-  const { endsAt } = await owner.call('createAssignment', { memberId: manager.memberId, role: 'manager', storeIds, endsAt: inMinutes(60) });
+  const { endsAt } = await owner.call('createAssignment', {
+    memberId: manager.memberId,
+    role: 'manager',
+    storeIds,
+    endsAt: inMinutes(60),
+  });
   await owner.call('updateMembership', { id: manager.memberId, role: 'staff' });
   expect(await owner.call('getMembership', { id })).toMatchObject({ status: 'invited', expiresAt: endsAt });
 });
@@ -106,15 +138,27 @@ test('removal, or becoming an owner, ends all assignments, and nothing brings th
   await owner.call('updateMembership', { id, role: 'staff', storeIds: [storeA.id], password: PASSWORD });
   expect(await readB()).toBe(403);
   const { items } = await owner.call('listAccessLog', { id: brandId, membershipId: id });
-  expect(items.map(({ action }) => action).filter((action) => action.endsWith('assigned'))).toEqual(['unassigned', 'assigned', 'unassigned', 'assigned']);
+  expect(items.map(({ action }) => action).filter((action) => action.endsWith('assigned'))).toEqual([
+    'unassigned',
+    'assigned',
+    'unassigned',
+    'assigned',
+  ]);
 });
 
 test('an assignment is never owner, never backwards or over, and only for an active member', async () => {
   const { owner, staff, brandId, storeA } = await createBusiness(server);
   const storeIds = [storeA.id];
   const invited = await owner.call('invite', { brandId, email: 'new@example.com', role: 'staff', storeIds });
-  const statusOf = async (fields) => (await owner.attempt('createAssignment', { memberId: staff.memberId, role: 'manager', storeIds, ...fields })).status;
-  for (const fields of [{ role: 'owner', storeIds: [] }, { storeIds: [] }, { startsAt: inMinutes(9), endsAt: inMinutes(5) }, { endsAt: inMinutes(-1) }])
+  const statusOf = async (fields) =>
+    (await owner.attempt('createAssignment', { memberId: staff.memberId, role: 'manager', storeIds, ...fields }))
+      .status;
+  for (const fields of [
+    { role: 'owner', storeIds: [] },
+    { storeIds: [] },
+    { startsAt: inMinutes(9), endsAt: inMinutes(5) },
+    { endsAt: inMinutes(-1) },
+  ])
     expect(await statusOf(fields)).toBe(400);
   for (const memberId of [invited.id, owner.memberId]) expect(await statusOf({ memberId })).toBe(409);
 });
@@ -123,7 +167,13 @@ test('shifts can be planned within cover, and go when it is ended', async () => 
   const business = await createBusiness(server);
   const { owner, staff, manager, brandId, storeB } = business;
   const cover = await giveCover(business, { startsAt: inMinutes(1000), endsAt: inMinutes(2000) });
-  const plan = (minutes) => owner.attempt('createShift', { storeId: storeB.id, memberId: staff.memberId, start: inMinutes(minutes), end: inMinutes(minutes + 60) });
+  const plan = (minutes) =>
+    owner.attempt('createShift', {
+      storeId: storeB.id,
+      memberId: staff.memberId,
+      start: inMinutes(minutes),
+      end: inMinutes(minutes + 60),
+    });
   for (const outside of [500, 2500]) expect((await plan(outside)).body.error.code).toBe('shift_outside_stores');
   expect((await plan(1500)).status).toBe(201);
   expect((await manager.call('getMembership', { id: staff.memberId })).assignments).toEqual([]);
@@ -139,7 +189,15 @@ test('owners see a deletion request, and cannot promote the person or plan past 
   expect(await manager.call('getMembership', { id })).not.toHaveProperty('erasesAt');
   const departing = refused(409, 'member_departing');
   expect(await owner.attempt('updateMembership', { id, role: 'manager' })).toMatchObject(departing);
-  expect(await owner.attempt('createAssignment', { memberId: id, role: 'staff', storeIds: [storeB.id] })).toMatchObject(departing);
-  const plan = (days) => owner.attempt('createShift', { storeId: storeA.id, memberId: id, start: inMinutes(days * 1440), end: inMinutes(days * 1440 + 60) });
+  expect(await owner.attempt('createAssignment', { memberId: id, role: 'staff', storeIds: [storeB.id] })).toMatchObject(
+    departing,
+  );
+  const plan = (days) =>
+    owner.attempt('createShift', {
+      storeId: storeA.id,
+      memberId: id,
+      start: inMinutes(days * 1440),
+      end: inMinutes(days * 1440 + 60),
+    });
   expect([(await plan(13)).status, (await plan(15)).status]).toEqual([201, 409]);
 });

@@ -1,5 +1,6 @@
 import { hasEnded, isOwner, Refusal, routes } from '@backoffice/core';
 import { fetchPage } from '../../db/paging';
+import { requireQuota } from '../../db/quotas';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
@@ -26,6 +27,7 @@ export const assignmentHandlers = [
       const member = await loadActiveMember(context, memberId);
       if (member.awaitsDeletion) throw new Refusal('member_departing');
       if (isOwner(member)) throw new Refusal('owner_has_everything');
+      await requireQuota(context.db, 'assignments', memberId, 1, context.now);
 
       const { id } = await context.db
         .insertInto('assignments')

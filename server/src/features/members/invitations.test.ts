@@ -66,8 +66,8 @@ test('inviting an owner needs the password', async () => {
 });
 
 test('a declined invitation returns with only its new role and stores, and all of it is logged', async () => {
-  const { person, id, accept } = await inviteSomeone();
-  await person.call('declineInvite', { id });
+  const { person, id, code, accept } = await inviteSomeone();
+  await person.call('declineInvite', { id, code });
   expect(await accept()).toMatchObject(notOpen);
   expect(await owner.call('getMembership', { id })).toMatchObject({ status: 'removed' });
 

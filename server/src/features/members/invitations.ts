@@ -8,6 +8,7 @@ import {
   type Grant,
   type Invitation,
 } from '@backoffice/core';
+import { requireQuota } from '../../db/quotas';
 import type { MemberContext, MemberRequest } from '../../http/context';
 import { fromPerson, handle } from '../../http/handlers';
 import { makeCode } from '../../security/codes';
@@ -42,6 +43,7 @@ async function checkAddressIsFree(context: MemberContext, email: string): Promis
     .where('brandId', '=', context.brand.id)
     .where('email', '=', email)
     .executeTakeFirst();
+  if (earlier?.status !== 'invited') await requireQuota(context.db, 'invitations', context.brand.id);
   if (!earlier) return;
   if (earlier.status === 'active') throw new Refusal('already_member', about);
   if (isInvitationOpen(earlier, context.now)) throw new Refusal('already_invited', about);

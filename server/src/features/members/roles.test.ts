@@ -14,7 +14,10 @@ test('a named role reads as staff, and gives its listed rights, what they bring 
   expect(membership.grants[0].permissions.toSorted()).toEqual(
     'brand.leave brand.read catalog.read home.read members.readOwn orders.read orders.sell shifts.readOwn'.split(' '),
   );
-  expect(await person.call('getStoreSummary', { id: business.storeA.id })).toEqual({ unfinishedOrderCount: 0, nextShift: null });
+  expect(await person.call('getStoreSummary', { id: business.storeA.id })).toEqual({
+    unfinishedOrderCount: 0,
+    nextShift: null,
+  });
 });
 
 test('an edit applies to the next request, and the log keeps the role as it was', async () => {
@@ -32,22 +35,25 @@ test('an edit applies to the next request, and the log keeps the role as it was'
   });
 });
 
-test.each('brand.edit paymentMethods.edit members.manage customers.erase roles.manage assignments.manage tills.manage'.split(' '))(
-  '%s cannot be put in a role',
-  async (right) => {
-    const { owner, brandId } = await createBusiness(server);
-    const { id } = await owner.call('createRole', { brandId, name: 'Deputy', permissions: [] });
-    const invalid = refused(400, 'invalid_input', 'permissions');
-    expect(await owner.attempt('createRole', { brandId, name: 'Boss', permissions: [right] })).toMatchObject(invalid);
-    expect(await owner.attempt('updateRole', { id, permissions: [right] })).toMatchObject(invalid);
-  },
-);
+test.each(
+  'brand.edit paymentMethods.edit members.manage customers.erase roles.manage assignments.manage tills.manage'.split(
+    ' ',
+  ),
+)('%s cannot be put in a role', async (right) => {
+  const { owner, brandId } = await createBusiness(server);
+  const { id } = await owner.call('createRole', { brandId, name: 'Deputy', permissions: [] });
+  const invalid = refused(400, 'invalid_input', 'permissions');
+  expect(await owner.attempt('createRole', { brandId, name: 'Boss', permissions: [right] })).toMatchObject(invalid);
+  expect(await owner.attempt('updateRole', { id, permissions: [right] })).toMatchObject(invalid);
+});
 
 test('no role can pass for another by its name', async () => {
   const { owner, brandId } = await createBusiness(server);
   await owner.call('createRole', { brandId, name: 'Barista', permissions: [] });
   for (const name of [' BARISTA ', 'owner', 'Gerente'])
-    expect(await owner.attempt('createRole', { brandId, name, permissions: [] })).toMatchObject(refused(409, 'role_name_taken', 'name'));
+    expect(await owner.attempt('createRole', { brandId, name, permissions: [] })).toMatchObject(
+      refused(409, 'role_name_taken', 'name'),
+    );
 });
 
 test('a role can be deleted only when no member, invitation or assignment has it', async () => {
@@ -56,9 +62,17 @@ test('a role can be deleted only when no member, invitation or assignment has it
   const { roleId, memberId } = await joinWithRights(business, ['cash.read']);
   const grant = { roleId, storeIds: [storeA.id] };
   const invitation = await owner.call('invite', { ...grant, brandId, email: newEmail() });
-  const cover = await owner.call('createAssignment', { ...grant, memberId: staff.memberId, startsAt: '2190-01-01T00:00:00Z' });
+  const cover = await owner.call('createAssignment', {
+    ...grant,
+    memberId: staff.memberId,
+    startsAt: '2190-01-01T00:00:00Z',
+  });
   expect((await owner.call('listMemberships', { brandId, roleId })).items).toHaveLength(3);
-  for (const [route, id] of [['removeMembership', memberId], ['revokeInvite', invitation.id], ['deleteAssignment', cover.id]]) {
+  for (const [route, id] of [
+    ['removeMembership', memberId],
+    ['revokeInvite', invitation.id],
+    ['deleteAssignment', cover.id],
+  ]) {
     expect(await owner.attempt('deleteRole', { id: roleId })).toMatchObject(refused(409, 'role_in_use'));
     await owner.call(route, { id });
   }
@@ -71,7 +85,9 @@ test('a membership keeps its named role when only its stores change, and drops i
   const { owner, storeB } = business;
   const { roleId, memberId: id } = await joinWithRights(business, ['cash.read']);
   expect(await owner.call('updateMembership', { id, storeIds: [storeB.id] })).toMatchObject({ roleId });
-  expect(await owner.attempt('updateMembership', { id, role: 'manager', roleId })).toMatchObject(refused(400, 'invalid_input', 'role'));
+  expect(await owner.attempt('updateMembership', { id, role: 'manager', roleId })).toMatchObject(
+    refused(400, 'invalid_input', 'role'),
+  );
   expect(await owner.call('updateMembership', { id, role: 'staff' })).toMatchObject({ roleId: null });
 });
 
@@ -80,7 +96,8 @@ test('others invite only into a marked role whose rights they hold there, and on
   const { owner, manager, brandId, storeA, storeB } = business;
   await owner.call('createAssignment', { memberId: manager.memberId, role: 'staff', storeIds: [storeB.id] });
   const { id: roleId } = await owner.call('createRole', { brandId, name: 'Cashier', permissions: ['orders.sell'] });
-  const invite = (inviter, fields = { roleId }) => inviter.attempt('invite', { brandId, email: newEmail(), storeIds: [storeA.id], ...fields });
+  const invite = (inviter, fields = { roleId }) =>
+    inviter.attempt('invite', { brandId, email: newEmail(), storeIds: [storeA.id], ...fields });
 
   expect((await invite(manager)).status).toBe(403);
   await owner.call('updateRole', { id: roleId, managersMayInvite: true });
@@ -88,7 +105,8 @@ test('others invite only into a marked role whose rights they hold there, and on
   const recruiter = await joinWithRights(business, ['members.invite', 'orders.sell']);
   expect((await invite(recruiter, { role: 'staff' })).status).toBe(403);
   const invitations = [(await invite(recruiter)).body, (await invite(manager)).body];
-  const statuses = () => Promise.all(invitations.map(async ({ id }) => (await owner.call('getMembership', { id })).status));
+  const statuses = () =>
+    Promise.all(invitations.map(async ({ id }) => (await owner.call('getMembership', { id })).status));
 
   await owner.call('updateRole', { id: roleId, permissions: ['orders.sell', 'orders.refund'] });
   expect(await statuses()).toEqual(['removed', 'invited']);
@@ -98,10 +116,13 @@ test('others invite only into a marked role whose rights they hold there, and on
 
 test('only an owner hires back someone removed, or a stranger who left another store', async () => {
   const { owner, manager, staff, brandId, storeA, storeB } = await createBusiness(server);
-  const [leaver, stranger] = await Promise.all([storeA, storeB].map(async ({ id }) => join(owner, await signUp(server), brandId, 'staff', [id])));
+  const [leaver, stranger] = await Promise.all(
+    [storeA, storeB].map(async ({ id }) => join(owner, await signUp(server), brandId, 'staff', [id])),
+  );
   await owner.call('removeMembership', { id: staff.memberId });
   for (const person of [leaver, stranger]) await person.call('removeMembership', { id: person.memberId });
-  const invite = (inviter, { email }) => inviter.attempt('invite', { brandId, email, role: 'staff', storeIds: [storeA.id] });
+  const invite = (inviter, { email }) =>
+    inviter.attempt('invite', { brandId, email, role: 'staff', storeIds: [storeA.id] });
   const needsOwner = refused(403, 'rehire_needs_owner');
 
   for (const person of [staff, stranger]) expect(await invite(manager, person)).toMatchObject(needsOwner);

@@ -2,6 +2,7 @@ import { builtInRoleNames, fold, heldRoleOf, Refusal, routes, type NamedRole, ty
 import { isDeepStrictEqual } from 'node:util';
 import { refuseOn } from '../../db/errors';
 import { fetchPage } from '../../db/paging';
+import { requireQuota } from '../../db/quotas';
 import { hasChanges, notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
@@ -38,6 +39,7 @@ export const roleHandlers = [
 
   handle(routes.createRole, {
     async run(context, fields) {
+      await requireQuota(context.db, 'roles', fields.brandId);
       const { id } = await context.db
         .insertInto('roles')
         .values({ ...fields, nameKey: freeNameKey(fields.name) })

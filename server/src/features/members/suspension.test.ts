@@ -8,13 +8,24 @@ test('suspension ends all access and open invitations, and keeps the role, cover
   const { owner, manager, brandId, storeA, storeB } = await createBusiness(server);
   const id = manager.memberId;
   await owner.call('createAssignment', { memberId: id, role: 'manager', storeIds: [storeB.id] });
-  await owner.call('createShift', { storeId: storeA.id, memberId: id, start: '2190-01-01T09:00:00Z', end: '2190-01-01T17:00:00Z' });
+  await owner.call('createShift', {
+    storeId: storeA.id,
+    memberId: id,
+    start: '2190-01-01T09:00:00Z',
+    end: '2190-01-01T17:00:00Z',
+  });
   const invitation = await manager.call('invite', { brandId, email: newEmail(), role: 'staff', storeIds: [storeA.id] });
-  const reads = () => Promise.all([storeA, storeB].map(async (store) => (await manager.attempt('listOrders', { storeId: store.id })).status));
+  const reads = () =>
+    Promise.all(
+      [storeA, storeB].map(async (store) => (await manager.attempt('listOrders', { storeId: store.id })).status),
+    );
 
   expect(await owner.call('suspendMembership', { id })).toMatchObject({ suspended: true, role: 'manager' });
   expect(await reads()).toEqual([404, 404]);
-  expect(await manager.call('getMe', {})).toMatchObject({ memberships: [], suspensions: [{ brandName: 'Corner Café' }] });
+  expect(await manager.call('getMe', {})).toMatchObject({
+    memberships: [],
+    suspensions: [{ brandName: 'Corner Café' }],
+  });
   expect((await manager.call('listBrands', {})).items).toEqual([]);
   expect((await owner.call('getMembership', { id: invitation.id })).status).toBe('removed');
 
@@ -49,9 +60,16 @@ async function signInOn({ email }, userAgent) {
 test('a person sees their devices and ends one', async () => {
   const { staff } = await createBusiness(server);
   const phone = await signInOn(staff, 'Backoffice/1 (Android)');
-  await signInOn(staff, 'Mozilla/5.0 (iPhone; CPU iPhone OS 17_0 like Mac OS X) AppleWebKit/605.1.15 Version/17.0 Safari/604.1');
+  await signInOn(
+    staff,
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 17_0 like Mac OS X) AppleWebKit/605.1.15 Version/17.0 Safari/604.1',
+  );
   const { items } = await staff.call('listDevices', {});
-  expect(items).toMatchObject([{ kind: 'Safari · iOS', current: false }, { kind: 'Backoffice · Android' }, { current: true }]);
+  expect(items).toMatchObject([
+    { kind: 'Safari · iOS', current: false },
+    { kind: 'Backoffice · Android' },
+    { current: true },
+  ]);
   await staff.call('revokeDevice', { id: items[1].id });
   expect((await phone.attempt('getMe', {})).status).toBe(401);
   await expect(phone.refresh()).rejects.toThrow('401');

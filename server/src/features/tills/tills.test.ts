@@ -25,10 +25,15 @@ test('a till learns its store and employees, and its sales carry its name', asyn
     customerId: (await till.call('createCustomer', { brandId, name: 'Ana' })).id,
     createdAt: '2026-01-01T10:00:00Z',
   });
-  expect(await owner.call('getOrder', { id: sale.id })).toMatchObject({ totalMinor: 900, history: [{ userName: 'Front till' }] });
+  expect(await owner.call('getOrder', { id: sale.id })).toMatchObject({
+    totalMinor: 900,
+    history: [{ userName: 'Front till' }],
+  });
   expect((await owner.call('listCashEntries', { brandId })).items).toMatchObject([{ userName: 'Front till' }]);
 
-  expect((await owner.call('listTills', { storeId: storeA.id })).items).toMatchObject([{ lastUsedAt: expect.any(String) }]);
+  expect((await owner.call('listTills', { storeId: storeA.id })).items).toMatchObject([
+    { lastUsedAt: expect.any(String) },
+  ]);
   for (const status of ['active', 'removed'])
     expect(JSON.stringify(await owner.call('listMemberships', { brandId, status }))).not.toContain(till.id);
 });
@@ -47,7 +52,8 @@ test('a rekey and a revocation act at once, and idempotency keys outlast a rekey
   const { owner, brandId, storeA } = business;
   const till = await createTill(business);
   const sale = { storeId: storeA.id, lines: [{ productId: (await createProduct(business)).id, qty: 1 }] };
-  const post = (key) => till.attempt('createOrder', sale, { 'idempotency-key': 'sale-1', authorization: `Bearer ${key}` });
+  const post = (key) =>
+    till.attempt('createOrder', sale, { 'idempotency-key': 'sale-1', authorization: `Bearer ${key}` });
   const first = await post(till.key);
 
   const { key } = await owner.call('rekeyTill', { id: till.id });
@@ -57,11 +63,16 @@ test('a rekey and a revocation act at once, and idempotency keys outlast a rekey
   await owner.call('revokeTill', { id: till.id });
   expect(await post(key)).toMatchObject(stopped);
   const { items } = await owner.call('listAccessLog', { id: brandId, limit: 3 });
-  expect(items.map(({ action, name }) => `${action} ${name}`)).toEqual(['revoked', 'rekeyed', 'created'].map((action) => `till_${action} Front till`));
+  expect(items.map(({ action, name }) => `${action} ${name}`)).toEqual(
+    ['revoked', 'rekeyed', 'created'].map((action) => `till_${action} Front till`),
+  );
 });
 
 test.each([
-  ['is demoted', (other, { memberId: id }, storeIds) => other.call('updateMembership', { id, role: 'manager', storeIds, password })],
+  [
+    'is demoted',
+    (other, { memberId: id }, storeIds) => other.call('updateMembership', { id, role: 'manager', storeIds, password }),
+  ],
   ['is removed', (other, { memberId: id }) => other.call('removeMembership', { id, password })],
   ['is suspended', (other, { memberId: id }) => other.call('suspendMembership', { id, password })],
   ['leaves', (_, maker) => maker.call('removeMembership', { id: maker.memberId })],

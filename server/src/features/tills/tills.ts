@@ -2,6 +2,7 @@ import { routes, type Till } from '@backoffice/core';
 import { sql } from 'kysely';
 import { inStores } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
+import { requireQuota } from '../../db/quotas';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
@@ -42,6 +43,7 @@ export const tillHandlers = [
   handle(routes.createTill, {
     async run(context, { storeId, name, mayRefund }) {
       const { db, brand, now } = context;
+      await requireQuota(db, 'tills', storeId);
       const key = makeTillKey();
       // The row by which sales and the log name the till. It is in no list, and nobody can be invited into it.
       const { id } = await db
