@@ -60,12 +60,18 @@ function writeNameOf(request) {
 /** Stands between the app and the real server. `saved()` names each write that took effect, once for each key. */
 export async function watchWrites(page) {
   const savedByKey = new Map();
-  let trouble;
+  const readsUnderWay = [];
+  let trouble, readsHeldUntil, releaseReads;
   await page.route(
     (url) => !url.pathname.startsWith('/app/'),
     async (route, request) => {
       const name = writeNameOf(request);
-      if (!name) return route.fallback();
+      if (!name) {
+        await readsHeldUntil;
+        readsUnderWay.push(request.response().catch(() => undefined));
+        return route.fallback();
+      }
+      releaseReads?.();
       const { loses, heldUntil } = trouble ?? {};
       trouble = undefined;
       if (loses === 'request') return route.abort();
@@ -80,5 +86,12 @@ export async function watchWrites(page) {
     saved: () => [...savedByKey].flatMap(([key, name]) => (key ? name : [])),
     /** `{loses: 'request' | 'reply'}`, or `{heldUntil: promise}` for a late reply. */
     troubleNext: (next) => void (trouble = next),
+    /** Keeps the screen as it is until its next write, as between two polls. */
+    holdReads() {
+      readsHeldUntil = new Promise((resolve) => (releaseReads = resolve));
+      // A form may read before it writes, to ask a question.
+      setTimeout(releaseReads, 5000);
+      return Promise.all(readsUnderWay);
+    },
   };
 }

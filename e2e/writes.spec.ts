@@ -56,7 +56,7 @@ async function open(page, business, { arrange, enter, steps, button }) {
     network.saved().filter((name) => name !== 'signIn'),
     'no double tap on the way wrote anything',
   ).toEqual([]);
-  return { shop, troubleNext: network.troubleNext, saved: () => network.saved().slice(before) };
+  return { ...network, shop, saved: () => network.saved().slice(before) };
 }
 
 async function goHome(page) {
@@ -76,13 +76,14 @@ for (const [title, write] of Object.entries(table)) {
     page,
     business,
   }) => {
-    const { shop, saved, troubleNext } = await open(page, business, write);
+    const { shop, saved, troubleNext, holdReads } = await open(page, business, write);
 
     troubleNext({ loses: 'request' });
     await controlNamed(page, button).click();
     await see(page, write.isHarmlessToRepeat ? 'could not be reached' : 'nothing was saved');
     await follow(page, again, shop);
 
+    if (colleague.shows) await holdReads();
     await colleague.does?.(shop);
     if (colleague.shows) {
       await controlNamed(page, button).click();

@@ -2,7 +2,7 @@ import { readsRecordOf, routes, type Route, type RouteOutput } from '@backoffice
 import { t } from 'i18next';
 import { useContext, useRef, useState } from 'react';
 import { confirm, type Question } from '@/components/ui/confirm';
-import { toast } from '@/components/ui/toast';
+import { toast, type Toast } from '@/components/ui/toast';
 import { describeFailure } from '@/i18n/failures';
 import { cacheKey, queryClient } from '@/services/api/cache';
 import { isOnline } from '@/services/api/connection';
@@ -112,10 +112,16 @@ interface ActionSteps {
 /** A write behind a button. A failure is shown as a toast. */
 export function useAction() {
   const { save, isSaving } = useSave();
+  // A warning must not be left standing once the write has worked.
+  const hasWarned = useRef(false);
+  const warn = (warning: Toast) => {
+    hasWarned.current = true;
+    toast(warning);
+  };
   const run = (work: (send: Send) => Promise<unknown>, { question, done, onSaved }: ActionSteps = {}) => {
-    let wasInDoubt = false;
     const finish = () => {
-      if (wasInDoubt && !done) toast({ title: t('saved') });
+      if (hasWarned.current && !done) toast({ title: t('saved') });
+      hasWarned.current = false;
       return onSaved?.();
     };
     return save({
@@ -124,11 +130,8 @@ export function useAction() {
       question: () => question,
       onSaved: finish,
       onSavedWithoutReply: finish,
-      onDoubt() {
-        wasInDoubt = true;
-        toast({ tone: 'amber', title: t('inDoubt'), detail: t('inDoubtDetail') });
-      },
-      onFailed: (error) => toast({ tone: 'red', ...describeFailure(error, t('saveFailed')) }),
+      onDoubt: () => warn({ tone: 'amber', title: t('inDoubt'), detail: t('inDoubtDetail') }),
+      onFailed: (error) => warn({ tone: 'red', ...describeFailure(error, t('saveFailed')) }),
     });
   };
   return { run, isSaving };

@@ -61,7 +61,11 @@ function expectedStatus(name, caller, where) {
   const right = { getShift: 'shifts.read', getMembership: 'members.read' }[name] ?? memberCases[name].right;
   // An invitation of staff also needs all that staff hold.
   const needed = right === 'members.invite' ? [right, ...staff] : right;
-  return suffice(rightsThatCount(name, caller, where), { right: needed }) ? successStatus(routes[name]) : 403;
+  const { needsBothStores, statusIfAllowed = successStatus(routes[name]) } = memberCases[name];
+  const stores = needsBothStores ? ['ownStore', 'otherStore'] : [where];
+  return stores.every((store) => suffice(rightsThatCount(name, caller, store), { right: needed }))
+    ? statusIfAllowed
+    : 403;
 }
 
 test.each(Object.keys(memberCases))('%s follows the rights held in each store', async (name) => {

@@ -40,12 +40,12 @@ async function ask(person, name, input) {
 }
 
 function expectedStatus(name, who, where) {
-  const { isBrandWide } = memberCases[name];
+  const { isBrandWide, needsBothStores, statusIfAllowed } = memberCases[name];
   if (who === 'nobody') return 401;
   if (where === 'otherBrand' || ['stranger', 'invited', 'removed'].includes(who)) return 404;
   if (!suffice(rightsOfRole[who], memberCases[name])) return 403;
-  if (where === 'otherStore' && !isBrandWide && who !== 'owner') return 403;
-  return successStatus(routes[name]);
+  if ((where === 'otherStore' || needsBothStores) && !isBrandWide && who !== 'owner') return 403;
+  return statusIfAllowed ?? successStatus(routes[name]);
 }
 
 test('every route has exactly one case', () => {

@@ -13,7 +13,7 @@ const { people, ownStore } = await createWorld(server);
 const { owner, manager, staff } = people;
 
 const isWrite = (name) => routes[name].method !== 'GET';
-const writes = Object.keys(memberCases).filter(isWrite);
+const writes = Object.keys(memberCases).filter((name) => isWrite(name) && !memberCases[name].statusIfAllowed);
 const keyed = (key) => ({ 'idempotency-key': key });
 const wasSaved = async (person, operationId, key) => (await person.call('settleWrite', { operationId, key })).saved;
 

@@ -2,7 +2,7 @@ import { addDays, hasStore, inZone, languageOf, roleLabel, type Assignment } fro
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/use-format';
 import { useScope } from '@/hooks/use-scope';
-import { useStores } from '@/hooks/use-stores';
+import { useStoresWithShut } from '@/hooks/use-stores';
 import { hasStarted } from './members';
 
 const MOST_STORES_NAMED = 3;
@@ -21,7 +21,7 @@ export function useRolesHere(): string {
 
 export function useStoreNames(most = MOST_STORES_NAMED, separator = ', '): (storeIds: string[]) => string {
   const { t } = useTranslation('members');
-  const { data: stores = [] } = useStores();
+  const { data: stores = [] } = useStoresWithShut();
   return (storeIds) => {
     const held = new Set(storeIds);
     const names = stores.filter(({ id }) => held.has(id)).map(({ name }) => name);
