@@ -6,6 +6,7 @@ import type { MemberContext } from '../../http/context';
 import { narrowedTo } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { recordActivity } from '../activity/record';
+import { pointsMovedBy } from '../orders/points';
 import { customerColumns, insertCustomer, keysOf } from './rows';
 
 const ADJUSTMENTS_SHOWN = 5;
@@ -18,10 +19,10 @@ const lockCustomer = (context: MemberContext, id: string) =>
 
 const spendAndVisits = ({ db, storeIds }: MemberContext, id: string) =>
   db
-    .selectFrom('orders')
+    .selectFrom('customerTotals')
     .select([
-      sql<number>`coalesce(sum(sales_minor), 0)::bigint`.as('totalSpendMinor'),
-      sql<number>`coalesce(sum(sale_count), 0)`.as('visitCount'),
+      sql<number>`coalesce(sum(spend_minor), 0)::bigint`.as('totalSpendMinor'),
+      sql<number>`coalesce(sum(visit_count), 0)::bigint`.as('visitCount'),
     ])
     .where('customerId', '=', id)
     .where(isAnyOf('storeId', storeIds))
@@ -78,8 +79,12 @@ export const customerHandlers = [
     async run(context, { id, delta, note }) {
       const { db, brand, memberId, now } = context;
       const before = (await lockCustomer(context, id)).points;
-      const points = Math.max(0, before + delta);
-      await db.updateTable('customers').set({ points }).where('id', '=', id).execute();
+      const { points } = await db
+        .updateTable('customers')
+        .set({ points: pointsMovedBy(delta) })
+        .where('id', '=', id)
+        .returning('points')
+        .executeTakeFirstOrThrow();
       await db
         .insertInto('pointAdjustments')
         .values({ brandId: brand.id, customerId: id, delta: points - before, note, memberId, at: now })
