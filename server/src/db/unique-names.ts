@@ -12,6 +12,10 @@ const refusals = {
 /** A name without its case or outer spaces. Accents still tell two names apart. */
 export const caselessName = (name: string): string => name.trim().toLowerCase().toUpperCase();
 
+/** A unique index would refuse the stored twins, so writers take turns instead. */
+export const takeTurnsNaming = ({ db, brand }: Pick<BrandContext, 'db' | 'brand'>, table: keyof typeof refusals) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${`${brand.id} ${table}`}, 0))`.execute(db);
+
 /**
  * Refuses a name that another record of the brand has or, for a payment method, of the request's store. Call it before
  * the write, with the `id` of a record being edited: that one may keep its name, since older data holds twins.
@@ -22,8 +26,7 @@ export async function claimName(
   { id, name }: { id?: string; name?: string },
 ): Promise<void> {
   if (name === undefined) return;
-  // A unique index would refuse the stored twins, so writers take turns instead.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`${brand.id} ${table}`}, 0))`.execute(db);
+  await takeTurnsNaming({ db, brand }, table);
   const candidates = await (table === 'paymentMethods'
     ? db.selectFrom(table).select(['id', 'name']).where('storeId', 'in', storeIds).execute()
     : db
