@@ -53,7 +53,7 @@ export function matchRows<Keyed, Field extends string, Row extends Keyed & Entry
     open = open.filter((row) => {
       if (!admitsRow(row)) return true;
       const [record, rival] = records.find(row) as Stored[];
-      const [earlier = record && takenBy.get(record)] = earlierRows.find(row) as Row[];
+      const earlier = (earlierRows.find(row) as Row[])[0] ?? (record && takenBy.get(record));
       if (earlier) return row.remarks.problem(field, 'repeated', { row: earlier.remarks.row });
       if (rival) return row.remarks.problem(field, 'several_matches');
       if (!allowsTwins) earlierRows.add(row);

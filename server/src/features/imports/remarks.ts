@@ -68,6 +68,10 @@ const wordings = {
     en: 'This product takes its stock by a recipe, so the level was left out',
     es: 'Este producto descuenta stock por su receta, así que se omitió la cantidad',
   },
+  archived: {
+    en: 'This item is archived here, so it was left as it is',
+    es: 'Este artículo está archivado aquí, así que se deja como está',
+  },
   costs_hidden: {
     en: 'Costs were left out, since you may not see them here',
     es: 'Se omitieron los costos porque no puedes verlos aquí',

@@ -52,8 +52,9 @@ function stepOf({ remarks, stock = {}, ...entry }: ItemEntry, item: StoredItem |
   if (!name && remarks.isSound) remarks.problem('name', 'name_missing');
   if (item && unit !== item.unit) remarks.problem('unit', 'unit_differs', { unit: item.unit });
   else if (item && costPer !== item.costPer) remarks.problem('costPer', 'cost_per_differs', { unit, costPer: item.costPer });
-  const after = { name, unit, onHand, reorderLevel, avgUnitCostMinor };
-  return { remarks, name, item, costPer, before: item?.levelId ? item : undefined, after };
+  if (item?.archived) remarks.note('name', 'archived');
+  const after = item?.archived ? { name: item.name } : { name, unit, onHand, reorderLevel, avgUnitCostMinor };
+  return { remarks, name: after.name, item, costPer, before: item?.levelId ? item : undefined, after };
 }
 export type StockStep = ReturnType<typeof stepOf>;
 

@@ -13,7 +13,7 @@ export const storedItems = ({ db, brand }: MemberContext, storeId: string, { ids
       (outer) =>
         outer
           .selectFrom('stockItems')
-          .selectAll()
+          .select(['stockItems.id', 'onHand', 'reorderLevel', 'avgUnitCostMinor', 'archived'])
           .whereRef('itemId', '=', 'items.id')
           .where('storeId', '=', storeId)
           .limit(1)
@@ -21,7 +21,7 @@ export const storedItems = ({ db, brand }: MemberContext, storeId: string, { ids
       (join) => join.onTrue(),
     )
     .select(['items.id', 'name', 'unit', 'costPer'])
-    .select(['level.id as levelId', 'onHand', 'reorderLevel', 'avgUnitCostMinor'])
+    .select(['level.id as levelId', 'onHand', 'reorderLevel', 'avgUnitCostMinor', 'archived'])
     .where('items.brandId', '=', brand.id)
     .where(({ or }) => or([isAnyOf('items.id', keysIn(ids)), isAnyOf('matchKey', keysIn(names, itemKey))]))
     .execute();
