@@ -26,7 +26,11 @@ export const importsErrors = {
     en: 'A quotation mark in row {{row}} is never closed',
     es: 'Unas comillas de la fila {{row}} no se cierran',
   },
-  file_has_no_rows: { status: 400, en: 'This file has no rows to import', es: 'Este archivo no tiene filas que importar' },
+  file_has_no_rows: {
+    status: 400,
+    en: 'This file has no rows to import',
+    es: 'Este archivo no tiene filas que importar',
+  },
   file_headings_missing: {
     status: 400,
     en: 'No row of headings was found. Put one above the rows, such as: {{headings}}',

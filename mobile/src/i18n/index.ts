@@ -10,7 +10,9 @@ import { brandsStrings } from '@/features/brands/strings';
 import { paymentsStrings } from '@/features/payments/strings';
 import { catalogStrings } from '@/features/catalog/strings';
 import { customersStrings } from '@/features/customers/strings';
+import { exportsStrings } from '@/features/exports/strings';
 import { homeStrings } from '@/features/home/strings';
+import { importsStrings } from '@/features/imports/strings';
 import { stockStrings } from '@/features/stock/strings';
 import { ordersStrings } from '@/features/orders/strings';
 import { purchasingStrings } from '@/features/purchasing/strings';
@@ -35,6 +37,8 @@ export const stringsIn = (language: Language) => ({
   auth: authStrings[language],
   brands: brandsStrings[language],
   home: homeStrings[language],
+  imports: importsStrings[language],
+  exports: exportsStrings[language],
   members: membersStrings[language],
   accounts: accountsStrings[language],
   settings: settingsStrings[language],

@@ -5,6 +5,7 @@ import { paymentsScreens, type PaymentsParams } from '@/features/payments/routes
 import { catalogScreens, type CatalogParams } from '@/features/catalog/routes';
 import { customersScreens, type CustomersParams } from '@/features/customers/routes';
 import { homeScreens, type HomeParams } from '@/features/home/routes';
+import { importsScreens, type ImportsParams } from '@/features/imports/routes';
 import { stockScreens, type StockParams } from '@/features/stock/routes';
 import { ordersScreens, type OrdersParams } from '@/features/orders/routes';
 import { purchasingScreens, type PurchasingParams } from '@/features/purchasing/routes';
@@ -23,6 +24,7 @@ type AreaParams = AccountsParams &
   CatalogParams &
   CustomersParams &
   HomeParams &
+  ImportsParams &
   StockParams &
   OrdersParams &
   PurchasingParams &
@@ -46,6 +48,7 @@ export const screens: ScreenTable<AreaParams> = {
   ...catalogScreens,
   ...customersScreens,
   ...homeScreens,
+  ...importsScreens,
   ...stockScreens,
   ...ordersScreens,
   ...purchasingScreens,

@@ -10,7 +10,7 @@ export type CallArguments<R extends Route> = RouteArguments<R> &
   (R extends { upload: object } ? { file: Blob } : unknown);
 
 const TIMEOUT_MS = 12_000;
-const UPLOAD_TIMEOUT_MS = 90_000;
+const FILE_TIMEOUT_MS = 180_000;
 // Long enough for the server to give up on a mail server first.
 const WRITE_TIMEOUT_MS = 30_000;
 
@@ -20,6 +20,15 @@ const deviceHeaders = Platform.select<Record<string, string>>({
   android: { 'user-agent': 'Backoffice/1 (Android)' },
 });
 
+/** A download that is cut short fails here, so part of a file is never handed on. */
+async function bodyOf(route: Route, response: Response): Promise<unknown> {
+  if (route.serves && response.ok) {
+    if (response.headers.get('content-type') !== route.serves) throw new Error('Not the server');
+    return new Uint8Array(await response.arrayBuffer());
+  }
+  return response.status === 204 ? undefined : response.json();
+}
+
 async function exchange(route: Route, { file, ...values }: { file?: Blob }, headers: Record<string, string>) {
   const address = serverAddress();
   if (!address) throw new Error('No server address');
@@ -27,7 +36,8 @@ async function exchange(route: Route, { file, ...values }: { file?: Blob }, head
   const form = file && new FormData();
   if (file) form?.append('file', file, 'upload');
   const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), file ? UPLOAD_TIMEOUT_MS : body ? WRITE_TIMEOUT_MS : TIMEOUT_MS);
+  const patience = file || route.serves ? FILE_TIMEOUT_MS : body ? WRITE_TIMEOUT_MS : TIMEOUT_MS;
+  const timer = setTimeout(() => timeout.abort(), patience);
   try {
     const response = await fetch(address + url, {
       method: route.method,
@@ -40,7 +50,7 @@ async function exchange(route: Route, { file, ...values }: { file?: Blob }, head
       body: form ?? (body && JSON.stringify(body)),
       signal: timeout.signal,
     });
-    const reply: unknown = response.status === 204 ? undefined : await response.json();
+    const reply = await bodyOf(route, response);
     const reason = response.ok ? undefined : (reply as Partial<ErrorBody>).error;
     // A proxy or a Wi-Fi sign-in page answered in the server's place, or the server has lost its database.
     if (!response.ok && (reason?.code ?? 'database_unavailable') === 'database_unavailable')

@@ -8,7 +8,8 @@ const YES = { en: 'Yes', es: 'Sí' };
 
 export function csvWriter(format: { decimalComma: boolean; currency: string; language: Language }) {
   const { decimalComma, currency, language } = format;
-  const [mark, delimiter] = decimalComma ? [',', ';'] : ['.', ','];
+  const mark = { written: decimalComma ? ',' : '.' } as const;
+  const delimiter = decimalComma ? ';' : ',';
   const writers: Record<ExportColumn<unknown>['type'], (value: unknown) => string> = {
     plain: String,
     text: (text) => guardText(String(text)),

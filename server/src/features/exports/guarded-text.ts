@@ -4,4 +4,5 @@ const AT_RISK = /^'*([=+\-@\t\r＝＋－＠]|(0\d+|\d{12,}|[\d.,]+e[+-]?\d+)$)|^
 
 export const guardText = (text: string): string => (AT_RISK.test(text) ? `'${text}` : text);
 
-export const unguardText = (cell: string): string => (cell.startsWith("'") && AT_RISK.test(cell) ? cell.slice(1) : cell);
+export const unguardText = (cell: string): string =>
+  cell.startsWith("'") && AT_RISK.test(cell) ? cell.slice(1) : cell;

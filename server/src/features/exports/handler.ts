@@ -31,8 +31,10 @@ export function handleExport<Row>(kind: ExportKind, route: ExportRoute, source: 
   async function answer(request: MemberRequest, query: ExportQuery) {
     const { language } = request;
     const guard = guardOf(route, query);
-    const { stores, brand, access } = await asMember(request, { ...guard, lock: 'shared', openWhenShut: true }, (context) =>
-      begin(context, kind, query),
+    const { stores, brand, access } = await asMember(
+      request,
+      { ...guard, lock: 'shared', openWhenShut: true },
+      (context) => begin(context, kind, query),
     );
     const columns = source.columns.filter(({ right }) => !right || stores.some(({ id }) => access.can(right, id)));
     const csv = csvWriter({ ...query, currency: brand.currency, language });
@@ -48,7 +50,8 @@ export function handleExport<Row>(kind: ExportKind, route: ExportRoute, source: 
           rows = await source.page(context, page);
           return columns.map(({ right }) => !right || context.access.can(right, store?.id));
         });
-        const cellsOf = (row: Row) => columns.map(({ key, type }, place) => (held[place] ? csv.cell(type, row[key]) : ''));
+        const cellsOf = (row: Row) =>
+          columns.map(({ key, type }, place) => (held[place] ? csv.cell(type, row[key]) : ''));
         yield csv.rows(rows.map((row) => [...lead, ...cellsOf(row)]));
         await letRequestsIn();
       } while (rows.length >= PAGE_SIZE);

@@ -29,7 +29,9 @@ export const sales: Source<SalesRow> = {
 
 type OrderRow = Timed &
   Cells<'number' | 'time' | 'placedAt' | 'status' | 'channel' | 'employee' | 'customer' | 'name' | 'addons'> &
-  Cells<'qty' | 'unitPriceMinor' | 'discountMinor' | 'netMinor' | 'taxRatePct' | 'taxMinor' | 'totalMinor' | 'refundedQty'>;
+  Cells<
+    'qty' | 'unitPriceMinor' | 'discountMinor' | 'netMinor' | 'taxRatePct' | 'taxMinor' | 'totalMinor' | 'refundedQty'
+  >;
 
 export const orders: Source<OrderRow> = {
   columns: [

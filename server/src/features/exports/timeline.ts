@@ -25,7 +25,11 @@ export function pageInTime(
 }
 
 /** The same for a table of money: each row has `sign` 1, and comes again with -1 at the time it was voided. */
-export const pageWithVoids = (context: MemberContext, request: PageRequest<Timed>, table: 'payments' | 'cash_entries') => sql`(
+export const pageWithVoids = (
+  context: MemberContext,
+  request: PageRequest<Timed>,
+  table: 'payments' | 'cash_entries',
+) => sql`(
   ${pageInTime(context, request, sql`select *, at as moment, seq as tie, 1 as sign from ${sql.table(table)}`)}
   union all
   ${pageInTime(

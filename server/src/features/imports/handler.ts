@@ -32,7 +32,11 @@ export function handleImport<Reader, Field extends string, Understood extends En
     return importer.read(request.file ?? Buffer.of(), reader);
   }
 
-  async function run(context: MemberContext, options: ImportOptions, file: ReadFile<Understood>): Promise<ImportResult> {
+  async function run(
+    context: MemberContext,
+    options: ImportOptions,
+    file: ReadFile<Understood>,
+  ): Promise<ImportResult> {
     if (!options.dryRun) await takeTurns(context);
     const entries = file.entries.map((entry) => ({ ...entry, remarks: entry.remarks.copy() }));
     const { steps, save } = await importer.plan(context, entries, options);

@@ -1,15 +1,15 @@
 import type { Entry } from './reading/sheet';
 
 /** Finds, among those added to it, the ones that are the same as a row. */
-export interface Index<Keyed> {
-  add: (record: Keyed) => void;
-  find: (row: Keyed) => Keyed[];
+export interface Index<Keyed, Held extends Keyed> {
+  add: (record: Held) => void;
+  find: (row: Keyed) => Held[];
 }
 
 export const indexBy =
   <Keyed>(keyOf: (keyed: Keyed) => string | null | undefined) =>
-  (): Index<Keyed> => {
-    const groups = new Map<string | null | undefined, Keyed[]>();
+  <Held extends Keyed = Keyed>(): Index<Keyed, Held> => {
+    const groups = new Map<string | null | undefined, Held[]>();
     return {
       add(record) {
         const key = keyOf(record);
@@ -22,7 +22,7 @@ export const indexBy =
 /** One way of matching, such as by SKU. */
 export interface Way<Keyed, Field> {
   field: Field;
-  index: () => Index<Keyed>;
+  index: <Held extends Keyed>() => Index<Keyed, Held>;
   /** The rows that may match this way, and the records that they may match. */
   rows?: (row: Keyed) => unknown;
   records?: (record: Keyed) => unknown;
@@ -48,12 +48,12 @@ export function matchRows<Keyed, Field extends string, Row extends Keyed & Entry
   let open = rows;
 
   for (const { field, index, rows: admitsRow = always, records: admitsRecord = always, allowsTwins } of ways) {
-    const [records, earlierRows] = [index(), index()];
+    const [records, earlierRows] = [index<Stored>(), index<Row>()];
     for (const record of stored) if (!takenBy.has(record) && admitsRecord(record)) records.add(record);
     open = open.filter((row) => {
       if (!admitsRow(row)) return true;
-      const [record, rival] = records.find(row) as Stored[];
-      const earlier = (earlierRows.find(row) as Row[])[0] ?? (record && takenBy.get(record));
+      const [record, rival] = records.find(row);
+      const earlier = earlierRows.find(row)[0] ?? (record && takenBy.get(record));
       if (earlier) return row.remarks.problem(field, 'repeated', { row: earlier.remarks.row });
       if (rival) return row.remarks.problem(field, 'several_matches');
       if (!allowsTwins) earlierRows.add(row);

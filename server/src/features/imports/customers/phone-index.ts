@@ -5,9 +5,13 @@ import type { Index } from '../matching';
 // Real numbers seldom share their last digits. A made-up file must not have each row compared with all the others.
 const MOST_COMPARED = 10;
 
+interface Keyed {
+  phone?: string | null;
+}
+
 /** Finds those with the same phone, however it is written. */
-export function phoneIndex<Keyed extends { phone?: string | null }>(): Index<Keyed> {
-  const holders = new Map<string, Keyed[]>();
+export function phoneIndex<Held extends Keyed>(): Index<Keyed, Held> {
+  const holders = new Map<string, Held[]>();
   const phonesByTail = new Map<string, string[]>();
   return {
     add(record) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ImportOptions } from '@backoffice/core';
+import { fold, type ImportOptions } from '@backoffice/core';
 import { isAnyOf } from '../../../db/filters';
 import type { MemberContext } from '../../../http/context';
 import { isSamePhone, phoneTail } from '../../customers/phones';
@@ -13,17 +13,21 @@ import { saveCustomers } from './save';
 
 interface Keyed {
   id?: string;
+  name?: string;
   email?: string | null;
   phone?: string | null;
 }
 
 const lacksEmail = ({ email }: Keyed) => !email;
+const lacksContact = ({ email, phone }: Keyed) => !email && !phone;
 const ways: Way<Keyed, CustomerField>[] = [
   byId,
   { field: 'email', index: indexBy(({ email }: Keyed) => email) },
   // A phone matches only where the emails do not differ.
   { field: 'phone', index: phoneIndex, rows: lacksEmail },
   { field: 'phone', index: phoneIndex, rows: ({ email }) => email, records: lacksEmail, allowsTwins: true },
+  // Or the same file would add such a person again each time.
+  { field: 'name', index: indexBy(({ name }: Keyed) => name), rows: lacksContact, records: lacksContact },
 ];
 
 const candidatesFor = ({ db, brand }: MemberContext, entries: CustomerEntry[], { dryRun }: ImportOptions) =>
@@ -35,7 +39,20 @@ const candidatesFor = ({ db, brand }: MemberContext, entries: CustomerEntry[], {
       or([
         isAnyOf('id', keysIn(entries.map(({ id }) => id))),
         isAnyOf('email', keysIn(entries.map(({ email }) => email))),
-        isAnyOf('phoneTail', keysIn(entries.map(({ phone }) => phone), phoneTail)),
+        isAnyOf(
+          'phoneTail',
+          keysIn(
+            entries.map(({ phone }) => phone),
+            phoneTail,
+          ),
+        ),
+        isAnyOf(
+          'nameKey',
+          keysIn(
+            entries.filter(lacksContact).map(({ name }) => name),
+            fold,
+          ),
+        ),
       ]),
     )
     .orderBy('id')
@@ -45,13 +62,15 @@ type Stored = Awaited<ReturnType<typeof candidatesFor>>[number];
 
 function stepOf(context: MemberContext, entry: CustomerEntry, before: Stored | undefined) {
   const { remarks, name, email, notes, points, marketingConsent } = entry;
-  const isRewritten = entry.phone && before?.phone && entry.phone !== before.phone && isSamePhone(entry.phone, before.phone);
+  const isRewritten =
+    entry.phone && before?.phone && entry.phone !== before.phone && isSamePhone(entry.phone, before.phone);
   const contact = { name, phone: isRewritten ? undefined : entry.phone, email, notes };
   const after = { ...contact, ...(!before && { points, marketingConsent: marketingConsent ?? false }) };
   if (before) {
     if ((points ?? before.points) !== before.points) remarks.note('points', 'only_when_new');
     if (marketingConsent === !before.marketingConsent) remarks.note('consent', 'only_when_new');
-    if (changedFields({ before, after }).length > 0) needRight(context, remarks, { right: 'customers.edit', field: null });
+    if (changedFields({ before, after }).length > 0)
+      needRight(context, remarks, { right: 'customers.edit', field: null });
   } else {
     if (!name && remarks.isSound) remarks.problem('name', 'name_missing');
     if (points) needRight(context, remarks, { right: 'customers.edit', field: 'points' });
@@ -60,7 +79,11 @@ function stepOf(context: MemberContext, entry: CustomerEntry, before: Stored | u
 }
 export type CustomerStep = ReturnType<typeof stepOf>;
 
-export async function planCustomers(context: MemberContext, entries: CustomerEntry[], options: ImportOptions): Promise<Plan> {
+export async function planCustomers(
+  context: MemberContext,
+  entries: CustomerEntry[],
+  options: ImportOptions,
+): Promise<Plan> {
   const matches = matchRows(entries, await candidatesFor(context, entries, options), ways);
   const steps = entries.map((entry) => stepOf(context, entry, matches.get(entry)));
   return { steps, save: () => saveCustomers(context, steps.filter(willBeSaved)) };

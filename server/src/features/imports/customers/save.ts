@@ -25,6 +25,8 @@ export async function saveCustomers({ db, brand, memberId, now }: MemberContext,
           phone_tail = excluded.phone_tail, email = excluded.email, search_key = excluded.search_key, notes = excluded.notes
       )
       insert into point_adjustments (brand_id, customer_id, delta, member_id, at)
-      select ${brand.id}::uuid, id, points, ${memberId}::uuid, ${now}::timestamptz from given where points > 0`.execute(db);
+      select ${brand.id}::uuid, id, points, ${memberId}::uuid, ${now}::timestamptz from given where points > 0`.execute(
+      db,
+    );
   });
 }

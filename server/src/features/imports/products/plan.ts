@@ -34,7 +34,18 @@ const ways: Way<Keyed, ItemField>[] = [
 const candidatesFor = ({ db, brand }: MemberContext, entries: ItemEntry[], { dryRun }: ImportOptions) =>
   db
     .selectFrom('products')
-    .select(['id', 'name', 'categoryId', 'priceMinor', 'taxRatePct', 'sku', 'barcode', 'onlineVisible', 'active', 'itemId'])
+    .select([
+      'id',
+      'name',
+      'categoryId',
+      'priceMinor',
+      'taxRatePct',
+      'sku',
+      'barcode',
+      'onlineVisible',
+      'active',
+      'itemId',
+    ])
     .select([
       sql<string>`(select name from categories where id = category_id)`.as('category'),
       sql<boolean>`exists (select from recipe_lines where product_id = products.id offset 0)`.as('hasRecipe'),
@@ -43,8 +54,20 @@ const candidatesFor = ({ db, brand }: MemberContext, entries: ItemEntry[], { dry
     .where(({ or }) =>
       or([
         isAnyOf('id', keysIn(entries.map(({ id }) => id))),
-        isAnyOf('skuKey', keysIn(entries.map(({ sku }) => sku), fold)),
-        isAnyOf('nameKey', keysIn(entries.map(({ name }) => name), fold)),
+        isAnyOf(
+          'skuKey',
+          keysIn(
+            entries.map(({ sku }) => sku),
+            fold,
+          ),
+        ),
+        isAnyOf(
+          'nameKey',
+          keysIn(
+            entries.map(({ name }) => name),
+            fold,
+          ),
+        ),
       ]),
     )
     .orderBy('id')
@@ -94,7 +117,11 @@ function stepOf(context: MemberContext, entry: ItemEntry, before: Stored | undef
 }
 export type ProductStep = ReturnType<typeof stepOf>;
 
-export async function planProducts(context: MemberContext, entries: ItemEntry[], options: ImportOptions): Promise<Plan> {
+export async function planProducts(
+  context: MemberContext,
+  entries: ItemEntry[],
+  options: ImportOptions,
+): Promise<Plan> {
   const store = await storeOf(context);
   const stored = await candidatesFor(context, entries, options);
   const matches = matchRows(entries, stored, ways);

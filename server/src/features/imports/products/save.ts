@@ -12,7 +12,13 @@ import type { TrackedStep } from './tracking';
 
 function priceChangeOf({ id: recordId, before, after: { priceMinor } }: TrackedStep): Deed | [] {
   if (!before || before.priceMinor === priceMinor) return [];
-  return { kind: 'price_change', recordType: 'product', recordId, amountMinor: before.priceMinor, newAmountMinor: priceMinor };
+  return {
+    kind: 'price_change',
+    recordType: 'product',
+    recordId,
+    amountMinor: before.priceMinor,
+    newAmountMinor: priceMinor,
+  };
 }
 
 /** Answers with the ids of the items that had no level here, by name. */
@@ -24,14 +30,19 @@ async function saveStock(context: MemberContext, storeId: string, steps: Tracked
       return id && changedFields(step).includes('reorderLevel') ? { id, reorderLevel: step.after.reorderLevel } : [];
     }),
   );
-  const levels = steps.flatMap(({ item, after }) => (after.stockItem && !item?.levelId ? { ...after, name: after.stockItem } : []));
+  const levels = steps.flatMap(({ item, after }) =>
+    after.stockItem && !item?.levelId ? { ...after, name: after.stockItem } : [],
+  );
   return startLevels(context, storeId, levels);
 }
 
 export async function saveProducts(context: MemberContext, storeId: string, steps: TrackedStep[]): Promise<void> {
   const { db, brand } = context;
   await requireQuota(db, 'products', brand.id, steps.filter(({ before }) => !before).length);
-  const categoryIdOf = await findOrAddCategories(context, steps.map(({ after }) => after.category));
+  const categoryIdOf = await findOrAddCategories(
+    context,
+    steps.map(({ after }) => after.category),
+  );
   await inBatches(steps, async (batch) => {
     const itemIds = await saveStock(context, storeId, batch);
     const rows = batch.map(({ id, item, before, after: { category, stockItem = '', ...after } }) => ({

@@ -24,7 +24,12 @@ async function linkedItemIds({ db, brand }: MemberContext, items: StoredItem[]) 
     .selectFrom('products')
     .select('itemId')
     .where('brandId', '=', brand.id)
-    .where(isAnyOf('itemId', items.map(({ id }) => id)))
+    .where(
+      isAnyOf(
+        'itemId',
+        items.map(({ id }) => id),
+      ),
+    )
     .execute();
   return new Set(links.map(({ itemId }) => itemId));
 }
@@ -67,6 +72,11 @@ export async function planTracking(
       needRight(context, remarks, { right: 'stock.edit', field: 'onHand', storeId });
     // A new level is a change even where the file gives it no figure.
     const opening = !item?.levelId && { onHand: stock.onHand ?? 0 };
-    return { ...step, item, before: product && { ...product, ...before }, after: { ...step.after, ...after, ...opening } };
+    return {
+      ...step,
+      item,
+      before: product && { ...product, ...before },
+      after: { ...step.after, ...after, ...opening },
+    };
   });
 }

@@ -50,7 +50,9 @@ export async function readItemFile(bytes: Buffer, purpose: Purpose, reader: Item
   // A file names its stores in headings or, like our own export of stock, in a column.
   const storeColumn = purpose === 'stock' && storeColumns.length === 0 ? columns.store?.[0] : undefined;
   const storeOf = (line: Line) => (storeColumn ? storeOfLine(line, storeColumn) : '');
-  const fileStores = [...new Set([...storeColumns.map(({ store }) => store), ...table.lines.map(storeOf)])].filter(Boolean);
+  const fileStores = [...new Set([...storeColumns.map(({ store }) => store), ...table.lines.map(storeOf)])].filter(
+    Boolean,
+  );
   const fileStore = chooseStore(fileStores, reader.fileStore, reader.storeName) ?? null;
   for (const column of storeColumns.filter(({ store }) => store === fileStore))
     columns[column.field] = [column, ...(columns[column.field] ?? [])];

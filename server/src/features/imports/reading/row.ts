@@ -84,7 +84,8 @@ export class Row<Field extends string> {
   /** A SKU, barcode or phone number, which a spreadsheet may have rounded and a scanner may have framed. */
   code(field: Field, rule: z.ZodType<string> = fields.name): string | undefined {
     const cell = this.cell(field);
-    if (typeof cell === 'number' ? cell >= 1e15 : ROUNDED_CODE.test(cell)) return this.remarks.note(field, 'code_rounded');
+    if (typeof cell === 'number' ? cell >= 1e15 : ROUNDED_CODE.test(cell))
+      return this.remarks.note(field, 'code_rounded');
     const text = this.raw(field);
     if (!/\p{Cc}/u.test(text)) return this.text(field, rule);
     const printed = text.replace(/\p{Cc}/gu, '').trim();
@@ -108,7 +109,7 @@ export class Row<Field extends string> {
     if (typeof cell === 'string' && !EXPONENT.test(cell)) return unguardText(cell);
     const exact = Big(Number(String(cell).replace(',', '.')));
     if (!exact.round(decimals).eq(exact)) this.remarks.note(field, 'number_rounded', { decimals });
-    return writeTypedNumber(exact.round(decimals), '.');
+    return writeTypedNumber(exact.round(decimals), { written: '.' });
   }
 
   private number(field: Field, rule: z.ZodType<number>, decimals: number, read: (typed: string) => TypedNumber) {

@@ -75,7 +75,9 @@ export class Sheet<Field extends string> implements Reader {
     if (otherSheets.length > 0)
       this.remarks.note(null, 'other_sheets', { sheets: tidy(otherSheets.join(', ').slice(0, limits.noteLength)) });
     if (totalLine) new Remarks(totalLine.number, this, [], this.remarks.notes).note(null, 'total_row');
-    const used = new Set([Object.values<Column[] | undefined>(this.columns), alsoUsed].flat(2).map((column) => column?.index));
+    const used = new Set(
+      [Object.values<Column[] | undefined>(this.columns), alsoUsed].flat(2).map((column) => column?.index),
+    );
     const unusedColumns = columnsIn(header).flatMap(({ index, heading }) => (used.has(index) ? [] : heading));
     const { problems, notes } = this.remarks;
     return { entries, remarks: { problems, notes }, unusedColumns, fileStores: [], fileStore: null };

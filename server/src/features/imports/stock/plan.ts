@@ -32,7 +32,15 @@ async function withItemsOfSkus({ db, brand }: MemberContext, entries: ItemEntry[
     .distinct()
     .where('brandId', '=', brand.id)
     .where('itemId', 'is not', null)
-    .where(isAnyOf('skuKey', keysIn(entries.map(({ sku }) => sku), fold)))
+    .where(
+      isAnyOf(
+        'skuKey',
+        keysIn(
+          entries.map(({ sku }) => sku),
+          fold,
+        ),
+      ),
+    )
     .execute();
   const bySku = indexBy(({ skuKey }: Partial<(typeof links)[number]>) => skuKey)();
   links.forEach(bySku.add);
@@ -51,7 +59,8 @@ function stepOf({ remarks, stock = {}, ...entry }: ItemEntry, item: StoredItem |
   const name = (item && entry.id !== item.id ? item.name : entry.name) ?? item?.name ?? '';
   if (!name && remarks.isSound) remarks.problem('name', 'name_missing');
   if (item && unit !== item.unit) remarks.problem('unit', 'unit_differs', { unit: item.unit });
-  else if (item && costPer !== item.costPer) remarks.problem('costPer', 'cost_per_differs', { unit, costPer: item.costPer });
+  else if (item && costPer !== item.costPer)
+    remarks.problem('costPer', 'cost_per_differs', { unit, costPer: item.costPer });
   if (item?.archived) remarks.note('name', 'archived');
   const after = item?.archived ? { name: item.name } : { name, unit, onHand, reorderLevel, avgUnitCostMinor };
   return { remarks, name: after.name, item, costPer, before: item?.levelId ? item : undefined, after };
@@ -59,7 +68,9 @@ function stepOf({ remarks, stock = {}, ...entry }: ItemEntry, item: StoredItem |
 export type StockStep = ReturnType<typeof stepOf>;
 
 function checkRight(context: MemberContext, storeId: string, step: StockStep): void {
-  const edits = changedFields(step).filter((field) => field !== 'onHand' || !isCount(context, storeId, step.after.onHand ?? 0));
+  const edits = changedFields(step).filter(
+    (field) => field !== 'onHand' || !isCount(context, storeId, step.after.onHand ?? 0),
+  );
   if (edits.length > 0) needRight(context, step.remarks, { right: 'stock.edit', field: null, storeId });
 }
 
@@ -68,7 +79,9 @@ async function checkRenames({ db, language }: MemberContext, steps: StockStep[],
   const renamed = steps.filter(({ item, name }) => item && item.name !== name);
   if (renamed.length === 0) return;
   const { rows } = await sql<{ id: string }>`
-    select id from unnest(${renamed.map(({ item }) => item?.id)}::uuid[]) as id where app.is_held_elsewhere(id)`.execute(db);
+    select id from unnest(${renamed.map(({ item }) => item?.id)}::uuid[]) as id where app.is_held_elsewhere(id)`.execute(
+    db,
+  );
   const shared = new Set<string | undefined>(rows.map(({ id }) => id));
   const holders = new Map(items.map(({ id, name }) => [itemKey(name), id]));
   for (const { item, name } of steps) if (!item) holders.set(itemKey(name), 'new');
@@ -81,7 +94,10 @@ async function checkRenames({ db, language }: MemberContext, steps: StockStep[],
 
 export async function planStock(context: MemberContext, entries: ItemEntry[]): Promise<Plan> {
   const { id: storeId } = await storeOf(context);
-  const rows = await withItemsOfSkus(context, entries.filter(({ stock }) => stock));
+  const rows = await withItemsOfSkus(
+    context,
+    entries.filter(({ stock }) => stock),
+  );
   const items = await storedItems(context, storeId, {
     ids: rows.flatMap(({ id, itemId }) => [id, itemId]),
     names: rows.map(({ name }) => name),

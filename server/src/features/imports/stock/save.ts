@@ -14,8 +14,15 @@ import { isCount } from './is-count';
 import type { StockStep } from './plan';
 
 /** Adds levels that the store lacks, and any items that the brand lacks. Answers with each name's item id. */
-export async function startLevels(context: MemberContext, storeId: string, wanted: (StockFigures & { name: string })[]) {
-  const items = await findOrAddItems(context, wanted.map(({ name, unit = 'pcs', costPer }) => ({ name, unit, costPer })));
+export async function startLevels(
+  context: MemberContext,
+  storeId: string,
+  wanted: (StockFigures & { name: string })[],
+) {
+  const items = await findOrAddItems(
+    context,
+    wanted.map(({ name, unit = 'pcs', costPer }) => ({ name, unit, costPer })),
+  );
   const levels = wanted.flatMap(({ unit, onHand, reorderLevel, avgUnitCostMinor }, index) => {
     const item = items[index];
     return item && (unit ?? item.unit) === item.unit ? { itemId: item.id, onHand, reorderLevel, avgUnitCostMinor } : [];
@@ -37,7 +44,8 @@ async function renameItems({ db }: MemberContext, steps: StockStep[]): Promise<v
 }
 
 async function changeStored(context: MemberContext, storeId: string, steps: StockStep[]): Promise<void> {
-  const changing = (...fields: string[]) => steps.filter((step) => changedFields(step).some((field) => fields.includes(field)));
+  const changing = (...fields: string[]) =>
+    steps.filter((step) => changedFields(step).some((field) => fields.includes(field)));
   const levelOf = ({ item, after }: StockStep) => ({ ...after, id: item?.levelId ?? '' });
   await renameItems(context, changing('name'));
   await changeLevels(context, changing('reorderLevel', 'avgUnitCostMinor').map(levelOf));
@@ -53,7 +61,9 @@ async function changeStored(context: MemberContext, storeId: string, steps: Stoc
 
 export async function saveLevels(context: MemberContext, storeId: string, steps: StockStep[]): Promise<void> {
   // In the order in which a sale locks its levels.
-  const stored = steps.filter(({ before }) => before).sort((one, other) => ((one.item?.id ?? '') < (other.item?.id ?? '') ? -1 : 1));
+  const stored = steps
+    .filter(({ before }) => before)
+    .sort((one, other) => ((one.item?.id ?? '') < (other.item?.id ?? '') ? -1 : 1));
   await inBatches(stored, (batch) => changeStored(context, storeId, batch));
   const added = steps.flatMap(({ before, after, costPer }) => (before ? [] : { ...after, costPer }));
   await inBatches(added, async (batch) => void (await startLevels(context, storeId, batch)));

@@ -6,7 +6,11 @@ import { keysIn } from '../matching';
 type Keys = (string | null | undefined)[];
 
 /** The brand's items with these ids or names, each with its level in the store, if it has one. */
-export const storedItems = ({ db, brand }: MemberContext, storeId: string, { ids, names }: { ids: Keys; names: Keys }) =>
+export const storedItems = (
+  { db, brand }: MemberContext,
+  storeId: string,
+  { ids, names }: { ids: Keys; names: Keys },
+) =>
   db
     .selectFrom('items')
     .leftJoinLateral(
