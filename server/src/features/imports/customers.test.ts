@@ -74,7 +74,7 @@ test('someone with only a name is not added a second time', async () => {
 
 test('nothing of a customer is kept under an idempotency key', async () => {
   const { brandId } = await createShop(owner);
-  const file = fileOf([...regulars, 'Núñez,,ana@@example,,,,']);
+  const file = fileOf([...regulars, 'Núñez,,nunez@@example,,,,']);
   const send = (key, options) =>
     owner.call('importCustomers', { brandId, file, ...options }, { 'idempotency-key': key });
   await send('dry', { dryRun: true });
@@ -82,5 +82,5 @@ test('nothing of a customer is kept under an idempotency key', async () => {
   expect(await send('real', { skipProblems: true })).toEqual(first);
   const kept = JSON.stringify(await server.query('select reply from idempotency_keys'));
   expect(kept).toContain('"created":2');
-  expect(kept).not.toMatch(/Núñez|ana@|612/);
+  expect(kept).not.toMatch(/Núñez|nunez|612/);
 });
