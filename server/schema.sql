@@ -232,6 +232,7 @@ CREATE INDEX cash_entries_brand_id_at_seq_idx ON cash_entries USING btree (brand
 CREATE INDEX cash_entries_by_place ON cash_entries USING btree (store_id, place_at, place_seq);
 CREATE INDEX cash_entries_store_id_at_seq_idx ON cash_entries USING btree (store_id, at, seq);
 CREATE INDEX floats_by_place ON cash_entries USING btree (store_id, place_at, place_seq) WHERE kind = 'float'::text AND voided_at IS NULL;
+CREATE INDEX voided_cash_entries ON cash_entries USING btree (store_id, voided_at, seq) WHERE voided_at IS NOT NULL;
 CREATE CONSTRAINT TRIGGER count_entry AFTER INSERT OR UPDATE OF voided_at ON cash_entries DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION app.count_event();
 alter table cash_entries enable row level security;
 create policy scope on cash_entries as permissive for all
@@ -562,6 +563,11 @@ END) stored,
 );
 CREATE INDEX orders_brand_id_channel_created_at_number_id_idx ON orders USING btree (brand_id, channel, created_at, number, id);
 CREATE INDEX orders_brand_id_status_channel_created_at_number_id_idx ON orders USING btree (brand_id, status, channel, created_at, number, id);
+CREATE INDEX orders_by_date ON orders USING btree (store_id, (
+CASE
+    WHEN completed_at IS NULL THEN created_at
+    ELSE completed_at
+END), number);
 CREATE INDEX orders_by_reference ON orders USING gin (external_payment_ref gin_trgm_ops) WITH (gin_pending_list_limit='64') WHERE external_payment_ref IS NOT NULL;
 CREATE INDEX orders_customer_id_created_at_number_id_store_id_brand_id_s_idx ON orders USING btree (customer_id, created_at, number, id, store_id) INCLUDE (brand_id, sales_minor, sale_count) WHERE customer_id IS NOT NULL;
 CREATE INDEX orders_store_id_channel_created_at_number_id_idx ON orders USING btree (store_id, channel, created_at, number, id);
@@ -631,8 +637,10 @@ create table payments (
   constraint payments_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id),
   constraint payments_amount_minor_check CHECK (amount_minor > 0)
 );
+CREATE INDEX payments_by_date ON payments USING btree (store_id, at, seq);
 CREATE INDEX payments_method_id_idx ON payments USING btree (method_id);
 CREATE INDEX payments_order_id_idx ON payments USING btree (order_id);
+CREATE INDEX voided_payments ON payments USING btree (store_id, voided_at, seq) WHERE voided_at IS NOT NULL;
 CREATE CONSTRAINT TRIGGER count_payment AFTER INSERT OR UPDATE OF voided_at ON payments DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION app.count_event();
 alter table payments enable row level security;
 create policy scope on payments as permissive for all
@@ -1330,6 +1338,7 @@ CREATE OR REPLACE FUNCTION app.into_drawer(kind text, amount_minor bigint)
  LANGUAGE sql
  IMMUTABLE
 RETURN CASE WHEN (kind = ANY (ARRAY['pay_out'::text, 'refund_cash'::text])) THEN (- amount_minor) ELSE amount_minor END;
+grant execute on routine app.into_drawer(text,bigint) to backoffice_request;
 
 CREATE OR REPLACE FUNCTION app.is_archived_everywhere(item uuid)
  RETURNS boolean
@@ -1464,6 +1473,7 @@ CREATE OR REPLACE FUNCTION app.net_payment(kind payment_kind, amount_minor bigin
  LANGUAGE sql
  IMMUTABLE
 RETURN CASE kind WHEN 'payment'::payment_kind THEN amount_minor ELSE (- amount_minor) END;
+grant execute on routine app.net_payment(payment_kind,bigint) to backoffice_request;
 
 CREATE OR REPLACE FUNCTION app.no_key()
  RETURNS uuid

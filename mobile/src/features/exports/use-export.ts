@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/use-format';
 import { useScope } from '@/hooks/use-scope';
-import { useStores } from '@/hooks/use-stores';
+import { useStoresWithShut } from '@/hooks/use-stores';
 import { useWhenInView } from '@/hooks/use-when-in-view';
 import { call } from '@/services/api/client';
 import { shareCsv } from './share-csv';
@@ -27,7 +27,7 @@ export const isDated = (kind: ExportKind): boolean => kind in datedRoutes;
 /** What the person may export, each with the stores where they hold both its rights. */
 export function useExportable() {
   const { access } = useScope();
-  const { data: stores = [] } = useStores('data.export');
+  const { data: stores = [] } = useStoresWithShut('data.export');
   return (Object.keys(exportRights) as ExportKind[])
     .map((kind) => ({ kind, stores: stores.filter(({ id }) => access.can(exportRights[kind], id)) }))
     .filter((exportable) => exportable.stores.length > 0);
@@ -36,13 +36,13 @@ export function useExportable() {
 export function useExport() {
   const { t } = useTranslation('members');
   const { brandId } = useScope();
-  const { today, decimalMark } = useFormat();
+  const { today, decimalMarks } = useFormat();
   const whenInView = useWhenInView();
   return useMutation({
     networkMode: 'always',
     async mutationFn({ kind, storeId, range }: { kind: ExportKind; storeId: string | null; range: DayRange }) {
       const query = { ...(storeId ? { storeId } : { brandId }), ...(isDated(kind) && range) };
-      const bytes: unknown = await call(exportRoutes[kind], { ...query, decimalComma: decimalMark === ',' });
+      const bytes: unknown = await call(exportRoutes[kind], { ...query, decimalComma: decimalMarks.written === ',' });
       const days = new Set(isDated(kind) ? [range.from, range.to] : [today()]);
       // Nothing is left on the device of someone who has signed out meanwhile.
       if (await whenInView())

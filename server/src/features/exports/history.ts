@@ -28,18 +28,18 @@ export const sales: Source<SalesRow> = {
 };
 
 type OrderRow = Timed &
-  Cells<'number' | 'time' | 'placedAt' | 'status' | 'channel' | 'employee' | 'customer' | 'name' | 'addons'> &
+  Cells<'number' | 'placedAt' | 'completedAt' | 'status' | 'channel' | 'employee' | 'customer' | 'name' | 'addons'> &
   Cells<
     'qty' | 'unitPriceMinor' | 'discountMinor' | 'netMinor' | 'taxRatePct' | 'taxMinor' | 'totalMinor' | 'refundedQty'
   >;
 
 export const orders: Source<OrderRow> = {
   columns: [
-    column('time', 'plain', 'Date', 'Fecha'),
     column('number', 'plain', 'Order', 'Pedido'),
+    column('placedAt', 'plain', 'Placed', 'Creado'),
+    column('completedAt', 'plain', 'Completed', 'Completado'),
     column('status', 'text', 'Status', 'Estado'),
     column('channel', 'plain', 'Channel', 'Canal'),
-    column('placedAt', 'plain', 'Placed', 'Creado'),
     column('employee', 'text', 'Employee', 'Empleado'),
     { ...column('customer', 'text', 'Customer', 'Cliente'), right: 'customers.read' },
     column('name', 'text', 'Product', 'Producto'),
@@ -58,7 +58,7 @@ export const orders: Source<OrderRow> = {
       select *, case when completed_at is null then created_at else completed_at end as moment, number as tie from orders`;
     const { rows } = await sql<OrderRow>`
       with page as materialized (
-        select id, moment, tie, number, status, channel, ${localTime(context, 'moment')} as time,
+        select id, moment, tie, number, status, channel, ${localTime(context, 'completedAt')} as completed_at,
           ${localTime(context, 'createdAt')} as placed_at, ${nameOfMember('employeeId')} as employee,
           (select name from customers where id = customer_id) as customer
         from ${pageInTime(context, request, dated)} as sale

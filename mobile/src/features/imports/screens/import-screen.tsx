@@ -59,9 +59,9 @@ export function ImportScreen() {
   const { name } = useRoute();
   const { storeId } = useScope();
   const { data: stores = [] } = useStores();
-  const openStores = storeId ? [] : stores.filter(({ archived }) => !archived);
+  const offered = storeId ? [] : stores;
   const firstKind = useImportKinds().find((kind) => importScreens[kind].importer === name) ?? 'products';
-  const state = useImport(firstKind, storeId ?? openStores[0]?.id);
+  const state = useImport(firstKind, storeId ?? offered[0]?.id);
   const { kind } = state.choices;
 
   const pick = () =>
@@ -95,7 +95,7 @@ export function ImportScreen() {
         <>
           <FileSection
             state={state}
-            stores={openStores.map((store) => ({ value: store.id, label: store.name }))}
+            stores={offered.map((store) => ({ value: store.id, label: store.name }))}
             onPick={pick}
           />
           <Check state={state} />
