@@ -11,6 +11,9 @@ export interface Lot {
 
 const toMinor = (amount: Big) => amount.round(0, Big.roundHalfUp).toNumber();
 
+export const quantityOfLots = (lots: readonly { qty: number }[]): Big =>
+  lots.reduce((sum, lot) => sum.plus(lot.qty), Big(0));
+
 /** The exact sum, rounded once. */
 export const costOfLots = (lots: readonly Lot[]): number =>
   toMinor(lots.reduce((sum, lot) => sum.plus(Big(lot.qty).times(lot.unitCostMinor).div(lot.costPer)), Big(0)));
@@ -22,12 +25,16 @@ export function checkPurchaseCost(totalMinor: number): void {
   if (totalMinor > limits.amountMinor) throw new Refusal('amount_too_large', { field: 'lines' });
 }
 
-/** The weighted average once these lots of one item arrive. Negative stock weighs nothing. */
+/** The weighted average once these lots of one item arrive. Stock that is negative, or of unknown cost, weighs nothing. */
 export function averageCostAfter(
-  level: { onHand: number; avgUnitCostMinor: number },
+  { onHand, avgUnitCostMinor }: { onHand: number; avgUnitCostMinor: number },
   arrivals: readonly Omit<Lot, 'costPer'>[],
 ): number {
-  const lots = [{ qty: Math.max(level.onHand, 0), unitCostMinor: level.avgUnitCostMinor }, ...arrivals];
+  if (arrivals.length === 0) return avgUnitCostMinor;
+  const lots = [
+    { qty: avgUnitCostMinor === 0 ? 0 : Math.max(onHand, 0), unitCostMinor: avgUnitCostMinor },
+    ...arrivals,
+  ];
   const cost = lots.reduce((sum, lot) => sum.plus(Big(lot.qty).times(lot.unitCostMinor)), Big(0));
-  return toMinor(cost.div(lots.reduce((sum, lot) => sum.plus(lot.qty), Big(0))));
+  return toMinor(cost.div(quantityOfLots(lots)));
 }

@@ -6,6 +6,22 @@ export const purchasingErrors = {
     en: 'A supplier with purchase orders cannot be deleted',
     es: 'No se puede eliminar un proveedor que tiene órdenes de compra',
   },
+  supplier_archived: {
+    status: 409,
+    en: 'This supplier is archived. Restore it, or choose another',
+    es: 'Este proveedor está archivado. Restáuralo o elige otro',
+  },
+  purchase_unfinished: {
+    status: 409,
+    en: 'First receive, close or cancel these purchase orders: {{orders}}',
+    es: 'Primero recibe, cierra o cancela estas órdenes de compra: {{orders}}',
+  },
+  purchase_unfinished_elsewhere: {
+    status: 409,
+    en: 'This supplier has an unfinished purchase order that you cannot open. Ask an owner',
+    es: 'Este proveedor tiene una orden de compra sin terminar que no puedes abrir. Consulta a un propietario',
+  },
+  already_voided: { status: 409, en: 'This has already been voided', es: 'Esto ya se anuló' },
   purchase_not_draft: {
     status: 409,
     en: 'This purchase order is no longer a draft',

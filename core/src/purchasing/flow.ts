@@ -4,6 +4,7 @@ import type { PurchaseOrderStatus } from './contract';
 export type PurchaseAction = 'edit' | 'send' | 'receive' | 'close' | 'cancel';
 
 export const openPurchaseStatuses: PurchaseOrderStatus[] = ['sent', 'received_partial'];
+export const unfinishedPurchaseStatuses: PurchaseOrderStatus[] = ['draft', ...openPurchaseStatuses];
 
 const actions: Record<PurchaseAction, { from: PurchaseOrderStatus[]; otherwise: ErrorCode }> = {
   edit: { from: ['draft'], otherwise: 'purchase_not_draft' },

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { protectedField } from '../access/protected-fields';
 import { resource } from '../contract/crud';
-import { amount, flag, id, name, note, quantity, searchText, signedQuantity } from '../contract/fields';
+import {
+  amount,
+  flag,
+  id,
+  instant,
+  name,
+  note,
+  positiveQuantity,
+  quantity,
+  searchText,
+  signedQuantity,
+} from '../contract/fields';
+import { limits } from '../contract/limits';
 import { brandList, pageOf, paging, storeList } from '../contract/lists';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
@@ -23,6 +35,7 @@ const stockItem = z.object({
   onHand: z.number(),
   reorderLevel: z.number(),
   low: z.boolean(),
+  archived: z.boolean(),
   avgUnitCostMinor: protectedField('costs.read', z.number()),
   costPer: protectedField('costs.read', z.number()),
 });
@@ -34,6 +47,17 @@ const stockItemFields = z.strictObject({
   avgUnitCostMinor: amount.optional(),
   costPer: z.literal([1, 1000]).optional(),
 });
+
+const stockFilters = { q: searchText, low: flag.optional(), archived: flag.default(false) };
+
+/** An item over the caller's open stores. */
+const stockTotal = item.omit({ costPer: true }).extend({
+  onHand: z.number(),
+  storeCount: z.number(),
+  lowCount: z.number(),
+  negativeCount: z.number(),
+});
+export type StockTotal = z.output<typeof stockTotal>;
 
 const movement = z.object({
   id: z.string(),
@@ -56,6 +80,55 @@ const adjustment = z.discriminatedUnion('reason', [
     note: note.optional(),
   }),
 ]);
+
+export const MOST_COUNTS_AT_ONCE = 5000;
+
+const countLine = z.strictObject({
+  stockItemId: id,
+  counted: quantity,
+  /** When the shelf was looked at, by the server's clock, if not now. */
+  countedAt: instant.optional(),
+});
+export type CountLine = z.output<typeof countLine>;
+const countSheet = z.strictObject({
+  storeId: id,
+  lines: z
+    .array(countLine)
+    .min(1)
+    .max(MOST_COUNTS_AT_ONCE)
+    .refine(
+      (lines) => new Set(lines.map(({ stockItemId }) => stockItemId)).size === lines.length,
+      problem({ en: 'Name each item once', es: 'Indica cada artículo una sola vez' }),
+    ),
+  note: note.optional(),
+  dryRun: z.boolean().optional(),
+});
+const comparedCount = z.object({
+  stockItemId: z.string(),
+  name: z.string(),
+  unit: z.enum(units),
+  counted: z.number(),
+  countedAt: z.string(),
+  /** What the ledger held when the shelf was looked at. */
+  onRecord: z.number(),
+  difference: z.number(),
+  /** The level has a later count, which stands. */
+  superseded: z.boolean(),
+});
+export type ComparedCount = z.output<typeof comparedCount>;
+
+const transferLine = z.strictObject({ itemId: id, qty: positiveQuantity });
+const transfer = z
+  .strictObject({
+    fromStoreId: id,
+    toStoreId: id,
+    lines: z.array(transferLine).min(1).max(limits.orderLines),
+    note: note.optional(),
+  })
+  .refine(
+    ({ fromStoreId, toStoreId }) => fromStoreId !== toStoreId,
+    problem({ en: 'Choose another store', es: 'Elige otra tienda' }, 'toStoreId'),
+  );
 
 export const adjustmentRights = { count: 'stock.count', waste: 'stock.waste', correction: 'stock.edit' } as const;
 
@@ -84,10 +157,18 @@ export const stockRoutes = {
     }),
     output: pageOf(item),
   }),
-  listStockItems: stockItems.list(storeList({ q: searchText, low: flag.optional() })),
+  listStockItems: stockItems.list(storeList({ ...stockFilters, itemId: id.optional() })),
+  listStockTotals: route({
+    summary: 'List each item with its total over the caller’s open stores',
+    method: 'GET',
+    path: '/stock-totals',
+    access: 'stock.read',
+    input: brandList(stockFilters),
+    output: pageOf(stockTotal),
+  }),
   getStockItem: stockItems.get,
   createStockItem: stockItems.create(stockItemFields.extend({ storeId: id, onHand: signedQuantity.optional() })),
-  updateStockItem: stockItems.update(stockItemFields.partial()),
+  updateStockItem: stockItems.update(stockItemFields.extend({ archived: z.boolean() }).partial()),
   listMovements: route({
     summary: 'List a stock item’s movements, newest first',
     method: 'GET',
@@ -102,6 +183,39 @@ export const stockRoutes = {
     input: adjustment,
     furtherRights: ({ reason }: z.output<typeof adjustment>) => [adjustmentRights[reason]],
     output: movement,
+    creates: true,
+  }),
+  getCountClock: route({
+    summary: 'Read the server’s time, by which to date the rows of a count',
+    method: 'GET',
+    path: '/stock-counts/clock',
+    access: 'stock.count',
+    input: z.strictObject({ storeId: id }),
+    output: z.object({ now: z.string() }),
+  }),
+  countStock: route({
+    summary: 'Count many of a store’s items, or with dryRun only see the differences',
+    method: 'POST',
+    path: '/stock-counts',
+    access: 'stock.count',
+    input: countSheet,
+    output: z.object({ lines: z.array(comparedCount) }),
+  }),
+  transferStock: route({
+    summary: 'Move stock to another store, with its cost. It needs the right in both stores',
+    method: 'POST',
+    path: '/stock-transfers',
+    access: 'stock.edit',
+    scopedBy: { field: 'fromStoreId', record: 'stores' },
+    input: transfer,
+    output: z.object({
+      /** The `refId` of its movements. */
+      refId: z.string(),
+      fromStoreId: z.string(),
+      toStoreId: z.string(),
+      at: z.string(),
+      lines: z.array(z.object({ itemId: z.string(), qty: z.number() })),
+    }),
     creates: true,
   }),
 };

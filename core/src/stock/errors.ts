@@ -28,7 +28,22 @@ export const stockErrors = {
   },
   item_in_use: {
     status: 409,
-    en: 'This cannot change once the item is in a movement, a recipe or a purchase order',
-    es: 'Esto no puede cambiar si el artículo ya está en un movimiento, una receta o una orden de compra',
+    en: 'This cannot change once the item is in a product, a purchase order or any movement but a count',
+    es: 'Esto no puede cambiar si el artículo ya está en un producto, una orden de compra o un movimiento que no sea un conteo',
+  },
+  item_archived: {
+    status: 409,
+    en: '{{name}} is archived in this store. Restore it from Inventory',
+    es: '{{name}} está archivado en esta tienda. Restáuralo desde Inventario',
+  },
+  item_on_sale: {
+    status: 409,
+    en: 'This item is used by what is still on sale: {{products}}',
+    es: 'Este artículo se usa en lo que sigue a la venta: {{products}}',
+  },
+  item_not_stocked: {
+    status: 409,
+    en: 'The sending store does not keep this item',
+    es: 'La tienda de origen no tiene este artículo',
   },
 } satisfies ErrorTable;

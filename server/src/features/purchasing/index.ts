@@ -1,5 +1,11 @@
 import { purchaseOrderHandlers } from './purchase-orders';
 import { receivingHandlers } from './receiving';
+import { reorderHandlers } from './reorder';
 import { supplierHandlers } from './suppliers';
 
-export const purchasingHandlers = [...supplierHandlers, ...purchaseOrderHandlers, ...receivingHandlers];
+export const purchasingHandlers = [
+  ...supplierHandlers,
+  ...purchaseOrderHandlers,
+  ...receivingHandlers,
+  ...reorderHandlers,
+];

@@ -9,16 +9,40 @@ import {
   type PurchaseOrderStatus,
 } from '@backoffice/core';
 import { sql } from 'kysely';
-import { refuseOn } from '../../db/errors';
-import { inStores } from '../../db/filters';
+import { inStores, isAnyOf } from '../../db/filters';
 import { fetchPage } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { checkIds, idsIn } from '../../http/guard';
 import { handle } from '../../http/handlers';
-import { lockPurchaseOrder, purchaseHeaders, readLines, readPurchaseOrder, setStatus, withLines } from './rows';
-import { SUPPLIER_KEY } from './suppliers';
+import { lockPurchaseOrder, purchaseHeaders, readPurchaseOrder, setStatus, withLinesAndReceipts } from './rows';
+import { holdSupplier } from './suppliers';
 
-const refuseUnknownSupplier = refuseOn(SUPPLIER_KEY, () => new Refusal('not_found', { field: 'supplierId' }));
+/** Each store counts its own. Writers take turns until they commit, so that no number is skipped or given twice. */
+async function nextNumber({ db }: MemberContext, storeId: string): Promise<number> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`${storeId} purchase_orders`}, 0))`.execute(db);
+  const last = await db
+    .selectFrom('purchaseOrders')
+    .select('number')
+    .where('storeId', '=', storeId)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return (last?.number ?? 0) + 1;
+}
+
+/** Call it once the lines are written: from then on, archiving one of their items waits for them. */
+async function refuseArchivedItems({ db }: MemberContext, stockItemIds: string[]): Promise<void> {
+  const level = await db
+    .selectFrom('stockItems')
+    .innerJoin('items', 'items.id', 'stockItems.itemId')
+    .select(['stockItems.id', 'name'])
+    .where(isAnyOf('stockItems.id', stockItemIds))
+    .where('archived', '=', true)
+    .executeTakeFirst();
+  if (!level) return;
+  const field = `lines.${stockItemIds.indexOf(level.id)}.stockItemId`;
+  throw new Refusal('item_archived', { field, details: { name: level.name } });
+}
 
 async function addLines(
   context: MemberContext,
@@ -26,14 +50,16 @@ async function addLines(
   lines: Pick<PurchaseLine, 'stockItemId' | 'qtyOrdered' | 'unitCostMinor'>[],
 ): Promise<PurchaseOrder> {
   await checkIds(context, 'stock_items', idsIn('lines', lines, 'stockItemId'), storeId);
+  const stockItemIds = lines.map((line) => line.stockItemId);
   await sql`
     insert into purchase_lines (brand_id, store_id, purchase_order_id, stock_item_id, qty_ordered, unit_cost_minor, position)
     select ${context.brand.id}::uuid, ${storeId}::uuid, ${id}::uuid, line.*
     from unnest(
-      ${lines.map((line) => line.stockItemId)}::uuid[],
+      ${stockItemIds}::uuid[],
       ${lines.map((line) => line.qtyOrdered)}::numeric[],
       ${lines.map((line) => line.unitCostMinor)}::bigint[]
     ) with ordinality as line`.execute(context.db);
+  await refuseArchivedItems(context, stockItemIds);
   const order = await readPurchaseOrder(context, id);
   checkPurchaseCost(order.totalMinor);
   return order;
@@ -56,22 +82,20 @@ export const purchaseOrderHandlers = [
       by: { seq: 'bigint' },
       descending: true,
     });
-    const linesByOrder = new Map<string, PurchaseLine[]>(items.map(({ id }) => [id, []]));
-    for (const line of await readLines(context, [...linesByOrder.keys()]))
-      linesByOrder.get(line.purchaseOrderId)?.push(line);
-    return { items: items.map((header) => withLines(header, linesByOrder.get(header.id) ?? [])), nextCursor };
+    return { items: await withLinesAndReceipts(context, items), nextCursor };
   }),
 
   handle(routes.getPurchaseOrder, (context, { id }) => readPurchaseOrder(context, id)),
 
   handle(routes.createPurchaseOrder, {
     async run(context, { lines, ...header }) {
+      await holdSupplier(context, header.supplierId);
+      const number = await nextNumber(context, header.storeId);
       const order = await context.db
         .insertInto('purchaseOrders')
-        .values({ ...header, brandId: context.brand.id, status: 'draft', createdAt: context.now })
+        .values({ ...header, number, brandId: context.brand.id, status: 'draft', createdAt: context.now })
         .returning(['id', 'storeId'])
-        .executeTakeFirstOrThrow()
-        .catch(refuseUnknownSupplier);
+        .executeTakeFirstOrThrow();
       return addLines(context, order, lines);
     },
     replay: readPurchaseOrder,
@@ -79,17 +103,14 @@ export const purchaseOrderHandlers = [
 
   handle(routes.updatePurchaseOrder, async (context, { id, supplierId, lines }) => {
     const { db } = context;
-    const storeId = await lockPurchaseOrder(context, id, 'edit');
-    if (supplierId)
-      await db
-        .updateTable('purchaseOrders')
-        .set({ supplierId })
-        .where('id', '=', id)
-        .execute()
-        .catch(refuseUnknownSupplier);
+    const order = await lockPurchaseOrder(context, id, 'edit');
+    if (supplierId) {
+      await holdSupplier(context, supplierId);
+      await db.updateTable('purchaseOrders').set({ supplierId }).where('id', '=', id).execute();
+    }
     if (!lines) return readPurchaseOrder(context, id);
     await db.deleteFrom('purchaseLines').where('purchaseOrderId', '=', id).execute();
-    return addLines(context, { id, storeId }, lines);
+    return addLines(context, order, lines);
   }),
 
   handle(routes.sendPurchaseOrder, step('send', 'sent')),

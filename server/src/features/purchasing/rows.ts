@@ -1,23 +1,24 @@
 import {
   checkPurchaseAllows,
   costOfPurchase,
+  costOfReceipt,
+  costOfReceived,
   type PurchaseAction,
-  type PurchaseLine,
   type PurchaseOrder,
   type PurchaseOrderStatus,
+  type ReceivedLine,
 } from '@backoffice/core';
 import { isAnyOf } from '../../db/filters';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 
-type Header = Omit<PurchaseOrder, 'lines' | 'totalMinor'>;
+type Header = Omit<PurchaseOrder, 'lines' | 'totalMinor' | 'receipts' | 'receivedTotalMinor'>;
 
 export const purchaseHeaders = ({ db }: MemberContext) =>
   db
     .selectFrom('purchaseOrders')
     .innerJoin('suppliers', 'suppliers.id', 'purchaseOrders.supplierId')
-    .select(['purchaseOrders.id', 'storeId', 'supplierId', 'suppliers.name as supplierName', 'status', 'createdAt'])
-    .$narrowType<{ status: PurchaseOrderStatus }>();
+    .select(['purchaseOrders.id', 'number', 'storeId', 'supplierId', 'name as supplierName', 'status', 'createdAt']);
 
 /** The lines of these purchase orders, in the order in which they were entered. */
 export const readLines = ({ db }: MemberContext, purchaseOrderIds: string[]) =>
@@ -31,28 +32,52 @@ export const readLines = ({ db }: MemberContext, purchaseOrderIds: string[]) =>
     .orderBy('position')
     .execute();
 
-export const withLines = (header: Header, lines: PurchaseLine[]): PurchaseOrder => ({
-  ...header,
-  lines,
-  totalMinor: costOfPurchase(lines),
-});
+const readReceipts = ({ db }: MemberContext, purchaseOrderIds: string[]) =>
+  db
+    .selectFrom('purchaseReceipts')
+    .select(['id', 'purchaseOrderId', 'at', 'lines', 'replacesId', 'voidedAt', 'voidReason'])
+    .select(({ selectFrom }) => [
+      selectFrom('memberships').select('name').whereRef('memberships.id', '=', 'memberId').as('userName'),
+      selectFrom('memberships').select('name').whereRef('memberships.id', '=', 'voidedBy').as('voiderName'),
+    ])
+    .$narrowType<{ lines: ReceivedLine[] }>()
+    .where(isAnyOf('purchaseOrderId', purchaseOrderIds))
+    .orderBy('seq')
+    .execute();
 
-export async function readPurchaseOrder(context: MemberContext, id: string): Promise<PurchaseOrder> {
-  const header = await purchaseHeaders(context).where('purchaseOrders.id', '=', id).executeTakeFirstOrThrow(notFound);
-  return withLines(header, await readLines(context, [id]));
+export async function withLinesAndReceipts(context: MemberContext, headers: Header[]): Promise<PurchaseOrder[]> {
+  const ids = headers.map(({ id }) => id);
+  const [allLines, allReceipts] = [await readLines(context, ids), await readReceipts(context, ids)];
+  return headers.map((header) => {
+    const isOwn = ({ purchaseOrderId }: { purchaseOrderId: string }) => purchaseOrderId === header.id;
+    const lines = allLines.filter(isOwn);
+    const receipts = allReceipts.filter(isOwn).map(({ voidedAt, voiderName, voidReason, ...receipt }) => ({
+      ...receipt,
+      totalMinor: costOfReceipt(lines, receipt.lines),
+      voided: voidedAt && voidReason ? { at: voidedAt, userName: voiderName, reason: voidReason } : null,
+    }));
+    const [totalMinor, receivedTotalMinor] = [costOfPurchase(lines), costOfReceived(lines, receipts)];
+    return { ...header, lines, receipts, totalMinor, receivedTotalMinor };
+  });
 }
 
-/** Waits for other changes to the purchase order, checks that its status allows this one, and answers with its store. */
-export async function lockPurchaseOrder({ db }: MemberContext, id: string, action: PurchaseAction): Promise<string> {
-  const { status, storeId } = await db
+export async function readPurchaseOrder(context: MemberContext, id: string): Promise<PurchaseOrder> {
+  const headers = await purchaseHeaders(context).where('purchaseOrders.id', '=', id).execute();
+  const [order] = await withLinesAndReceipts(context, headers);
+  if (!order) throw notFound();
+  return order;
+}
+
+/** Waits for other changes to the purchase order, and checks that its status allows this action. */
+export async function lockPurchaseOrder({ db }: MemberContext, id: string, action?: PurchaseAction) {
+  const order = await db
     .selectFrom('purchaseOrders')
-    .select(['status', 'storeId'])
-    .$narrowType<{ status: PurchaseOrderStatus }>()
+    .select(['id', 'status', 'storeId'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
-  checkPurchaseAllows(status, action);
-  return storeId;
+  if (action) checkPurchaseAllows(order.status, action);
+  return order;
 }
 
 export async function setStatus(

@@ -22,6 +22,11 @@ export const cases = {
     const { id, lines } = await fresh.sentPurchase(place);
     return { id, lines: [{ lineId: lines[0].id, qty: 1 }] };
   }),
+  voidPurchaseReceipt: inStore('purchasing.manage', async (place) => {
+    const { receipts, lines } = await fresh.receivedPurchase(place);
+    return { id: receipts[0].id, reason: 'Two came', lines: [{ lineId: lines[0].id, qty: 2 }] };
+  }),
+  listReorderLines: inStore('purchasing.manage', store),
   closePurchaseOrder: inStore('purchasing.manage', aNew('receivedPurchase')),
   cancelPurchaseOrder: inStore('purchasing.manage', aNew('draft')),
 };
