@@ -93,7 +93,10 @@ describe('editing an item', () => {
     await owner.call('createProduct', { brandId, categoryId, name: 'Latte', priceMinor: 1, taxRatePct: 0, ...fields });
   };
   const uses = {
-    'a movement in another store': ({ name }) => stock({ storeId: storeB.id, name, onHand: 1 }),
+    'waste in another store': async ({ name }) => {
+      const { id } = await stock({ storeId: storeB.id, name });
+      await owner.call('createMovement', { id, reason: 'waste', delta: -1 });
+    },
     'a recipe': ({ itemId }) => sellAs({ recipe: [{ itemId, qty: 1 }] }),
     'a stocked product': ({ itemId }) => sellAs({ itemId }),
     'an add-on': ({ itemId }) => {
