@@ -21,7 +21,6 @@ export const purchasingErrors = {
     en: 'This supplier has an unfinished purchase order that you cannot open. Ask an owner',
     es: 'Este proveedor tiene una orden de compra sin terminar que no puedes abrir. Consulta a un propietario',
   },
-  already_voided: { status: 409, en: 'This has already been voided', es: 'Esto ya se anuló' },
   purchase_not_draft: {
     status: 409,
     en: 'This purchase order is no longer a draft',

@@ -14,6 +14,7 @@ import type { MemberContext } from '../../http/context';
 import { checkIds, idsIn } from '../../http/guard';
 import { handle } from '../../http/handlers';
 import { recordActivity } from '../activity/record';
+import { voidMark } from '../payments/authorship';
 import { replaceArrival, takeIntoStock } from '../stock/arrivals';
 import { lockLevels } from '../stock/ledger';
 import { lockPurchaseOrder, readLines, readPurchaseOrder, setStatus } from './rows';
@@ -39,10 +40,10 @@ async function savePlan(
   return setStatus(context, purchaseOrderId, status);
 }
 
-async function markVoided({ db, memberId, now }: MemberContext, id: string, reason: string) {
-  const receipt = await db
+async function markVoided(context: MemberContext, id: string, reason: string) {
+  const receipt = await context.db
     .updateTable('purchaseReceipts')
-    .set({ voidedAt: now, voidedBy: memberId, voidReason: reason })
+    .set(voidMark(context, reason))
     .where('id', '=', id)
     .where('voidedAt', 'is', null)
     .returning(['purchaseOrderId', 'lines', 'at'])

@@ -11,6 +11,7 @@ import {
 import { isAnyOf } from '../../db/filters';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
+import { memberNameOf, voidOfRow } from '../payments/authorship';
 
 type Header = Omit<PurchaseOrder, 'lines' | 'totalMinor' | 'receipts' | 'receivedTotalMinor'>;
 
@@ -35,11 +36,8 @@ export const readLines = ({ db }: MemberContext, purchaseOrderIds: string[]) =>
 const readReceipts = ({ db }: MemberContext, purchaseOrderIds: string[]) =>
   db
     .selectFrom('purchaseReceipts')
-    .select(['id', 'purchaseOrderId', 'at', 'lines', 'replacesId', 'voidedAt', 'voidReason'])
-    .select(({ selectFrom }) => [
-      selectFrom('memberships').select('name').whereRef('memberships.id', '=', 'memberId').as('userName'),
-      selectFrom('memberships').select('name').whereRef('memberships.id', '=', 'voidedBy').as('voiderName'),
-    ])
+    .select(['id', 'purchaseOrderId', 'at', 'lines', 'replacesId'])
+    .select([memberNameOf('memberId').as('userName'), voidOfRow.as('voided')])
     .$narrowType<{ lines: ReceivedLine[] }>()
     .where(isAnyOf('purchaseOrderId', purchaseOrderIds))
     .orderBy('seq')
@@ -51,11 +49,9 @@ export async function withLinesAndReceipts(context: MemberContext, headers: Head
   return headers.map((header) => {
     const isOwn = ({ purchaseOrderId }: { purchaseOrderId: string }) => purchaseOrderId === header.id;
     const lines = allLines.filter(isOwn);
-    const receipts = allReceipts.filter(isOwn).map(({ voidedAt, voiderName, voidReason, ...receipt }) => ({
-      ...receipt,
-      totalMinor: costOfReceipt(lines, receipt.lines),
-      voided: voidedAt && voidReason ? { at: voidedAt, userName: voiderName, reason: voidReason } : null,
-    }));
+    const receipts = allReceipts
+      .filter(isOwn)
+      .map((receipt) => ({ ...receipt, totalMinor: costOfReceipt(lines, receipt.lines) }));
     const [totalMinor, receivedTotalMinor] = [costOfPurchase(lines), costOfReceived(lines, receipts)];
     return { ...header, lines, receipts, totalMinor, receivedTotalMinor };
   });

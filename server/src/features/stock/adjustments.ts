@@ -1,5 +1,5 @@
 import { costOfLots } from '@backoffice/core';
-import { inOneTrip } from '../../db/query-builder';
+import { inOneTrip } from '../../db/one-trip';
 import type { BrandContext } from '../../http/context';
 import { recordActivity, type Deed } from '../activity/record';
 import { writeMovements, type LockedLevel, type Movement } from './ledger';
@@ -19,9 +19,11 @@ function deedOf({ level, reason, delta: qty, note }: Adjustment): Deed {
 /** Writes counts, waste and corrections to the ledger, and those that change a level to the activity list. */
 export const adjustLevels = (context: BrandContext, adjustments: readonly Adjustment[]): Promise<void> =>
   inOneTrip(
-    recordActivity(context, adjustments.filter(({ delta }) => delta !== 0).map(deedOf)),
-    writeMovements(
-      context,
-      adjustments.map(({ level, ...movement }) => ({ ...movement, stockItemId: level.id })),
-    ),
+    context,
+    (context) => recordActivity(context, adjustments.filter(({ delta }) => delta !== 0).map(deedOf)),
+    (context) =>
+      writeMovements(
+        context,
+        adjustments.map(({ level, ...movement }) => ({ ...movement, stockItemId: level.id })),
+      ),
   );
