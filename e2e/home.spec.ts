@@ -8,13 +8,13 @@ test('an owner’s empty Home lists the first steps, each until it is done', asy
   const owner = await signUp({ origin: baseURL });
   const { id: brandId } = await owner.call('createBrand', { name: 'Corner Café', currency: 'USD', timezone: 'UTC' });
   const store = await owner.call('createStore', { brandId, name: 'Airport', onlineOrdering: false });
-  const steps = rows(page, /^(Add or import products|Invite someone|Open the online menu)$/);
-  await enterStore(page, owner);
-  await expect(steps).toHaveCount(3);
+  const steps = rows(page, /^(Add products|Import products|Invite someone|Open the online menu)$/);
+  await enterStore(page, owner, 'Airport');
+  await expect(steps).toHaveCount(4);
   await expect(rows(page, 'Sales today: $0.00')).toBeVisible();
   await expectAccessible(page);
 
-  await tap(page, 'Add or import products');
+  await tap(page, 'Add products');
   await see(page, 'No products yet');
   await createProduct({ owner, brandId });
   await page.reload();

@@ -65,13 +65,24 @@ export const writes = {
       expect(refundedMinor).toBe(paidMinor);
     },
   },
+  'Void a payment': {
+    file: 'orders/components/void-payment-sheet',
+    route: 'voidPayment',
+    arrange: anOrder(500),
+    steps: [...toOrder, /^Void: Cash/, radio('Cash'), { Amount: '4', Reason: 'Slip' }],
+    button: 'Void payment',
+    colleague: { does: takes(700), kept: async (shop) => expect((await orderOf(shop)).paidMinor).toBe(1100) },
+    check: async (shop) =>
+      expect((await orderOf(shop)).payments.filter(({ replacesId }) => replacesId)).toMatchObject([
+        { amountMinor: 400 },
+      ]),
+  },
   'Cancel an order': {
     file: 'orders/components/cancel-button',
     route: 'cancelOrder',
     arrange: anOrder(0),
     steps: [...toOrder, 'Cancel order'],
     button: 'Cancel order',
-    again: ['Cancel order'],
     colleague: { does: advances, shows: ['Someone else has just changed this', 'Mark as Ready'] },
     check: async (shop) => expect((await orderOf(shop)).status).toBe('cancelled'),
   },

@@ -1,6 +1,6 @@
 import { activityKinds } from '@backoffice/core';
 import { expect, test } from 'vitest';
-import { createBusiness, refused, signUp } from '../../../test/support/people';
+import { createBusiness, joinWithRights, refused } from '../../../test/support/people';
 import { createProduct, createStock, sell } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
@@ -9,19 +9,6 @@ const activityOf = async (person, { brandId }, filters = {}) =>
   (await person.call('listActivity', { id: brandId, ...filters })).items;
 const payOut = (person, { id: storeId }, amountMinor) =>
   person.call('createCashEntry', { storeId, kind: 'pay_out', amountMinor });
-
-async function holderOf(permissions, { owner, brandId, storeA }) {
-  const person = await signUp(server);
-  const role = await owner.call('createRole', { brandId, name: permissions.join(), permissions });
-  const { id, code } = await owner.call('invite', {
-    brandId,
-    email: person.email,
-    roleId: role.id,
-    storeIds: [storeA.id],
-  });
-  await person.call('acceptInvite', { id, code });
-  return person;
-}
 
 test('every kind is listed with who, where, what and how much', async () => {
   const business = await createBusiness(server);
@@ -99,7 +86,7 @@ test('the right alone shows no cost and no customer, and nobody is shown what wa
   const stock = await createStock(business, { avgUnitCostMinor: 777 });
   await owner.call('createMovement', { id: stock.id, reason: 'waste', delta: -1 });
 
-  const [waste, points] = await activityOf(await holderOf(['activity.read'], business), business);
+  const [waste, points] = await activityOf(await joinWithRights(business, ['activity.read']), business);
   expect(waste).toMatchObject({ qty: -1, amountMinor: null });
   expect(waste).not.toHaveProperty('costMinor');
   expect(points).toMatchObject({ qty: 5, recordId: null });

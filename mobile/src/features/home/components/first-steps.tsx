@@ -22,7 +22,15 @@ export function FirstSteps() {
   return (
     <Section title={t('firstSteps')}>
       {hasNoProducts && (
-        <LinkRow icon="pricetags-outline" tone="violet" label={t('addProducts')} onPress={() => open('Catalog')} />
+        <>
+          <LinkRow icon="pricetags-outline" tone="violet" label={t('addProducts')} onPress={() => open('Catalog')} />
+          <LinkRow
+            icon="cloud-upload-outline"
+            tone="teal"
+            label={t('importProducts')}
+            onPress={() => open('ImportProducts')}
+          />
+        </>
       )}
       {isAlone && <LinkRow icon="person-add-outline" tone="blue" label={t('invite')} onPress={() => open('Invite')} />}
       {closedStore && (

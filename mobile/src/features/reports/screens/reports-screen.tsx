@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { deferred } from '@/components/deferred';
 import { ChipRow, Fact, Headline, LinkRow, Loaded, Screen, Section, Text } from '@/components/ui';
+import { ExportLink } from '@/features/exports/components/file-links';
 import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 import { useOpen } from '@/navigation/use-open';
@@ -46,6 +47,7 @@ function ReportSections({ report, choice }: { report: Report; choice: ReportChoi
       {tables.map((table) => (
         <TableSection key={table.title} {...table} />
       ))}
+      <ExportLink {...choice} />
     </>
   );
 }
