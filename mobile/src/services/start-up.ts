@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { toast } from '@/components/ui/toast';
 import { useServerAddress } from '@/config/server-address';
 import { watchAlerts } from '@/features/alerts/state';
+import { watchCountDrafts } from '@/features/stock/count-drafts';
 import { openCache } from './api/cache';
 import { watchConnection } from './api/connection';
 import { settleInterruptedWrites } from './api/writes';
@@ -23,6 +24,6 @@ export async function startUp(): Promise<() => void> {
   await settleInterruptedWrites((isSaved) =>
     toast({ tone: isSaved ? 'amber' : 'red', title: i18next.t(isSaved ? 'lastChangeSaved' : 'lastChangeNotSaved') }),
   );
-  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), await watchAlerts(), watchAccess()];
+  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), await watchAlerts(), await watchCountDrafts(), watchAccess()];
   return () => stops.forEach((stop) => stop());
 }

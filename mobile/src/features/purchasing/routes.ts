@@ -1,10 +1,11 @@
-import type { PurchaseOrder } from '@backoffice/core';
+import type { PurchaseOrder, PurchaseReceipt } from '@backoffice/core';
 import type { ScreenTable } from '@/navigation/screen-table';
 import { PurchaseOrderFormScreen } from './screens/purchase-order-form-screen';
 import { PurchaseOrderScreen } from './screens/purchase-order-screen';
 import { PurchaseReceiptScreen } from './screens/purchase-receipt-screen';
 import { PurchasingScreen } from './screens/purchasing-screen';
 import { SuppliersScreen } from './screens/suppliers-screen';
+import { VoidReceiptScreen } from './screens/void-receipt-screen';
 
 // The forms take the order as it was on screen, so that a reread cannot shift the lines being typed in.
 export interface PurchasingParams {
@@ -12,6 +13,7 @@ export interface PurchasingParams {
   PurchaseOrder: { id: string };
   PurchaseOrderForm: { order: PurchaseOrder } | undefined;
   PurchaseReceipt: { order: PurchaseOrder };
+  VoidReceipt: { order: PurchaseOrder; receipt: PurchaseReceipt };
   Suppliers: undefined;
 }
 
@@ -20,5 +22,6 @@ export const purchasingScreens: ScreenTable<PurchasingParams> = {
   PurchaseOrder: { component: PurchaseOrderScreen, access: 'purchasing.read' },
   PurchaseOrderForm: { component: PurchaseOrderFormScreen, access: 'purchasing.manage' },
   PurchaseReceipt: { component: PurchaseReceiptScreen, access: 'purchasing.manage' },
+  VoidReceipt: { component: VoidReceiptScreen, access: 'purchasing.manage' },
   Suppliers: { component: SuppliersScreen, access: 'suppliers.read' },
 };

@@ -12,11 +12,12 @@ export function useUnits() {
   const { number } = useFormat();
   const unitName = (unit: Unit): string => t(`units.${unit}`);
   const quantity = (value: number, unit: Unit) => `${number(value)} ${unitName(unit)}`;
+  const change = (delta: number, unit: Unit) => `${delta > 0 ? '+' : ''}${quantity(delta, unit)}`;
   /** What a cost is for: "kg" for 1000 g. */
   const costUnit = ({ unit, costPer = 1 }: { unit: Unit; costPer?: number }): string => {
     if (costPer === 1) return unit === 'pcs' ? t('piece') : unitName(unit);
     const larger = thousands[unit];
     return larger ? unitName(larger) : quantity(costPer, unit);
   };
-  return { unitName, quantity, costUnit };
+  return { unitName, quantity, change, costUnit };
 }

@@ -29,14 +29,14 @@ export function LineFields<Values extends FieldValues, Valid>({
   emptyQuantity,
   onRemove,
 }: Props<Values, Valid>) {
-  const { t } = useTranslation('purchasing');
+  const { t } = useTranslation(['purchasing', 'stock']);
   const { unitName, costUnit } = useUnits();
   return (
     <Section
       title={item.name}
       detail={detail}
       action={
-        onRemove && <IconButton icon="trash-outline" label={t('removeItem', { name: item.name })} onPress={onRemove} />
+        onRemove && <IconButton icon="trash-outline" label={t('stock:removeItem', { name: item.name })} onPress={onRemove} />
       }
     >
       <View className="flex-row flex-wrap gap-3">

@@ -1,6 +1,7 @@
 import { routes, type Supplier } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton, FormSheet, FormText } from '@/components/form';
+import { ArchiveButton } from '@/features/stock/components/archive-button';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 
@@ -38,6 +39,7 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
       <FormText form={form} name="phone" kind="phone" label={common('phone')} />
       <FormText form={form} name="email" kind="email" label={common('email')} />
       <FormText form={form} name="notes" kind="notes" label={common('notes')} />
+      {supplier && <ArchiveButton record={supplier} update={(send, change) => send(routes.updateSupplier, change)} onSaved={onClose} />}
       {supplier && (
         <DeleteButton
           label={t('deleteSupplier')}

@@ -1,9 +1,11 @@
-import { costOfPurchase, routes, type StockItem } from '@backoffice/core';
+import { costOfPurchase, limits, routes, type ReorderLine, type RouteArguments, type StockItem } from '@backoffice/core';
 import { useState } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldError, FormChoice, FormScreen, StoreField } from '@/components/form';
-import { Button, Fact, Loaded, Section, Text, toast } from '@/components/ui';
+import { FormChoice, FormScreen, StoreField } from '@/components/form';
+import { Button, Fact, Loaded, Notice, Section, toast } from '@/components/ui';
+import { AddItemButton } from '@/features/stock/components/add-item-button';
+import { useUnits } from '@/features/stock/use-units';
 import { useFormat } from '@/hooks/use-format';
 import { useAll, useRead } from '@/hooks/use-read';
 import { useRecordForm } from '@/hooks/use-record-form';
@@ -11,8 +13,23 @@ import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
 import { LineFields, type LineItem } from '../components/line-fields';
-import { StockItemSheet } from '../components/stock-item-sheet';
+import { LowItemsButton } from '../components/low-items-button';
 import { SupplierSheet } from '../components/supplier-sheet';
+
+type Draft = RouteArguments<typeof routes.createPurchaseOrder>;
+type ShownItem = LineItem & { detail?: string };
+
+const fieldsOfLine = ({ stockItemId, qtyOrdered, unitCostMinor }: Draft['lines'][number]) => ({ stockItemId, qtyOrdered, unitCostMinor });
+
+/** Apart from the form, so that typing in one line does not draw the others again. */
+function Total({ control, items }: { control: Control<Draft>; items: Map<string, LineItem> }) {
+  const { t } = useTranslation('purchasing');
+  const { money } = useFormat();
+  const lots = useWatch({ control, name: 'lines' })
+    .filter(({ qtyOrdered, unitCostMinor }) => Number.isFinite(qtyOrdered) && Number.isFinite(unitCostMinor))
+    .map((line) => ({ ...line, costPer: items.get(line.stockItemId)?.costPer ?? 1 }));
+  return <Fact strong label={t('total')} value={money(costOfPurchase(lots))} />;
+}
 
 export function PurchaseOrderFormScreen() {
   const { t } = useTranslation('purchasing');
@@ -21,44 +38,44 @@ export function PurchaseOrderFormScreen() {
   const order = useRead(routes.getPurchaseOrder, { id: opened?.id ?? '' }, { enabled: !!opened }).data ?? opened;
   const scope = useScope();
   const { back, replace } = useOpen();
-  const { money } = useFormat();
+  const { quantity } = useUnits();
   const storeName = useStoreName();
   const suppliers = useAll(routes.listSuppliers, { brandId: scope.brandId });
-  const [sheet, setSheet] = useState<'item' | 'supplier'>();
-  const [pickedItems, setPickedItems] = useState<[string, LineItem][]>([]);
+  const [isAddingSupplier, setIsAddingSupplier] = useState(false);
+  const [pickedItems, setPickedItems] = useState<[string, ShownItem][]>([]);
   const savedLines = [...(opened?.lines ?? []), ...(order?.lines ?? [])];
-  const items = new Map([...savedLines.map((line): [string, LineItem] => [line.stockItemId, line]), ...pickedItems]);
+  const items = new Map([...savedLines.map((line): [string, ShownItem] => [line.stockItemId, line]), ...pickedItems]);
   const form = useRecordForm({
     schema: routes.createPurchaseOrder.input,
     record: order,
     valuesOf: (saved) => ({
       storeId: saved?.storeId ?? scope.storeId ?? undefined,
       supplierId: saved?.supplierId,
-      lines: (saved?.lines ?? []).map(({ stockItemId, qtyOrdered, unitCostMinor }) => ({
-        stockItemId,
-        qtyOrdered,
-        unitCostMinor,
-      })),
+      lines: (saved?.lines ?? []).map(fieldsOfLine),
     }),
     save: (valid, send, onlyChanged) =>
       order ? send(routes.updatePurchaseOrder, onlyChanged(valid)) : send(routes.createPurchaseOrder, valid),
     onSaved: ({ id }) => (order ? back() : replace('PurchaseOrder', { id })),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const [storeId, lines] = useWatch({ control: form.control, name: ['storeId', 'lines'] });
-  const total = costOfPurchase(
-    lines
-      .filter(({ qtyOrdered, unitCostMinor }) => Number.isFinite(qtyOrdered) && Number.isFinite(unitCostMinor))
-      .map((line) => ({ ...line, costPer: items.get(line.stockItemId)?.costPer ?? 1 })),
-  );
+  const storeId = useWatch({ control: form.control, name: 'storeId' });
+  const isListed = (id: string) => fields.some(({ stockItemId }) => stockItemId === id);
 
   function addLine(item: StockItem) {
-    setSheet(undefined);
-    if (fields.some(({ stockItemId }) => stockItemId === item.id))
-      return toast({ tone: 'amber', title: t('alreadyAdded', { name: item.name }) });
     setPickedItems([...pickedItems, [item.id, item]]);
     // NaN shows as an empty field, which has to be filled in.
     append({ stockItemId: item.id, qtyOrdered: NaN, unitCostMinor: item.avgUnitCostMinor || NaN });
+  }
+
+  function addLowLines(low: ReorderLine[]) {
+    const fitting = low.slice(0, Math.max(limits.orderLines - fields.length, 0));
+    if (fitting.length < low.length) toast({ tone: 'amber', title: t('orderFull', { limit: limits.orderLines }) });
+    const shown = fitting.map((line): [string, ShownItem] => {
+      const [onHand, onOrder] = [quantity(line.onHand, line.unit), quantity(line.onOrder, line.unit)];
+      return [line.stockItemId, { ...line, detail: t('supply', { onHand, onOrder }) }];
+    });
+    setPickedItems([...pickedItems, ...shown]);
+    append(fitting.map(fieldsOfLine), { shouldFocus: false });
   }
 
   return (
@@ -66,7 +83,7 @@ export function PurchaseOrderFormScreen() {
       form={form}
       title={t(order ? 'editOrder' : 'newOrder')}
       submitLabel={t('saveDraft')}
-      footer={<Fact strong label={t('total')} value={money(total)} />}
+      footer={<Total control={form.control} items={items} />}
     >
       <Section>
         {/* Lines name one store's stock, so the first line fixes the store. */}
@@ -82,7 +99,7 @@ export function PurchaseOrderFormScreen() {
           options={(suppliers.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
         />
         {suppliers.isError && <Loaded reading={suppliers}>{() => null}</Loaded>}
-        <Button kind="link" icon="add" label={t('addSupplier')} onPress={() => setSheet('supplier')} />
+        {scope.can('suppliers.edit') ? <Button kind="link" icon="add" label={t('addSupplier')} onPress={() => setIsAddingSupplier(true)} /> : suppliers.data?.length === 0 && <Notice title={t('noSuppliers')} detail={t('askForSupplier')} />}
       </Section>
       {fields.map(({ id, stockItemId }, index) => {
         const item = items.get(stockItemId);
@@ -92,6 +109,7 @@ export function PurchaseOrderFormScreen() {
               key={id}
               form={form}
               item={item}
+              detail={item.detail}
               quantityName={`lines.${index}.qtyOrdered`}
               costName={`lines.${index}.unitCostMinor`}
               onRemove={() => remove(index)}
@@ -99,14 +117,12 @@ export function PurchaseOrderFormScreen() {
           )
         );
       })}
-      <Button kind="outline" icon="add" label={t('addItem')} disabled={!storeId} onPress={() => setSheet('item')} />
-      {!storeId && <Text kind="small">{t('storeFirst')}</Text>}
-      {form.formState.errors.lines && fields.length === 0 && <FieldError error={t('needsItem')} />}
-      {sheet === 'item' && <StockItemSheet storeId={storeId} onPick={addLine} onClose={() => setSheet(undefined)} />}
-      {sheet === 'supplier' && (
+      {storeId ? <LowItemsButton storeId={storeId} isListed={isListed} onAdd={addLowLines} /> : null}
+      <AddItemButton storeId={storeId} isListed={({ id }) => isListed(id)} isNeeded={Boolean(form.formState.errors.lines) && fields.length === 0} onAdd={addLine} />
+      {isAddingSupplier && (
         <SupplierSheet
           onSaved={({ id }) => form.setValue('supplierId', id, { shouldDirty: true, shouldValidate: true })}
-          onClose={() => setSheet(undefined)}
+          onClose={() => setIsAddingSupplier(false)}
         />
       )}
     </FormScreen>

@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { Button, Fact, Loaded, Screen, Section, Text } from '@/components/ui';
 import { useUnits } from '@/features/stock/use-units';
 import { useFormat } from '@/hooks/use-format';
+import { useMayChange } from '@/hooks/use-may-change';
 import { useRead } from '@/hooks/use-read';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
+import { shareText } from '@/utils/share-text';
 import { PurchaseStatusPill } from '../components/purchase-status-pill';
 import { PurchaseStepButton } from '../components/purchase-step-button';
+import { ReceiptsSection } from '../components/receipts-section';
+import { useOrderText } from '../use-order-text';
 
 function Line({ line, showsReceived }: { line: PurchaseLine; showsReceived: boolean }) {
   const { t } = useTranslation('purchasing');
@@ -47,8 +51,11 @@ export function PurchaseOrderScreen() {
   const storeName = useStoreName();
   const reading = useRead(routes.getPurchaseOrder, useParams<'PurchaseOrder'>());
   const { data } = reading;
+  const mayChange = useMayChange();
+  const orderText = useOrderText();
+  const mayManage = data !== undefined && mayChange('purchasing.manage', data);
   const footer =
-    data &&
+    mayManage &&
     (purchaseAllows(data.status, 'receive') ? (
       <Button icon="download-outline" label={t('receive')} onPress={() => open('PurchaseReceipt', { order: data })} />
     ) : (
@@ -56,10 +63,10 @@ export function PurchaseOrderScreen() {
     ));
   return (
     <Screen
-      title={t('order')}
+      title={data ? t('numbered', { number: data.number }) : t('order')}
       onRefresh={reading.refetch}
       actions={[
-        data &&
+        mayManage &&
           purchaseAllows(data.status, 'edit') && {
             icon: 'create-outline',
             label: t('editOrder'),
@@ -81,6 +88,7 @@ export function PurchaseOrderScreen() {
               <SupplierContact id={order.supplierId} />
               <Fact label={common('store')} value={storeName(order.storeId) ?? ''} />
               <Fact label={t('created')} value={dateTime(order.createdAt)} />
+<Button kind="outline" icon="share-outline" label={t('share')} onPress={() => shareText(orderText(order))} />
             </Section>
             <Section title={t('items')}>
               {order.lines.map((line) => (
@@ -92,8 +100,9 @@ export function PurchaseOrderScreen() {
               ))}
               <Fact strong label={t('total')} value={money(order.totalMinor)} />
             </Section>
-            <PurchaseStepButton order={order} step="close" />
-            <PurchaseStepButton order={order} step="cancel" />
+            <ReceiptsSection order={order} mayVoid={mayManage} />
+{mayManage && <PurchaseStepButton order={order} step="close" />}
+            {mayManage && <PurchaseStepButton order={order} step="cancel" />}
           </>
         )}
       </Loaded>

@@ -23,7 +23,7 @@ export function PurchasingScreen() {
     ...storeFilter,
     ...(status === 'open' ? { open: true } : { status }),
   });
-  const add = { label: t('newOrder'), onPress: () => open('PurchaseOrderForm') };
+  const add = canOpen('PurchaseOrderForm') && { label: t('newOrder'), onPress: () => open('PurchaseOrderForm') };
   const statuses = purchaseOrderStatuses.map((value) => ({ value, label: t(`statuses.${value}`) }));
   return (
     <ListScreen
@@ -47,12 +47,12 @@ export function PurchasingScreen() {
           </Section>
         ) : undefined
       }
-      empty={{ icon: 'cart-outline', title: t('noOrders'), detail: t('noOrdersDetail'), action: add }}
+      empty={{ icon: 'cart-outline', title: t('noOrders'), ...(add && { detail: t('noOrdersDetail'), action: add }) }}
       row={(order) => (
         <RowCard
           title={order.supplierName}
           figure={money(order.totalMinor)}
-          detail={`${date(order.createdAt)} · ${order.lines.map(({ name }) => name).join(', ')}`}
+          detail={`#${order.number} · ${date(order.createdAt)} · ${order.lines.map(({ name }) => name).join(', ')}`}
           pills={
             <>
               <PurchaseStatusPill status={order.status} />

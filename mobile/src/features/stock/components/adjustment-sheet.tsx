@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { FormNumber, FormSheet, FormText } from '@/components/form';
 import { useSaveForm } from '@/hooks/use-save-form';
 import { call } from '@/services/api/client';
+import { useOverdrawQuestion } from '../use-overdraw-question';
 import { useUnits } from '../use-units';
 
 const [count, , correction] = routes.createMovement.input.options;
@@ -20,7 +21,8 @@ export function AdjustmentSheet({
   reason: Adjustment;
   onClose: () => void;
 }) {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation('stock');
+  const overdrawQuestion = useOverdrawQuestion();
   const { quantity, unitName } = useUnits();
   const deltaOf = (amount: number) => (reason === 'waste' ? -amount : amount);
   const form = useSaveForm({
@@ -28,17 +30,7 @@ export function AdjustmentSheet({
     values: { amount: undefined, note: '' },
     async question({ amount }) {
       if (reason === 'count' || deltaOf(amount) > 0) return false;
-      const [{ onHand, unit }, taken] = [await call(routes.getStockItem, { id: item.id }), Math.abs(amount)];
-      const [held, left] = [quantity(onHand, unit), quantity(onHand - taken, unit)];
-      return (
-        taken > onHand && {
-          icon: 'warning-outline',
-          title: t('overdrawTitle'),
-          detail: t('overdrawDetail', { held, amount: quantity(taken, unit), left }),
-          confirmLabel: t('common:saveAnyway'),
-          cancelLabel: t('common:keepEditing'),
-        }
-      );
+      return overdrawQuestion(await call(routes.getStockItem, { id: item.id }), Math.abs(amount));
     },
     save: ({ amount, note }, send) =>
       send(routes.createMovement, {

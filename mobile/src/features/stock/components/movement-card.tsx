@@ -15,21 +15,23 @@ export const reasonIcons: Record<MovementReason, IconName> = {
   transfer: 'swap-horizontal',
 };
 
+const sources: Partial<Record<MovementReason, 'PurchaseOrder' | 'OrderDetail'>> = { sale: 'OrderDetail', refund: 'OrderDetail', purchase: 'PurchaseOrder' };
+
 export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }) {
   const { t } = useTranslation('stock');
   const { dateTime, person } = useFormat();
-  const { quantity } = useUnits();
+  const { change } = useUnits();
   const { reason, delta, userName, at, note, refId } = movement;
   const { open, canOpen } = useOpen();
-  const source = reason === 'purchase' ? 'PurchaseOrder' : 'OrderDetail';
+  const source = sources[reason];
   return (
     <RowCard
       lead={<IconCircle name={reasonIcons[reason]} tone={delta > 0 ? 'green' : 'grey'} size="small" />}
       title={t(`reasons.${reason}`)}
-      figure={`${delta > 0 ? '+' : ''}${quantity(delta, unit)}`}
+      figure={change(delta, unit)}
       detail={`${userName ? person(userName) : t('onlineOrder')} · ${dateTime(at)}`}
       note={note}
-      onPress={refId && canOpen(source) ? () => open(source, { id: refId }) : undefined}
+      onPress={refId && source && canOpen(source) ? () => open(source, { id: refId }) : undefined}
     />
   );
 }

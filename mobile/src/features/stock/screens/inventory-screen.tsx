@@ -1,32 +1,40 @@
-import { limits, routes } from '@backoffice/core';
+import type { StockTotal } from '@backoffice/core';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, IconCircle, ListScreen, RowCard } from '@/components/ui';
-import { useList } from '@/hooks/use-read';
+import { Chips, ListScreen } from '@/components/ui';
 import { useScope } from '@/hooks/use-scope';
 import { useSearch } from '@/hooks/use-search';
-import { useStoreName } from '@/hooks/use-stores';
+import { useStoreName, useStores } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
-import { LevelPill, needsAttention } from '../components/level-pill';
-import { useUnits } from '../use-units';
+import { ItemStoresSheet } from '../components/item-stores-sheet';
+import { LevelCard } from '../components/level-card';
+import { RoundButtons } from '../components/round-buttons';
+import { TotalCard } from '../components/total-card';
+import { useStockTotals, useStoreStock, type StockQuery } from '../use-stock-lists';
 
-export function InventoryScreen() {
+function useInventoryQuery() {
+  const search = useSearch();
+  const { onlyLow, archived } = useParams<'Inventory'>() ?? {};
+  const query: StockQuery = { q: search.q, low: onlyLow || undefined, archived: archived || undefined };
+  return { search, query };
+}
+
+type ListProps<Row> = Pick<ComponentProps<typeof ListScreen<Row>>, 'list' | 'row' | 'search' | 'children'>;
+
+function InventoryList<Row>({ query, ...rows }: ListProps<Row> & { query: StockQuery }) {
   const { t } = useTranslation('stock');
   const { t: common } = useTranslation();
-  const { storeId, storeFilter, can } = useScope();
+  const { storeId, can } = useScope();
   const { open, canOpen } = useOpen();
-  const { quantity } = useUnits();
   const storeName = useStoreName();
-  const search = useSearch();
-  const { onlyLow = false } = useParams<'Inventory'>() ?? {};
-  const list = useList(
-    routes.listStockItems,
-    // A long first page, since it is what there will be offline.
-    { ...storeFilter, q: search.q, low: onlyLow || undefined, limit: limits.pageSize },
-    { live: true },
-  );
+  const { data: editable = [] } = useStores('stock.edit');
+  const filter = query.low ? 'low' : query.archived ? 'archived' : 'all';
   const add = can('stock.edit') && { label: t('addItem'), onPress: () => open('StockItemForm') };
+  const jobs = { mayCount: can('stock.count'), mayMove: can('stock.edit') && editable.length > 1 };
+  const showsJobs = (jobs.mayCount || jobs.mayMove) && !query.archived && Boolean(rows.list.data?.length);
   return (
     <ListScreen
+      {...rows}
       title={common('screens.Inventory')}
       subtitle={storeId ? storeName(storeId) : common('allStores')}
       actions={[
@@ -36,44 +44,54 @@ export function InventoryScreen() {
           onPress: () => open('Purchasing'),
         },
       ]}
-      list={list}
-      search={search}
       add={add}
       filters={
         <Chips
           label={t('filter')}
           options={[
-            { value: false, label: common('all') },
-            { value: true, label: t('lowStock') },
+            { value: 'all', label: common('all') },
+            { value: 'low', label: t('lowStock') },
+            { value: 'archived', label: t('archivedOnes') },
           ]}
-          value={onlyLow}
-          onChange={(chosen) => open('Inventory', { onlyLow: chosen })}
+          value={filter}
+          onChange={(chosen) => open('Inventory', { onlyLow: chosen === 'low', archived: chosen === 'archived' })}
         />
       }
-      isFiltered={onlyLow}
+      isFiltered={filter !== 'all'}
+      lead={showsJobs ? <RoundButtons {...jobs} /> : undefined}
       empty={{
         icon: 'cube-outline',
         title: t('empty'),
         detail: t(add ? 'emptyDetail' : 'emptyForCounter'),
         action: add || undefined,
       }}
-      row={(item) => (
-        <RowCard
-          lead={
-            <IconCircle name="cube-outline" size="small" tone={item.onHand < 0 ? 'red' : item.low ? 'amber' : 'grey'} />
-          }
-          title={item.name}
-          figure={quantity(item.onHand, item.unit)}
-          detail={[
-            !storeId && storeName(item.storeId),
-            t('reorderAt', { quantity: quantity(item.reorderLevel, item.unit) }),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          pills={needsAttention(item) && <LevelPill item={item} />}
-          onPress={() => open('StockMovements', { id: item.id })}
-        />
-      )}
     />
   );
+}
+
+function StoreInventory({ storeId }: { storeId: string }) {
+  const { open } = useOpen();
+  const filters = useInventoryQuery();
+  return (
+    <InventoryList
+      {...filters}
+      list={useStoreStock(storeId, filters.query)}
+      row={(item) => <LevelCard item={item} title={item.name} icon="cube-outline" onPress={() => open('StockMovements', { id: item.id })} />}
+    />
+  );
+}
+
+function BrandInventory() {
+  const filters = useInventoryQuery();
+  const [opened, setOpened] = useState<StockTotal>();
+  return (
+    <InventoryList {...filters} list={useStockTotals(filters.query)} row={(total) => <TotalCard total={total} onPress={() => setOpened(total)} />}>
+      {opened && <ItemStoresSheet total={opened} archived={filters.query.archived} onClose={() => setOpened(undefined)} />}
+    </InventoryList>
+  );
+}
+
+export function InventoryScreen() {
+  const { storeId } = useScope();
+  return storeId ? <StoreInventory storeId={storeId} /> : <BrandInventory />;
 }

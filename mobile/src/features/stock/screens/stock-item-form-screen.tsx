@@ -1,4 +1,5 @@
 import { routes, units, type Item, type StockItem } from '@backoffice/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormNumber, FormScreen, FormText, StoreField } from '@/components/form';
@@ -8,6 +9,7 @@ import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useSettled } from '@/hooks/use-search';
 import { useOpen, useParams } from '@/navigation/use-open';
+import { ArchiveButton } from '../components/archive-button';
 import { usualCostPer, useUnits } from '../use-units';
 
 const schema = routes.createStockItem.input;
@@ -15,14 +17,17 @@ const schema = routes.createStockItem.input;
 /** The brand's item that a stock item of this name would join. */
 function useNamesake(typed: string): Item | undefined {
   const name = useSettled(schema.shape.name.safeParse(typed).data);
-  return useRead(routes.listItems, { brandId: useScope().brandId, name }, { enabled: name !== undefined }).data
-    ?.items[0];
+  const { brandId, can } = useScope();
+  const enabled = name !== undefined && can(routes.listItems.access);
+  return useRead(routes.listItems, { brandId, name }, { enabled }).data?.items[0];
 }
 
 function StockItemForm({ item }: { item?: StockItem }) {
   const { t } = useTranslation('stock');
   const { t: common } = useTranslation();
-  const { storeId } = useScope();
+  const { storeId, can } = useScope();
+  // Whoever may not look up the brand's items learns their basis from the server's refusal.
+  const [refusedBasis, setRefusedBasis] = useState<Partial<Item>>();
   const { back } = useOpen();
   const { unitName, costUnit } = useUnits();
   const form = useRecordForm({
@@ -33,7 +38,7 @@ function StockItemForm({ item }: { item?: StockItem }) {
       name: saved?.name ?? '',
       unit: saved?.unit ?? 'pcs',
       reorderLevel: saved?.reorderLevel ?? 0,
-      avgUnitCostMinor: saved?.avgUnitCostMinor,
+      avgUnitCostMinor: saved?.avgUnitCostMinor || undefined,
     }),
     together: [['unit', 'costPer']],
     save: (valid, send, onlyChanged): Promise<StockItem> =>
@@ -42,11 +47,12 @@ function StockItemForm({ item }: { item?: StockItem }) {
         : send(routes.createStockItem, { ...valid, costPer }),
     done: common('saved'),
     onSaved: () => back(),
+    onRefused: ({ code, details }) => code === 'item_cost_basis_differs' && setRefusedBasis(details),
   });
   const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
   const shared = useNamesake(item ? '' : name);
   // All the brand's stores cost an item on one basis.
-  const known = item ?? shared;
+  const known = item ?? shared ?? refusedBasis;
   const costPer: 1 | 1000 | undefined = schema.shape.costPer.parse(
     known?.unit === unit ? known.costPer : usualCostPer(unit),
   );
@@ -59,7 +65,7 @@ function StockItemForm({ item }: { item?: StockItem }) {
           form={form}
           name="unit"
           label={t('unit')}
-          hint={shared && t('sharedItem', { unit: unitName(shared.unit) })}
+          hint={item && item.unit !== unit ? t('unitChanged') : shared && t('sharedItem', { unit: unitName(shared.unit) })}
           options={units.map((value) => ({ value, label: unitName(value) }))}
         />
       </Section>
@@ -83,13 +89,10 @@ function StockItemForm({ item }: { item?: StockItem }) {
           hint={t('reorderHint')}
           suffix={unitName(unit)}
         />
-        <FormNumber
-          form={form}
-          name="avgUnitCostMinor"
-          kind="money"
-          label={t('averageCost', { unit: costUnit({ unit, costPer }) })}
-        />
+        {can('costs.read', item?.storeId) && <FormNumber form={form} name="avgUnitCostMinor" kind="money" whenEmpty={0}
+          label={t('averageCost', { unit: costUnit({ unit, costPer }) })} hint={t('costHint')} />}
       </Section>
+      {item && <ArchiveButton record={item} update={(send, change) => send(routes.updateStockItem, change)} onSaved={() => back()} />}
     </FormScreen>
   );
 }
