@@ -67,9 +67,12 @@ test('an owner in All stores stocks a second store with an item that the brand h
   await expectAccessible(page);
   await tap(page, 'Save');
   await page.getByRole('searchbox').fill('saff');
-  await expect(rows(page, /Reorder at/)).toHaveCount(2);
-  await expect(rows(page, /Saffron.*15 g.*Airport/)).toBeVisible();
-  await expect(rows(page, /Saffron.*4 g.*Beach/)).toBeVisible();
+  await expect(rows(page, /In \d store/)).toHaveText([/Saffron.*19 g.*In 2 stores/]);
+  await tap(page, /Saffron/);
+  await expect(rows(page, /Reorder at/)).toHaveText([/Airport.*15 g/, /Beach.*4 g/]);
+  await expectAccessible(page);
+  await tap(page, /Beach.*4 g/);
+  await see(page, '$9.00');
   expect((await owner.call('listStockItems', { storeId: storeB.id })).items).toMatchObject([
     { itemId: saffron.itemId, costPer: 1, avgUnitCostMinor: 900 },
   ]);

@@ -164,3 +164,29 @@ test('a supplier is added, edited and deleted, unless it has purchase orders', a
   await tap(page, 'Delete');
   await see(page, 'A supplier with purchase orders cannot be deleted');
 });
+
+test('a receipt of 10 for 1 is voided with what was meant, and stays struck through', async ({ page, baseURL }) => {
+  const business = await createBusiness({ origin: baseURL });
+  const { id, lines } = await sendOrder(business, [await createStock(business, { name: 'Cups' })]);
+  await business.owner.call('receivePurchaseOrder', { id, lines: [{ lineId: lines[0].id, qty: 10 }] });
+  await enterStore(page, business.manager);
+  await tap(page, 'Purchasing');
+  await tap(page, /Old Mill/);
+  await tap(page, 'Void receipt');
+  await fill(page, 'Reason', 'One came');
+  await tap(page, 'Void receipt');
+  await see(page, 'Change a quantity or a cost');
+  await fill(page, 'Quantity', '1');
+  await tap(page, 'Void receipt');
+
+  await see(page, 'Received 1 of 10 pcs');
+  await see(page, /Voided.*Marco Manager: One came/);
+  await expect(page.getByText('Cups: 10 pcs')).toHaveCSS('text-decoration-line', 'line-through');
+  await expectAccessible(page);
+
+  await tap(page, 'Void receipt');
+  await fill(page, 'Reason', 'Wrong order');
+  await tap(page, 'Nothing', 'radio');
+  await tap(page, 'Void receipt');
+  await see(page, /^Sent$/);
+});

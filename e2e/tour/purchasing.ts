@@ -1,8 +1,9 @@
 export const ways = {
   Purchasing: ['Purchasing'],
   PurchaseOrder: ['Purchasing', 'Cooperativa'],
-  PurchaseOrderForm: ['Purchasing', 'New purchase order'],
+  PurchaseOrderForm: ['Purchasing', 'New purchase order', 'Add low items'],
   PurchaseReceipt: ['Purchasing', 'Cooperativa', 'Receive goods'],
+  VoidReceipt: ['Purchasing', 'Cooperativa', 'Void receipt'],
   Suppliers: ['Purchasing', 'Suppliers'],
 };
 
@@ -13,5 +14,6 @@ export async function furnish({ owner, brandId, storeId, stock }) {
   });
   const lines = [{ stockItemId: stock.id, qtyOrdered: 2500.5, unitCostMinor: 1_234_567 }];
   const { id } = await owner.call('createPurchaseOrder', { storeId, supplierId: supplier.id, lines });
-  await owner.call('sendPurchaseOrder', { id });
+  const sent = await owner.call('sendPurchaseOrder', { id });
+  await owner.call('receivePurchaseOrder', { id, lines: [{ lineId: sent.lines[0].id, qty: 1000.25 }] });
 }

@@ -64,6 +64,16 @@ export const writes = {
     colleague: { does: edits('updateSupplier', 'supplier', { name: 'Theirs' }) },
     check: isGone('getSupplier', 'supplier'),
   },
+  'Archive a supplier': {
+    file: 'purchasing/components/supplier-sheet',
+    route: 'updateSupplier',
+    arrange: aSupplier,
+    steps: ['Purchasing', 'Suppliers', /Old Mill/, 'Archive'],
+    button: 'Archive',
+    again: ['Archive'],
+    colleague: { does: edits('updateSupplier', 'supplier', { phone: '555 0100' }) },
+    check: reads('getSupplier', 'supplier', { archived: true }),
+  },
   'Draft a purchase order': {
     file: 'purchasing/screens/purchase-order-form-screen',
     route: 'createPurchaseOrder',
@@ -105,6 +115,18 @@ export const writes = {
     ...stepButton('Close order', 'closePurchaseOrder', 'closed'),
     arrange: aPurchase(sends, receives(1)),
     colleague: { does: receives(2), shows: 'Someone else has just changed this' },
+  },
+  'Void a receipt': {
+    file: 'purchasing/screens/void-receipt-screen',
+    route: 'voidPurchaseReceipt',
+    arrange: aPurchase(sends, receives(5)),
+    steps: [...toOrder, 'Void receipt', { Reason: 'Two came', Quantity: '2' }],
+    button: 'Void receipt',
+    colleague: { does: receives(3), kept: reads('getStockItem', 'stock', { onHand: 20 }) },
+    async check({ owner, purchase }) {
+      const { receipts } = await owner.call('getPurchaseOrder', { id: purchase.id });
+      expect(receipts.filter(({ replacesId }) => replacesId)).toMatchObject([{ totalMinor: 200 }]);
+    },
   },
   'Receive goods': {
     file: 'purchasing/screens/purchase-receipt-screen',

@@ -24,6 +24,13 @@ export async function startUp(): Promise<() => void> {
   await settleInterruptedWrites((isSaved) =>
     toast({ tone: isSaved ? 'amber' : 'red', title: i18next.t(isSaved ? 'lastChangeSaved' : 'lastChangeNotSaved') }),
   );
-  const stops = [watchConnection(), await openCache(), await watchInviteLinks(), await watchAlerts(), await watchCountDrafts(), watchAccess()];
+  const stops = [
+    watchConnection(),
+    await openCache(),
+    await watchInviteLinks(),
+    await watchAlerts(),
+    await watchCountDrafts(),
+    watchAccess(),
+  ];
   return () => stops.forEach((stop) => stop());
 }

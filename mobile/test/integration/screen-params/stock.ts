@@ -1,4 +1,5 @@
-export const params = ({ stock }) => ({
+export const params = ({ stock, storeId }) => ({
+  CountSheet: { storeId },
   StockItemForm: { id: stock.id },
   StockMovements: { id: stock.id },
 });

@@ -36,7 +36,9 @@ export function LineFields<Values extends FieldValues, Valid>({
       title={item.name}
       detail={detail}
       action={
-        onRemove && <IconButton icon="trash-outline" label={t('stock:removeItem', { name: item.name })} onPress={onRemove} />
+        onRemove && (
+          <IconButton icon="trash-outline" label={t('stock:removeItem', { name: item.name })} onPress={onRemove} />
+        )
       }
     >
       <View className="flex-row flex-wrap gap-3">

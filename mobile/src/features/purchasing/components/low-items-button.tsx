@@ -14,9 +14,22 @@ export function LowItemsButton({ storeId, isListed, onAdd }: Props) {
   const reading = useAll(routes.listReorderLines, { storeId });
   const { data, isFetching, isError } = reading;
   if (isError) return <Loaded reading={reading}>{() => null}</Loaded>;
-  if (data?.length === 0 && !isFetching) return <Text kind="small" className="text-center">{t('nothingLow')}</Text>;
+  if (data?.length === 0 && !isFetching)
+    return (
+      <Text kind="small" className="text-center">
+        {t('nothingLow')}
+      </Text>
+    );
   const missing = data?.filter(({ stockItemId }) => !isListed(stockItemId)) ?? [];
   if (missing.length === 0 && !isFetching) return null;
   // Busy until it is read afresh, since what was low may have been ordered since.
-  return <Button kind="outline" icon="warning-outline" label={t('addLowItems')} busy={isFetching} onPress={() => onAdd(missing)} />;
+  return (
+    <Button
+      kind="outline"
+      icon="warning-outline"
+      label={t('addLowItems')}
+      busy={isFetching}
+      onPress={() => onAdd(missing)}
+    />
+  );
 }

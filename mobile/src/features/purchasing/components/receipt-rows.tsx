@@ -13,7 +13,11 @@ interface Props<Values extends { lines: ReceiptLine[] }, Valid> {
   error: { message?: string; root?: { message?: string } } | undefined;
 }
 
-export function ReceiptRows<Values extends { lines: ReceiptLine[] }, Valid>({ form, awaited, error }: Props<Values, Valid>) {
+export function ReceiptRows<Values extends { lines: ReceiptLine[] }, Valid>({
+  form,
+  awaited,
+  error,
+}: Props<Values, Valid>) {
   const { t } = useTranslation('purchasing');
   const { quantity } = useUnits();
   return (

@@ -16,19 +16,37 @@ export function ReceiptsSection({ order, mayVoid }: { order: PurchaseOrder; mayV
   const [byline, voidNote] = [useByline(), useVoidNote()];
   const contentsOf = ({ lines }: PurchaseReceipt) =>
     lines
-      .flatMap(({ lineId, qty }) => order.lines.filter(({ id }) => id === lineId).map(({ name, unit }) => `${name}: ${quantity(qty, unit)}`))
+      .flatMap(({ lineId, qty }) =>
+        order.lines.filter(({ id }) => id === lineId).map(({ name, unit }) => `${name}: ${quantity(qty, unit)}`),
+      )
       .join('\n');
   if (order.receipts.length === 0 && order.receivedTotalMinor === 0) return null;
   return (
     <Section title={t('receipts')}>
       {order.receipts.map((receipt) => (
         <View key={receipt.id} className="gap-0.5 border-b border-line pb-3">
-          <Fact strong struck={!!receipt.voided} label={t(receipt.replacesId ? 'correctedReceipt' : 'receipt')} value={money(receipt.totalMinor)} />
-          <Text kind="small" struck={!!receipt.voided}>{contentsOf(receipt)}</Text>
+          <Fact
+            strong
+            struck={!!receipt.voided}
+            label={t(receipt.replacesId ? 'correctedReceipt' : 'receipt')}
+            value={money(receipt.totalMinor)}
+          />
+          <Text kind="small" struck={!!receipt.voided}>
+            {contentsOf(receipt)}
+          </Text>
           <Text kind="small">{byline(receipt)}</Text>
-          {receipt.voided && <Text kind="small" tone="ink">{voidNote(receipt.voided)}</Text>}
+          {receipt.voided && (
+            <Text kind="small" tone="ink">
+              {voidNote(receipt.voided)}
+            </Text>
+          )}
           {mayVoid && !receipt.voided && (
-            <Button kind="link" className="-ml-3 self-start" label={t('voidReceipt')} onPress={() => open('VoidReceipt', { order, receipt })} />
+            <Button
+              kind="link"
+              className="-ml-3 self-start"
+              label={t('voidReceipt')}
+              onPress={() => open('VoidReceipt', { order, receipt })}
+            />
           )}
         </View>
       ))}

@@ -39,7 +39,13 @@ export function SupplierSheet({ supplier, onSaved, onClose }: Props) {
       <FormText form={form} name="phone" kind="phone" label={common('phone')} />
       <FormText form={form} name="email" kind="email" label={common('email')} />
       <FormText form={form} name="notes" kind="notes" label={common('notes')} />
-      {supplier && <ArchiveButton record={supplier} update={(send, change) => send(routes.updateSupplier, change)} onSaved={onClose} />}
+      {supplier && (
+        <ArchiveButton
+          record={supplier}
+          update={(send, change) => send(routes.updateSupplier, change)}
+          onSaved={onClose}
+        />
+      )}
       {supplier && (
         <DeleteButton
           label={t('deleteSupplier')}

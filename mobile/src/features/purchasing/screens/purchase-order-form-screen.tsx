@@ -1,4 +1,11 @@
-import { costOfPurchase, limits, routes, type ReorderLine, type RouteArguments, type StockItem } from '@backoffice/core';
+import {
+  costOfPurchase,
+  limits,
+  routes,
+  type ReorderLine,
+  type RouteArguments,
+  type StockItem,
+} from '@backoffice/core';
 import { useState } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +26,11 @@ import { SupplierSheet } from '../components/supplier-sheet';
 type Draft = RouteArguments<typeof routes.createPurchaseOrder>;
 type ShownItem = LineItem & { detail?: string };
 
-const fieldsOfLine = ({ stockItemId, qtyOrdered, unitCostMinor }: Draft['lines'][number]) => ({ stockItemId, qtyOrdered, unitCostMinor });
+const fieldsOfLine = ({ stockItemId, qtyOrdered, unitCostMinor }: Draft['lines'][number]) => ({
+  stockItemId,
+  qtyOrdered,
+  unitCostMinor,
+});
 
 /** Apart from the form, so that typing in one line does not draw the others again. */
 function Total({ control, items }: { control: Control<Draft>; items: Map<string, LineItem> }) {
@@ -99,7 +110,11 @@ export function PurchaseOrderFormScreen() {
           options={(suppliers.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
         />
         {suppliers.isError && <Loaded reading={suppliers}>{() => null}</Loaded>}
-        {scope.can('suppliers.edit') ? <Button kind="link" icon="add" label={t('addSupplier')} onPress={() => setIsAddingSupplier(true)} /> : suppliers.data?.length === 0 && <Notice title={t('noSuppliers')} detail={t('askForSupplier')} />}
+        {scope.can('suppliers.edit') ? (
+          <Button kind="link" icon="add" label={t('addSupplier')} onPress={() => setIsAddingSupplier(true)} />
+        ) : (
+          suppliers.data?.length === 0 && <Notice title={t('noSuppliers')} detail={t('askForSupplier')} />
+        )}
       </Section>
       {fields.map(({ id, stockItemId }, index) => {
         const item = items.get(stockItemId);
@@ -118,7 +133,12 @@ export function PurchaseOrderFormScreen() {
         );
       })}
       {storeId ? <LowItemsButton storeId={storeId} isListed={isListed} onAdd={addLowLines} /> : null}
-      <AddItemButton storeId={storeId} isListed={({ id }) => isListed(id)} isNeeded={Boolean(form.formState.errors.lines) && fields.length === 0} onAdd={addLine} />
+      <AddItemButton
+        storeId={storeId}
+        isListed={({ id }) => isListed(id)}
+        isNeeded={Boolean(form.formState.errors.lines) && fields.length === 0}
+        onAdd={addLine}
+      />
       {isAddingSupplier && (
         <SupplierSheet
           onSaved={({ id }) => form.setValue('supplierId', id, { shouldDirty: true, shouldValidate: true })}

@@ -88,7 +88,12 @@ export function PurchaseOrderScreen() {
               <SupplierContact id={order.supplierId} />
               <Fact label={common('store')} value={storeName(order.storeId) ?? ''} />
               <Fact label={t('created')} value={dateTime(order.createdAt)} />
-<Button kind="outline" icon="share-outline" label={t('share')} onPress={() => shareText(orderText(order))} />
+              <Button
+                kind="outline"
+                icon="share-outline"
+                label={t('share')}
+                onPress={() => shareText(orderText(order))}
+              />
             </Section>
             <Section title={t('items')}>
               {order.lines.map((line) => (
@@ -101,7 +106,7 @@ export function PurchaseOrderScreen() {
               <Fact strong label={t('total')} value={money(order.totalMinor)} />
             </Section>
             <ReceiptsSection order={order} mayVoid={mayManage} />
-{mayManage && <PurchaseStepButton order={order} step="close" />}
+            {mayManage && <PurchaseStepButton order={order} step="close" />}
             {mayManage && <PurchaseStepButton order={order} step="cancel" />}
           </>
         )}

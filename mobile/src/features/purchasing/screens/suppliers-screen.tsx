@@ -21,8 +21,22 @@ export function SuppliersScreen() {
       list={list}
       search={search}
       add={add}
-      empty={{ icon: 'business-outline', title: t('noSuppliers'), ...(add && { detail: t('noSuppliersDetail'), action: add }) }}
-      filters={<Chips label={t('status')} options={[{ value: false, label: t('common:all') }, { value: true, label: t('stock:archivedOnes') }]} value={archived} onChange={setArchived} />}
+      empty={{
+        icon: 'business-outline',
+        title: t('noSuppliers'),
+        ...(add && { detail: t('noSuppliersDetail'), action: add }),
+      }}
+      filters={
+        <Chips
+          label={t('status')}
+          options={[
+            { value: false, label: t('common:all') },
+            { value: true, label: t('stock:archivedOnes') },
+          ]}
+          value={archived}
+          onChange={setArchived}
+        />
+      }
       isFiltered={archived}
       row={(supplier) => (
         <RowCard

@@ -22,14 +22,19 @@ export function VoidReceiptScreen() {
   const awaited = linesWithout(order.lines, receipt.lines).filter((line) => leftToReceive(line) > 0);
   const recorded = awaited.map(({ id, unitCostMinor }) => {
     const arrived = receipt.lines.filter(({ lineId }) => lineId === id);
-    return { lineId: id, qty: quantityOfLots(arrived).toNumber(), unitCostMinor: arrived[0]?.unitCostMinor ?? unitCostMinor };
+    return {
+      lineId: id,
+      qty: quantityOfLots(arrived).toNumber(),
+      unitCostMinor: arrived[0]?.unitCostMinor ?? unitCostMinor,
+    };
   });
   const form = useSaveForm({
     schema: routes.voidPurchaseReceipt.input.extend({
       lines: receiptRows.refine((lines) => !isCorrected || !isSameValue(lines, recorded), t('sameAsRecorded')),
     }),
     values: { reason: '', lines: recorded },
-    save: ({ reason, lines }, send) => send(routes.voidPurchaseReceipt, { id: receipt.id, reason, lines: isCorrected ? arrivedOf(lines) : [] }),
+    save: ({ reason, lines }, send) =>
+      send(routes.voidPurchaseReceipt, { id: receipt.id, reason, lines: isCorrected ? arrivedOf(lines) : [] }),
     fieldOf: rowFieldOf,
     done: t('receiptVoided'),
     onSaved: () => back(),

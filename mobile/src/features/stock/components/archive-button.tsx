@@ -12,8 +12,15 @@ interface Props {
 export function ArchiveButton({ record: { id, name, archived }, update, onSaved }: Props) {
   const { t } = useTranslation('stock');
   const { run, isSaving } = useAction();
-  const [icon, label] = archived ? (['arrow-undo-outline', t('restore')] as const) : (['archive-outline', t('archive')] as const);
-  const question = !archived && { icon, title: t('archiveTitle', { name }), detail: t('archiveDetail'), confirmLabel: label };
+  const [icon, label] = archived
+    ? (['arrow-undo-outline', t('restore')] as const)
+    : (['archive-outline', t('archive')] as const);
+  const question = !archived && {
+    icon,
+    title: t('archiveTitle', { name }),
+    detail: t('archiveDetail'),
+    confirmLabel: label,
+  };
   const done = t(archived ? 'restored' : 'archived');
   const press = () => run((send) => update(send, { id, archived: !archived }), { question, done, onSaved });
   return <Button kind="outline" icon={icon} label={label} busy={isSaving} onPress={press} />;

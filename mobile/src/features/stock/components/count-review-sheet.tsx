@@ -1,10 +1,12 @@
 import { routes, type ComparedCount } from '@backoffice/core';
 import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button, Fact, Loaded, Sheet, Text } from '@/components/ui';
 import { useAction, type Send } from '@/hooks/use-save';
+import { useScope } from '@/hooks/use-scope';
+import { cacheKey } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { eraseSavedEntries, linesOfDraft, type CountDraft } from '../count-drafts';
 import { useUnits } from '../use-units';
@@ -16,7 +18,9 @@ function Difference({ line: { name, unit, counted, onRecord, difference, superse
     <View className="gap-0.5 border-t border-line py-3">
       <Fact strong label={name} value={superseded ? t('skipped') : change(difference, unit)} />
       <Text kind="small">
-        {superseded ? t('superseded') : t('countedAgainst', { counted: quantity(counted, unit), held: quantity(onRecord, unit) })}
+        {superseded
+          ? t('superseded')
+          : t('countedAgainst', { counted: quantity(counted, unit), held: quantity(onRecord, unit) })}
       </Text>
     </View>
   );
@@ -33,9 +37,12 @@ interface Props {
 export function CountReviewSheet({ storeId, draftKey, draft, onSaved, onClose }: Props) {
   const { t } = useTranslation('stock');
   const { run, isSaving } = useAction();
-  // Of this sheet alone: differences from an earlier review must never show, and a save need not read them again.
+  const { brandId } = useScope();
+  const [openedAt] = useState(Date.now);
+  // Read once for each opening, so that what is saved is what was shown.
   const review = useQuery({
-    queryKey: [useId()],
+    queryKey: cacheKey(brandId, routes.countStock, openedAt),
+    staleTime: 'static',
     gcTime: 0,
     async queryFn() {
       const { now } = await call(routes.getCountClock, { storeId });
@@ -55,7 +62,11 @@ export function CountReviewSheet({ storeId, draftKey, draft, onSaved, onClose }:
       title={t('differences')}
       onClose={onClose}
       holdsList
-      footer={review.data && <Button label={t('saveCount')} busy={isSaving} onPress={() => run(save, { done: t('updated'), onSaved })} />}
+      footer={
+        review.data && (
+          <Button label={t('saveCount')} busy={isSaving} onPress={() => run(save, { done: t('updated'), onSaved })} />
+        )
+      }
     >
       <Loaded reading={review}>
         {() => (
@@ -67,7 +78,9 @@ export function CountReviewSheet({ storeId, draftKey, draft, onSaved, onClose }:
             contentContainerClassName="px-5"
             ListHeaderComponent={
               <View className="gap-0.5 py-4">
-                <Text kind="strong">{t('matching', { matching: lines.length - differing.length, total: lines.length })}</Text>
+                <Text kind="strong">
+                  {t('matching', { matching: lines.length - differing.length, total: lines.length })}
+                </Text>
                 <Text kind="small">{t('reviewDetail')}</Text>
               </View>
             }

@@ -50,7 +50,9 @@ export const CountRow = memo(function CountRow({ item: { id, name, unit, onHand 
             ref={(box) => rows.attach(id, box)}
             aria-label={name}
             value={entry?.text ?? ''}
-            onChangeText={(text) => rows.onType(id, text.trim() ? { name, text, counted: read(text).counted } : undefined)}
+            onChangeText={(text) =>
+              rows.onType(id, text.trim() ? { name, text, counted: read(text).counted } : undefined)
+            }
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             keyboardType="decimal-pad"

@@ -17,7 +17,11 @@ interface Props {
 export function ItemStoresSheet({ total, archived, onClose }: Props) {
   const { open } = useOpen();
   const storeName = useStoreName();
-  const levels = useAll(routes.listStockItems, { brandId: useScope().brandId, itemId: total.id, archived }, { live: true });
+  const levels = useAll(
+    routes.listStockItems,
+    { brandId: useScope().brandId, itemId: total.id, archived },
+    { live: true },
+  );
   function openLevel(id: string) {
     onClose();
     open('StockMovements', { id });
@@ -27,11 +31,18 @@ export function ItemStoresSheet({ total, archived, onClose }: Props) {
       <Loaded reading={levels}>
         {(found) => (
           <FlatList
-            data={found.map((level) => ({ ...level, store: storeName(level.storeId) ?? '' })).sort((a, b) => a.store.localeCompare(b.store))}
+            data={found
+              .map((level) => ({ ...level, store: storeName(level.storeId) ?? '' }))
+              .sort((a, b) => a.store.localeCompare(b.store))}
             contentContainerClassName="px-4 pb-1 pt-4"
             renderItem={({ item }) => (
               <View className="pb-3">
-                <LevelCard item={item} title={item.store} icon="storefront-outline" onPress={() => openLevel(item.id)} />
+                <LevelCard
+                  item={item}
+                  title={item.store}
+                  icon="storefront-outline"
+                  onPress={() => openLevel(item.id)}
+                />
               </View>
             )}
           />

@@ -15,7 +15,11 @@ export const reasonIcons: Record<MovementReason, IconName> = {
   transfer: 'swap-horizontal',
 };
 
-const sources: Partial<Record<MovementReason, 'PurchaseOrder' | 'OrderDetail'>> = { sale: 'OrderDetail', refund: 'OrderDetail', purchase: 'PurchaseOrder' };
+const sources: Partial<Record<MovementReason, 'PurchaseOrder' | 'OrderDetail'>> = {
+  sale: 'OrderDetail',
+  refund: 'OrderDetail',
+  purchase: 'PurchaseOrder',
+};
 
 export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }) {
   const { t } = useTranslation('stock');

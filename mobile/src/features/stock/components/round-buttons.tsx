@@ -19,8 +19,24 @@ export function RoundButtons({ mayCount, mayMove }: { mayCount: boolean; mayMove
   }
   return (
     <View className="flex-row flex-wrap gap-3">
-      {mayCount && <Button kind="outline" className="grow" icon="clipboard-outline" label={t('countSheet')} onPress={() => count(storeId)} />}
-      {mayMove && <Button kind="outline" className="grow" icon="swap-horizontal" label={t('move')} onPress={() => open('StockTransfer')} />}
+      {mayCount && (
+        <Button
+          kind="outline"
+          className="grow"
+          icon="clipboard-outline"
+          label={t('countSheet')}
+          onPress={() => count(storeId)}
+        />
+      )}
+      {mayMove && (
+        <Button
+          kind="outline"
+          className="grow"
+          icon="swap-horizontal"
+          label={t('move')}
+          onPress={() => open('StockTransfer')}
+        />
+      )}
       {isChoosing && (
         <ChoiceSheet
           title={t('common:store')}

@@ -9,7 +9,13 @@ export function TotalCard({ total, onPress }: { total: StockTotal; onPress: () =
   const { name, onHand, unit, storeCount, lowCount, negativeCount } = total;
   return (
     <RowCard
-      lead={<IconCircle name="cube-outline" size="small" tone={negativeCount > 0 ? 'red' : lowCount > 0 ? 'amber' : 'grey'} />}
+      lead={
+        <IconCircle
+          name="cube-outline"
+          size="small"
+          tone={negativeCount > 0 ? 'red' : lowCount > 0 ? 'amber' : 'grey'}
+        />
+      }
       title={name}
       figure={quantity(onHand, unit)}
       detail={t('inStores', { count: storeCount })}
@@ -17,7 +23,9 @@ export function TotalCard({ total, onPress }: { total: StockTotal; onPress: () =
         lowCount > 0 && (
           <>
             <Pill tone="amber" icon="warning" label={t('lowIn', { stores: lowCount })} />
-            {negativeCount > 0 && <Pill tone="red" icon="alert-circle" label={t('negativeIn', { stores: negativeCount })} />}
+            {negativeCount > 0 && (
+              <Pill tone="red" icon="alert-circle" label={t('negativeIn', { stores: negativeCount })} />
+            )}
           </>
         )
       }

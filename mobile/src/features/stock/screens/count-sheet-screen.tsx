@@ -26,7 +26,8 @@ function useCountRows(storeId: string): CountRows {
     const boxes = new Map<string | undefined, TextInput | null>();
     return {
       draftKey: key,
-      onType: (id, typed) => writeCountEntry(key, id, typed && { ...typed, typedAt: Date.now(), clockLeadMs: clockLeadMs.current }),
+      onType: (id, typed) =>
+        writeCountEntry(key, id, typed && { ...typed, typedAt: Date.now(), clockLeadMs: clockLeadMs.current }),
       attach: (id, box) => void boxes.set(id, box),
       focus: (id) => boxes.get(id)?.focus(),
     };
@@ -56,10 +57,15 @@ export function CountSheetScreen() {
   const [reviewed, setReviewed] = useState<CountDraft>();
 
   async function startAgain() {
-    const question = { title: t('startAgainTitle'), detail: t('common:discardDetail'), confirmLabel: t('common:discard') };
+    const question = {
+      title: t('startAgainTitle'),
+      detail: t('common:discardDetail'),
+      confirmLabel: t('common:discard'),
+    };
     if (await confirm({ ...question, icon: 'trash-outline' })) eraseCountDraft(rows.draftKey);
   }
   function finish() {
+    eraseCountDraft(rows.draftKey);
     setReviewed(undefined);
     back();
   }
@@ -76,7 +82,13 @@ export function CountSheetScreen() {
       footer={<ReviewButton rows={rows} onReview={setReviewed} />}
     >
       {reviewed && (
-        <CountReviewSheet storeId={storeId} draftKey={rows.draftKey} draft={reviewed} onSaved={finish} onClose={() => setReviewed(undefined)} />
+        <CountReviewSheet
+          storeId={storeId}
+          draftKey={rows.draftKey}
+          draft={reviewed}
+          onSaved={finish}
+          onClose={() => setReviewed(undefined)}
+        />
       )}
     </ListScreen>
   );

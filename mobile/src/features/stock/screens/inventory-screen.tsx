@@ -2,6 +2,7 @@ import type { StockTotal } from '@backoffice/core';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, ListScreen } from '@/components/ui';
+import { useImportAction } from '@/features/imports/kinds';
 import { useScope } from '@/hooks/use-scope';
 import { useSearch } from '@/hooks/use-search';
 import { useStoreName, useStores } from '@/hooks/use-stores';
@@ -27,6 +28,7 @@ function InventoryList<Row>({ query, ...rows }: ListProps<Row> & { query: StockQ
   const { storeId, can } = useScope();
   const { open, canOpen } = useOpen();
   const storeName = useStoreName();
+  const importAction = useImportAction('stock');
   const { data: editable = [] } = useStores('stock.edit');
   const filter = query.low ? 'low' : query.archived ? 'archived' : 'all';
   const add = can('stock.edit') && { label: t('addItem'), onPress: () => open('StockItemForm') };
@@ -38,6 +40,7 @@ function InventoryList<Row>({ query, ...rows }: ListProps<Row> & { query: StockQ
       title={common('screens.Inventory')}
       subtitle={storeId ? storeName(storeId) : common('allStores')}
       actions={[
+        importAction,
         canOpen('Purchasing') && {
           icon: 'cart-outline',
           label: common('screens.Purchasing'),
@@ -76,7 +79,14 @@ function StoreInventory({ storeId }: { storeId: string }) {
     <InventoryList
       {...filters}
       list={useStoreStock(storeId, filters.query)}
-      row={(item) => <LevelCard item={item} title={item.name} icon="cube-outline" onPress={() => open('StockMovements', { id: item.id })} />}
+      row={(item) => (
+        <LevelCard
+          item={item}
+          title={item.name}
+          icon="cube-outline"
+          onPress={() => open('StockMovements', { id: item.id })}
+        />
+      )}
     />
   );
 }
@@ -85,8 +95,14 @@ function BrandInventory() {
   const filters = useInventoryQuery();
   const [opened, setOpened] = useState<StockTotal>();
   return (
-    <InventoryList {...filters} list={useStockTotals(filters.query)} row={(total) => <TotalCard total={total} onPress={() => setOpened(total)} />}>
-      {opened && <ItemStoresSheet total={opened} archived={filters.query.archived} onClose={() => setOpened(undefined)} />}
+    <InventoryList
+      {...filters}
+      list={useStockTotals(filters.query)}
+      row={(total) => <TotalCard total={total} onPress={() => setOpened(total)} />}
+    >
+      {opened && (
+        <ItemStoresSheet total={opened} archived={filters.query.archived} onClose={() => setOpened(undefined)} />
+      )}
     </InventoryList>
   );
 }

@@ -65,7 +65,9 @@ function StockItemForm({ item }: { item?: StockItem }) {
           form={form}
           name="unit"
           label={t('unit')}
-          hint={item && item.unit !== unit ? t('unitChanged') : shared && t('sharedItem', { unit: unitName(shared.unit) })}
+          hint={
+            item && item.unit !== unit ? t('unitChanged') : shared && t('sharedItem', { unit: unitName(shared.unit) })
+          }
           options={units.map((value) => ({ value, label: unitName(value) }))}
         />
       </Section>
@@ -89,10 +91,24 @@ function StockItemForm({ item }: { item?: StockItem }) {
           hint={t('reorderHint')}
           suffix={unitName(unit)}
         />
-        {can('costs.read', item?.storeId) && <FormNumber form={form} name="avgUnitCostMinor" kind="money" whenEmpty={0}
-          label={t('averageCost', { unit: costUnit({ unit, costPer }) })} hint={t('costHint')} />}
+        {can('costs.read', item?.storeId) && (
+          <FormNumber
+            form={form}
+            name="avgUnitCostMinor"
+            kind="money"
+            whenEmpty={0}
+            label={t('averageCost', { unit: costUnit({ unit, costPer }) })}
+            hint={t('costHint')}
+          />
+        )}
       </Section>
-      {item && <ArchiveButton record={item} update={(send, change) => send(routes.updateStockItem, change)} onSaved={() => back()} />}
+      {item && (
+        <ArchiveButton
+          record={item}
+          update={(send, change) => send(routes.updateStockItem, change)}
+          onSaved={() => back()}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -28,7 +28,10 @@ function Level({ item }: { item: StockItem }) {
       </View>
       <Fact label={t('reorderLevel')} value={quantity(item.reorderLevel, item.unit)} />
       {item.avgUnitCostMinor !== undefined && (
-        <Fact label={t('averageCost', { unit: costUnit(item) })} value={item.avgUnitCostMinor > 0 ? money(item.avgUnitCostMinor) : t('unknownCost')} />
+        <Fact
+          label={t('averageCost', { unit: costUnit(item) })}
+          value={item.avgUnitCostMinor > 0 ? money(item.avgUnitCostMinor) : t('unknownCost')}
+        />
       )}
     </Section>
   );
@@ -86,7 +89,11 @@ export function StockMovementsScreen() {
       row={(movement) => <MovementCard movement={movement} unit={item.unit} />}
       empty={{ icon: 'swap-vertical', title: t('noMovements'), detail: t('noMovementsDetail') }}
       footer={
-        item.archived ? mayEdit && <ArchiveButton record={item} update={(send, change) => send(routes.updateStockItem, change)} /> : mayAdjust('count') && <Button icon={reasonIcons.count} label={t('adjust.count.title')} onPress={() => setAdjustment('count')} />
+        item.archived
+          ? mayEdit && <ArchiveButton record={item} update={(send, change) => send(routes.updateStockItem, change)} />
+          : mayAdjust('count') && (
+              <Button icon={reasonIcons.count} label={t('adjust.count.title')} onPress={() => setAdjustment('count')} />
+            )
       }
     >
       {adjustment && <AdjustmentSheet item={item} reason={adjustment} onClose={() => setAdjustment(undefined)} />}

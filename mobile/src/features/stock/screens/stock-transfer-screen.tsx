@@ -25,9 +25,13 @@ export function StockTransferScreen() {
   const form = useSaveForm({
     schema: routes.transferStock.input,
     values: { fromStoreId: storeId ?? undefined, toStoreId: another ? undefined : onlyOther?.value, lines: [] },
-    question: ({ lines }) => lines.map(({ itemId, qty }) => picked[itemId] && overdrawQuestion(picked[itemId], qty)).find(Boolean),
+    question: ({ lines }) =>
+      lines.map(({ itemId, qty }) => picked[itemId] && overdrawQuestion(picked[itemId], qty)).find(Boolean),
     save: (transfer, send) =>
-      send(routes.transferStock, { ...transfer, note: `${storeName(transfer.fromStoreId)} → ${storeName(transfer.toStoreId)}` }),
+      send(routes.transferStock, {
+        ...transfer,
+        note: `${storeName(transfer.fromStoreId)} → ${storeName(transfer.toStoreId)}`,
+      }),
     done: t('moved'),
     onSaved: () => back(),
   });
@@ -48,7 +52,12 @@ export function StockTransferScreen() {
         ) : (
           <FormChoice form={form} name="fromStoreId" label={t('from')} options={stores} />
         )}
-        <FormChoice form={form} name="toStoreId" label={t('to')} options={stores.filter(({ value }) => value !== fromStoreId)} />
+        <FormChoice
+          form={form}
+          name="toStoreId"
+          label={t('to')}
+          options={stores.filter(({ value }) => value !== fromStoreId)}
+        />
       </Section>
       {fields.length > 0 && (
         <Section>
@@ -56,7 +65,12 @@ export function StockTransferScreen() {
             const item = picked[itemId];
             return (
               item && (
-                <FieldWithAction key={id} icon="trash-outline" label={t('removeItem', { name: item.name })} onPress={() => remove(index)}>
+                <FieldWithAction
+                  key={id}
+                  icon="trash-outline"
+                  label={t('removeItem', { name: item.name })}
+                  onPress={() => remove(index)}
+                >
                   <FormNumber
                     form={form}
                     name={`lines.${index}.qty`}
