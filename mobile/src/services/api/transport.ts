@@ -1,4 +1,4 @@
-import { requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
+import { APP_AGENT, requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
 import { serverAddress } from '@/config/server-address';
@@ -16,8 +16,8 @@ const WRITE_TIMEOUT_MS = 30_000;
 
 // Names the sign-in in the person's list of devices. A browser names itself.
 const deviceHeaders = Platform.select<Record<string, string>>({
-  ios: { 'user-agent': 'Backoffice/1 (iPhone)' },
-  android: { 'user-agent': 'Backoffice/1 (Android)' },
+  ios: { 'user-agent': `${APP_AGENT}/1 (iPhone)` },
+  android: { 'user-agent': `${APP_AGENT}/1 (Android)` },
 });
 
 /** A download that is cut short fails here, so part of a file is never handed on. */

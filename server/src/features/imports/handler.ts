@@ -1,5 +1,6 @@
 import { Refusal, type ImportOptions, type ImportResult, type routes } from '@backoffice/core';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { MemberContext, MemberRequest } from '../../http/context';
 import { asMember } from '../../http/guard';
 import { guardOf, handle, type Handler } from '../../http/handlers';
@@ -18,6 +19,9 @@ export interface Importer<Reader, Understood> {
   plan: (context: MemberContext, entries: Understood[], options: ImportOptions) => Promise<Plan>;
 }
 
+// A file takes many times its size in memory while it is read.
+const oneAtATime = pLimit(1);
+
 /** Two imports of one file would each find its rows new. */
 const takeTurns = ({ db, brand }: MemberContext) =>
   sql`select pg_advisory_xact_lock(hashtextextended(${`${brand.id} imports`}, 0))`.execute(db);
@@ -29,7 +33,7 @@ export function handleImport<Reader, Field extends string, Understood extends En
   async function prepare(request: MemberRequest, options: ImportOptions) {
     const guard = { ...guardOf(route, options), lock: 'none' } as const;
     const reader = await asMember(request, guard, (context) => importer.readerOf(context, options));
-    return importer.read(request.file ?? Buffer.of(), reader);
+    return oneAtATime(() => importer.read(request.file ?? Buffer.of(), reader));
   }
 
   async function run(

@@ -52,9 +52,9 @@ test('Loyverse', async () => {
 test('Loyverse in Spanish, with tax in its prices', async () => {
   const { products, stock, notes } = await moveIn(
     [
-      'Handle,REF,Nombre,Categoria,Opción 1 valor,Seguir el Inventario,Precio [Sol],En inventario [Sol],"impuesto - ""IVA 21%"" (21%)"',
+      'Handle,REF,Nombre,Categoria,Opción 1 valor,Seguir el Inventario,Precio_[Sol],En inventario [Sol],"impuesto - ""IVA 21%"" (21%)"',
       'sidra,1,Sidra,Bebidas,Vaso,Y,2.42,6.000,Y',
-      'sidra,2,,,Chupito,,0.03,2.000,',
+      'Sidra,2,,,Chupito,,0.03,2.000,',
     ],
     { pricesIncludeTax: true },
   );

@@ -88,6 +88,14 @@ test('rows match by id, then SKU, then a name where one side has no SKU', async 
   expect(placesOf(problems)).toEqual(['2 Name several_matches', '4 SKU repeated', '6 Name repeated']);
 });
 
+test('a price does not fall below what its add-ons take off', async () => {
+  const shop = await createShop(owner);
+  const options = [{ name: 'Own cup', priceDeltaMinor: -50 }];
+  await createProduct(shop, { name: 'Tea', addonGroups: [{ name: 'Cup', minChoices: 0, maxChoices: 1, options }] });
+  expect(placesOf((await shop.importProducts(['Name,Price', 'Tea,0.49'])).problems)).toEqual(['2 Price invalid']);
+  expect(await shop.importProducts(['Name,Price', 'Tea,0.50'])).toMatchObject({ updated: 1 });
+});
+
 test('is all or nothing unless problems are skipped', async () => {
   const shop = await createShop(owner);
   const file = [...catalog, 'Jam,Food,free,,,,3,'];

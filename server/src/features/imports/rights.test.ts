@@ -1,19 +1,14 @@
 import { expect, test } from 'vitest';
 import { fileOf, placesOf } from '../../../test/support/files';
-import { createBusiness, refused, signUp } from '../../../test/support/people';
+import { createBusiness, joinWithRights, refused } from '../../../test/support/people';
 import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
-const { brandId, storeA, storeB, owner, manager, staff } = await createBusiness(server);
+const business = await createBusiness(server);
+const { brandId, storeA, storeB, owner, manager, staff } = business;
 const storeId = storeA.id;
 
-async function holderOf(right) {
-  const person = await signUp(server);
-  const { id: roleId } = await owner.call('createRole', { brandId, name: right, permissions: [right] });
-  const { id, code } = await owner.call('invite', { brandId, email: person.email, roleId, storeIds: [storeId] });
-  await person.call('acceptInvite', { id, code });
-  return person;
-}
+const holderOf = (right) => joinWithRights(business, [right]);
 
 /** The first row is within the person's rights, and the others are not. */
 async function expectOnlyFirstRow(person, route, scope, lines) {

@@ -1,7 +1,7 @@
 import { brand, inBrand, inStore, overYear, store } from './shapes';
 
 const withFile = (scope, text) => (place) => ({ ...scope(place), file: new Blob([text(place)]) });
-const exporting = (right, input) => ({ ...inStore('data.export', input), furtherRights: [right] });
+const exporting = (right, input) => inStore(['data.export', right], input);
 
 export const cases = {
   importProducts: inStore(

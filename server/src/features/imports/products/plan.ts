@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { fold, formatMoney, type ImportOptions } from '@backoffice/core';
+import { fold, errorTable, formatMoney, lowestUnitPrice, type ImportOptions, type Product } from '@backoffice/core';
 import Big from 'big.js';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../../db/filters';
 import { caselessName } from '../../../db/unique-names';
 import type { MemberContext } from '../../../http/context';
+import { productAddonGroups } from '../../catalog/product-rows';
 import { byId, indexBy, keysIn, matchRows, type Way } from '../matching';
 import { willBeSaved, type Plan } from '../plan';
 import type { ItemField } from '../reading/headings';
@@ -31,6 +32,11 @@ const ways: Way<Keyed, ItemField>[] = [
   { ...byName, rows: ({ sku }) => sku, records: lacksSku, allowsTwins: true },
 ];
 
+/** A product's add-ons, only if one of them lowers its price. */
+const discountingAddons = sql<Product['addonGroups'] | null>`case when exists (
+  select from addon_groups g join addon_options o on o.group_id = g.id
+  where g.product_id = products.id and o.price_delta_minor < 0 offset 0) then ${productAddonGroups} end`;
+
 const candidatesFor = ({ db, brand }: MemberContext, entries: ItemEntry[], { dryRun }: ImportOptions) =>
   db
     .selectFrom('products')
@@ -49,6 +55,7 @@ const candidatesFor = ({ db, brand }: MemberContext, entries: ItemEntry[], { dry
     .select([
       sql<string>`(select name from categories where id = category_id)`.as('category'),
       sql<boolean>`exists (select from recipe_lines where product_id = products.id offset 0)`.as('hasRecipe'),
+      discountingAddons.as('addonGroups'),
     ])
     .where('brandId', '=', brand.id)
     .where(({ or }) =>
@@ -113,6 +120,9 @@ function stepOf(context: MemberContext, entry: ItemEntry, before: Stored | undef
     // An open price says nothing of a product that has since been given a price here.
     active: (hasOpenPrice ? undefined : entry.active) ?? before?.active ?? !hasOpenPrice,
   };
+  const addonGroups = before?.addonGroups;
+  if (addonGroups && after.priceMinor < before.priceMinor && lowestUnitPrice({ ...after, addonGroups }) < 0)
+    remarks.problem('price', 'invalid', { reason: errorTable.negative_line[context.language] });
   return { id: before?.id ?? randomUUID(), remarks, name: after.name, before, after, stock: entry.stock };
 }
 export type ProductStep = ReturnType<typeof stepOf>;

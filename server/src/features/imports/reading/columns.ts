@@ -20,6 +20,9 @@ export const columnsIn = ({ cells }: Line): Column[] =>
     .map((cell, index) => ({ index, heading: tidy(String(cell).slice(0, LONGEST_HEADING)) }))
     .filter(({ heading }) => heading);
 
+/** For matching a heading that holds a store's name or a rate. */
+export const plainHeading = ({ heading }: Column): string => heading.normalize('NFKC').replace(/[\s_]+/g, ' ');
+
 /** Without the characters that cannot be stored. */
 export const tidy = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '').trim();
 
@@ -28,7 +31,7 @@ export function recognise<Field extends string>(line: Line, headings: Headings<F
   const fields = Object.keys(headings) as Field[];
   return columnsIn(line)
     .flatMap((column) => {
-      const bare = column.heading.replace(/\([^(]*\)\W*$|\[[^[]*\]\W*$|\s[A-Z]{3}$/, '');
+      const bare = plainHeading(column).replace(/\([^(]*\)\W*$|\[[^[]*\]\W*$|\s[A-Z]{3}$/, '');
       const readings = [column.heading, bare].map(headingKey).flatMap((key, looseness) => {
         const field = fields.find((candidate) => headings[candidate].includes(key));
         return field ? { ...column, field, rank: headings[field].indexOf(key) * 2 + looseness } : [];

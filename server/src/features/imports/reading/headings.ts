@@ -14,7 +14,7 @@ export const itemHeadings = {
   name: any(`name, product name, item name, nombre, nombre del producto, nombre de producto, nombre producto,
     nombre del artículo, title, título, product, producto, item, artículo, ingredient, ingrediente, insumo, dish, plato,
     products, productos, items, artículos, description, descripción, item description, product description, concepto`),
-  category: any(`category, categoría, category name, reporting category, categoría de informes, categories, categorías,
+  category: any(`category, categoría, category name, categories, categorías, reporting category, categoría de informes,
     department, departamento, family, familia, group, grupo, section, sección, rubro, type, product type, tipo`),
   price: any(`price, precio, variant price, selling price, precio de venta, precio venta, retail price, sales price,
     unit price, precio unitario, default price, precio por defecto, precio predeterminado, regular price, sale price,

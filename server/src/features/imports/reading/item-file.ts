@@ -1,5 +1,5 @@
 import { limits, readTypedPercentage, type Wording } from '@backoffice/core';
-import { columnsIn, columnsOf, type Column } from './columns';
+import { columnsIn, columnsOf, plainHeading, type Column } from './columns';
 import type { Line } from './grid';
 import { headingKey, itemHeadings, type ItemField } from './headings';
 import { itemReader, type ItemEntry, type TaxColumn } from './item-rows';
@@ -25,7 +25,7 @@ const TAX_HEADING = /^(?:tax|impuesto) ?[-–].*\(([\d.,]+) ?%\)$/i;
 const MODIFIER_HEADING = /^(?:modifier|modificador|conjunto de modificadores)(?: set)? ?[-–]/i;
 
 function taxColumnOf(column: Column): TaxColumn | [] {
-  const rate = readTypedPercentage(TAX_HEADING.exec(column.heading)?.[1]?.replace(',', '.') ?? '', 6, '.');
+  const rate = readTypedPercentage(TAX_HEADING.exec(plainHeading(column))?.[1]?.replace(',', '.') ?? '', 6, '.');
   return 'value' in rate ? { ...column, ratePct: rate.value } : [];
 }
 
@@ -65,7 +65,7 @@ export async function readItemFile(bytes: Buffer, purpose: Purpose, reader: Item
   sheet.learnDecimalMark(['price', 'newPrice', 'cost', 'onHand', 'reorderLevel'], isOtherSystem ? '.' : undefined);
 
   const taxes = headings.flatMap(taxColumnOf);
-  const modifiers = headings.filter(({ heading }) => MODIFIER_HEADING.test(heading));
+  const modifiers = headings.filter((column) => MODIFIER_HEADING.test(plainHeading(column)));
   const lines = table.lines.filter((line) => sheet.remarks.isSound && ['', fileStore].includes(storeOf(line)));
   const read = await sheet.read(itemReader({ purpose, isOtherSystem, taxes, modifiers }), {
     lines,

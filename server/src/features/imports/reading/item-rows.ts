@@ -99,11 +99,12 @@ function stockOf(row: ItemRow, { purpose, isOtherSystem }: ItemLayout): StockFig
   };
 }
 
-function categoryOf(row: ItemRow, written: string): string | undefined {
-  // Square lists an item's categories as "Bags (TOKEN), Sale\, spring".
-  const [listedFirst = ''] = written.slice(0, limits.noteLength).split(/(?<!\\),/);
+function categoryOf(row: ItemRow): string | undefined {
   const isList = row.sheet.columns.token && /^categor(ies|ias)$/.test(fold(row.sheet.headingOf('category') ?? ''));
-  const category = isList ? listedFirst.replace(/ \([A-Z0-9]{24}\)$/, '').replaceAll('\\,', ',') : written;
+  if (!isList) return row.text('category');
+  // Square lists an item's categories as "Bags (TOKEN), Sale\, spring".
+  const [first] = row.raw('category').split(/(?<!\\),/, 1);
+  const category = first?.replace(/ \([A-Z0-9]{24}\)$/, '').replaceAll('\\,', ',');
   return category ? row.check('category', field.name, category) : undefined;
 }
 
@@ -141,7 +142,7 @@ function productOf(row: ItemRow, { taxes, modifiers }: ItemLayout): Partial<Item
   if (row.raw('component')) row.remarks.note('component', 'components');
   if (modifier) row.remarks.note(modifier, 'modifiers');
   return {
-    category: categoryOf(row, row.raw('category')),
+    category: categoryOf(row),
     hasOpenPrice,
     priceMinor: hasOpenPrice ? undefined : row.money(price),
     taxRatePct: taxOf(row, taxes),
@@ -154,7 +155,7 @@ function productOf(row: ItemRow, { taxes, modifiers }: ItemLayout): Partial<Item
 export function itemReader(layout: ItemLayout): (row: ItemRow) => ItemEntry | undefined {
   const firstRows = new Map<string, ItemRow>();
   return (row) => {
-    const handle = row.raw('handle');
+    const handle = fold(row.raw('handle'));
     // A row that only adds an image or a component to the one above.
     const ownFields = ['name', 'sku', 'price', ...VARIANT_FIELDS] as const;
     if (row.sheet.columns.handle && !ownFields.some((own) => row.raw(own))) return undefined;

@@ -13,7 +13,7 @@ import {
 } from '@backoffice/core';
 import Big from 'big.js';
 import type { z } from 'zod';
-import { unguardText } from '../../exports/guarded-text';
+import { FORMULA_ERROR, unguardText } from '../../exports/guarded-text';
 import { Remarks } from '../remarks';
 import { tidy, type Column } from './columns';
 import type { Cell, Line } from './grid';
@@ -24,7 +24,6 @@ const NO =
   /^(n|no|false|falso|0|-|hidden|oculto|unavailable|private|inactive|inactivo|draft|borrador|archived|archivado|unsubscribed|unknown)$/;
 const EXPONENT = /^[+-]?\d{1,20}([.,]\d{1,20})?e[+-]?\d{1,2}$/i;
 const ROUNDED_CODE = /^\d([.,]\d+)?e\+\d+$/i;
-const FORMULA_ERROR = /^#(n\/[ad]|[¡¿]?(ref|value|valor|div\/0|name|nombre|num|null|nulo)[!?])$/i;
 
 export function yesOrNo(text: string): boolean | undefined {
   const word = fold(text).replace(/\.0?$/, '');
@@ -77,7 +76,7 @@ export class Row<Field extends string> {
 
   text(field: Field, rule: z.ZodType<string> = fields.name): string | undefined {
     const text = this.raw(field);
-    if (FORMULA_ERROR.test(text)) return this.remarks.problem(field, 'spreadsheet_error');
+    if (FORMULA_ERROR.test(String(this.cell(field)))) return this.remarks.problem(field, 'spreadsheet_error');
     return text ? this.check(field, rule, text) : undefined;
   }
 

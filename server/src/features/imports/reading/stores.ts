@@ -1,5 +1,5 @@
 import { fold, limits } from '@backoffice/core';
-import { columnsIn, tidy, type Column } from './columns';
+import { columnsIn, plainHeading, tidy, type Column } from './columns';
 import type { Line } from './grid';
 import { storeHeadings, type ItemField } from './headings';
 
@@ -16,7 +16,7 @@ const patterns = storeHeadings.map(
 export function storeColumnsOf(header: Line): StoreColumn[] {
   const found = columnsIn(header).flatMap((column) =>
     patterns.flatMap(([field, pattern]) => {
-      const [, bracketed, store = bracketed] = pattern.exec(column.heading) ?? [];
+      const [, bracketed, store = bracketed] = pattern.exec(plainHeading(column)) ?? [];
       return store ? { ...column, field, store, isSure: field !== 'price' || bracketed !== undefined } : [];
     }),
   );

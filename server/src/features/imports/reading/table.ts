@@ -26,6 +26,9 @@ async function readLines(bytes: Buffer, countHeadings: HeadingCounter) {
   return { lines: await (await import('./csv')).readCsv(bytes, countHeadings), otherSheets: [] };
 }
 
+/** A line of dashes or the like, drawn across the table. */
+const isRuled = ({ cells }: Line) => cells.every((cell) => /^([-_=*`~]{3,})?$/.test(String(cell).trim()));
+
 /** "Total", and nothing else but figures. */
 function isTotal({ cells }: Line): boolean {
   const [label = '', ...otherWords] = cells.map((cell) => fold(String(cell))).filter((text) => /\p{L}/u.test(text));
@@ -42,7 +45,7 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
   const header = bestOf(all.slice(0, OPENING_LINES), countHeadings);
   if (header && countHeadings(header) === 0)
     throw new Refusal('file_headings_missing', { field: 'file', details: { headings: layout.example } });
-  const lines = header ? all.slice(all.indexOf(header) + 1) : [];
+  const lines = header ? all.slice(all.indexOf(header) + 1).filter((line) => !isRuled(line)) : [];
   const last = lines.at(-1);
   if (!header || !last) throw new Refusal('file_has_no_rows', { field: 'file' });
   if (lines.length > importLimits.rows) throw new Refusal('sheet_too_large', { field: 'file' });
