@@ -11,7 +11,10 @@ const importing = (kind, list, headings, mine, theirs) => ({
   button: 'Import 1 row',
   colleague: {
     does: ({ owner, brandId, storeId }) =>
-      owner.call(`import${kind}`, { ...(kind === 'Customers' ? { brandId } : { storeId }), file: fileOf([headings, theirs]) }),
+      owner.call(`import${kind}`, {
+        ...(kind === 'Customers' ? { brandId } : { storeId }),
+        file: fileOf([headings, theirs]),
+      }),
     shows: ['Something has changed since the file was checked', 'Changes (1)'],
     again: [(page) => controlNamed(page, 'Import 1 row').waitFor()],
   },
@@ -21,5 +24,11 @@ const importing = (kind, list, headings, mine, theirs) => ({
 export const writes = {
   'Import products': importing('Products', 'listProducts', 'Name,Price', 'Mine,2', 'Mine,3'),
   'Import stock': importing('Stock', 'listStockItems', 'Name,Quantity', 'Mine,2', 'Mine,3'),
-  'Import customers': importing('Customers', 'listCustomers', 'Name,Phone,Notes', 'Mine,555 0101,Oat', 'Mine,555 0101,Soy'),
+  'Import customers': importing(
+    'Customers',
+    'listCustomers',
+    'Name,Phone,Notes',
+    'Mine,555 0101,Oat',
+    'Mine,555 0101,Soy',
+  ),
 };

@@ -1,4 +1,11 @@
-import { APP_AGENT, requestOf, type ErrorBody, type Route, type RouteArguments, type RouteOutput } from '@backoffice/core';
+import {
+  APP_AGENT,
+  requestOf,
+  type ErrorBody,
+  type Route,
+  type RouteArguments,
+  type RouteOutput,
+} from '@backoffice/core';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
 import { serverAddress } from '@/config/server-address';

@@ -10,7 +10,8 @@ vi.mock('./source', async (original) => ({ ...(await original()), PAGE_SIZE: 3 }
 const server = await startTestServer();
 
 const sumOf = (records, heading) => records.reduce((sum, record) => sum + Math.round(record[heading] * 100), 0);
-const dayInTokyo = (days) => new Date(Date.parse(server.services.now()) + (days * 24 + 9) * 3_600_000).toISOString().slice(0, 10);
+const dayInTokyo = (days) =>
+  new Date(Date.parse(server.services.now()) + (days * 24 + 9) * 3_600_000).toISOString().slice(0, 10);
 const exported = async (person, route, query) => recordsOf(await person.call(route, query));
 const download = (person, path, headers = {}) =>
   fetch(server.origin + path, { headers: { authorization: `Bearer ${person.tokens.accessToken}`, ...headers } });
@@ -21,7 +22,10 @@ test('sums agree with Reports on each day, through refunds, voids and late sales
   const storeId = storeA.id;
   const tea = await createProduct(business, { name: 'Tea', priceMinor: 333, taxRatePct: 8.875 });
   const mug = await createProduct(business, { priceMinor: 1999, taxRatePct: 21 });
-  const lines = [{ productId: tea.id, qty: 3, unitDiscountMinor: 10 }, { productId: mug.id, qty: 1 }];
+  const lines = [
+    { productId: tea.id, qty: 3, unitDiscountMinor: 10 },
+    { productId: mug.id, qty: 1 },
+  ];
   const days = [-2, 0, 1].map(dayInTokyo);
 
   const sales = [];
@@ -62,7 +66,9 @@ test('sums agree with Reports on each day, through refunds, voids and late sales
         cashFlow: { netMinor: sumOf(await exported(owner, 'exportCash', query), 'Amount') },
       });
       expect(report.grossSalesMinor).toBeGreaterThan(0);
-      const { hours } = (await owner.call('listPerformance', query)).items.find(({ memberId }) => memberId === staff.memberId);
+      const { hours } = (await owner.call('listPerformance', query)).items.find(
+        ({ memberId }) => memberId === staff.memberId,
+      );
       expect(shifts.reduce((sum, shift) => sum + Number(shift.Hours), 0)).toBeCloseTo(hours);
     }
 
@@ -80,7 +86,11 @@ test('a file opens in Excel with its accents, amounts and text', async () => {
   const path = `/exports/products?brandId=${business.brandId}&decimalComma=true`;
   const response = await download(business.owner, path, { 'accept-language': 'es' });
   expect(response.headers.get('content-disposition')).toBe('attachment; filename="products.csv"');
-  expect(Buffer.from(await response.arrayBuffer()).toString().split('\r\n')).toEqual([
+  expect(
+    Buffer.from(await response.arrayBuffer())
+      .toString()
+      .split('\r\n'),
+  ).toEqual([
     '\ufeffNombre;Categoría;Precio;Impuesto %;SKU;Código de barras;Visible en línea;A la venta;ID',
     `'=1+1;Té;1234,50;5,5;"Ñ;@x";'007;Sí;Sí;${id}`,
     '',
@@ -90,7 +100,8 @@ test('a file opens in Excel with its accents, amounts and text', async () => {
 test('holds only the stores and fields that the caller may see, and is logged', async () => {
   const business = await createBusiness(server);
   const { owner, manager, brandId, storeA, storeB } = business;
-  for (const { id } of [storeA, storeB]) await createStock(business, { storeId: id, name: 'Cups', avgUnitCostMinor: 25 });
+  for (const { id } of [storeA, storeB])
+    await createStock(business, { storeId: id, name: 'Cups', avgUnitCostMinor: 25 });
   const { id: customerId } = await owner.call('createCustomer', { brandId, name: 'Ana' });
   const mug = await createProduct(business);
   for (const store of [storeA, storeB]) await sell(business, mug, { store, customerId });
@@ -107,7 +118,10 @@ test('holds only the stores and fields that the caller may see, and is logged', 
   expect(await manager.attempt('exportStock', { brandId })).toMatchObject(refused(403, 'forbidden'));
 
   await grantInB('data.export');
-  expect(await exported(clerk, 'exportStock', { brandId })).toMatchObject([{ Cost: '' }, { Store: 'Beach', Cost: '0.25' }]);
+  expect(await exported(clerk, 'exportStock', { brandId })).toMatchObject([
+    { Cost: '' },
+    { Store: 'Beach', Cost: '0.25' },
+  ]);
   const lines = await exported(clerk, 'exportOrders', { brandId, from: '2020-01-01' });
   expect(lines.map((line) => [line.Store, line.Customer])).toEqual([['Airport', undefined]]);
 
@@ -122,7 +136,10 @@ test('holds only the stores and fields that the caller may see, and is logged', 
 test('a download whose rights end midway fails, and does not look whole', async () => {
   const business = await createBusiness(server);
   const { owner, brandId } = business;
-  await owner.call('importCustomers', { brandId, file: fileOf(['Name', ...Array.from({ length: 60 }, (_, index) => `Guest ${index}`)]) });
+  await owner.call('importCustomers', {
+    brandId,
+    file: fileOf(['Name', ...Array.from({ length: 60 }, (_, index) => `Guest ${index}`)]),
+  });
   // More than the network's buffers hold, so that the server has to wait for the reader.
   await server.query(`update customers set notes = repeat('x', 500000) where brand_id = $1`, [brandId]);
   const clerk = await joinWithRights(business, ['data.export', 'customers.read']);

@@ -7,5 +7,4 @@ const isAtRisk = (text: string) => AT_RISK.test(text) || FORMULA_ERROR.test(text
 
 export const guardText = (text: string): string => (isAtRisk(text) ? `'${text}` : text);
 
-export const unguardText = (cell: string): string =>
-  cell.startsWith("'") && isAtRisk(cell) ? cell.slice(1) : cell;
+export const unguardText = (cell: string): string => (cell.startsWith("'") && isAtRisk(cell) ? cell.slice(1) : cell);

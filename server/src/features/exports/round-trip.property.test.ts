@@ -7,7 +7,27 @@ import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
 
-const awkward = ['=', '+', '-', '@', "'", '"', ',', ';', '\t', '\n', '\r\n', ' ', '|', '\\', '0', '7', '8.85E+12', '#REF!', '\x1d'];
+const awkward = [
+  '=',
+  '+',
+  '-',
+  '@',
+  "'",
+  '"',
+  ',',
+  ';',
+  '\t',
+  '\n',
+  '\r\n',
+  ' ',
+  '|',
+  '\\',
+  '0',
+  '7',
+  '8.85E+12',
+  '#REF!',
+  '\x1d',
+];
 const words = ['Total', 'Name', 'Regular', 'variable', 'Té', 'ß', '€', '茶', '👩‍🍳', '1,500', '123456789012'];
 const textFor = (rule) =>
   fc
@@ -46,36 +66,52 @@ const shops = fc.record({
 });
 
 async function furnish({ owner, brandId, storeId }, { categories, skus, products, stock, customers }) {
-  const shelves = await Promise.all(categories.map((category) => owner.call('createCategory', { brandId, ...category })));
+  const shelves = await Promise.all(
+    categories.map((category) => owner.call('createCategory', { brandId, ...category })),
+  );
   for (const [index, product] of products.entries())
-    await owner.call('createProduct', { brandId, categoryId: shelves[index % shelves.length].id, sku: skus[index]?.name, ...product });
+    await owner.call('createProduct', {
+      brandId,
+      categoryId: shelves[index % shelves.length].id,
+      sku: skus[index]?.name,
+      ...product,
+    });
   for (const item of stock) await owner.call('createStockItem', { storeId, ...item });
   for (const [index, { points, ...customer }] of customers.entries()) {
-    const contact = [{}, { phone: `+34 612 345 67${index}` }, { phone: `079111234${index}`, email: `${index}@example.com` }][index % 3];
+    const contact = [
+      {},
+      { phone: `+34 612 345 67${index}` },
+      { phone: `079111234${index}`, email: `${index}@example.com` },
+    ][index % 3];
     const { id } = await owner.call('createCustomer', { brandId, ...customer, ...contact });
     if (points) await owner.call('adjustPoints', { id, delta: points });
   }
 }
 
 const contentsOf = (shop) => Promise.all([shop.products(), shop.stock(), shop.customers()]);
-const withoutIds = (contents) => JSON.parse(JSON.stringify(contents, (key, value) => (/^id$|Id$/.test(key) ? undefined : value)));
+const withoutIds = (contents) =>
+  JSON.parse(JSON.stringify(contents, (key, value) => (/^id$|Id$/.test(key) ? undefined : value)));
 
-test('what goes out comes in again unchanged, and makes the same shop in a new brand', { timeout: 180_000 }, async () => {
-  const roundTrip = fc.asyncProperty(shops, async ({ currency, language, decimalComma, ...records }) => {
-    const owner = await signUp(server);
-    owner.headers['accept-language'] = language;
-    const [home, away] = [await createShop(owner, { currency }), await createShop(owner, { currency })];
-    await furnish(home, records);
-    const contents = await contentsOf(home);
+test(
+  'what goes out comes in again unchanged, and makes the same shop in a new brand',
+  { timeout: 180_000 },
+  async () => {
+    const roundTrip = fc.asyncProperty(shops, async ({ currency, language, decimalComma, ...records }) => {
+      const owner = await signUp(server);
+      owner.headers['accept-language'] = language;
+      const [home, away] = [await createShop(owner, { currency }), await createShop(owner, { currency })];
+      await furnish(home, records);
+      const contents = await contentsOf(home);
 
-    for (const kind of ['Products', 'Stock', 'Customers']) {
-      const file = `\ufeff${await owner.call(`export${kind}`, { brandId: home.brandId, decimalComma })}`;
-      const { length } = records[kind.toLowerCase()];
-      expect(await home[`import${kind}`](file)).toMatchObject({ unchanged: length, problems: [], notes: [] });
-      expect(await away[`import${kind}`](file)).toMatchObject({ created: length, problems: [], notes: [] });
-    }
-    expect(await contentsOf(home)).toEqual(contents);
-    expect(withoutIds(await contentsOf(away))).toEqual(withoutIds(contents));
-  });
-  await fc.assert(roundTrip, { seed: 1252, numRuns: 25, endOnFailure: true });
-});
+      for (const kind of ['Products', 'Stock', 'Customers']) {
+        const file = `\ufeff${await owner.call(`export${kind}`, { brandId: home.brandId, decimalComma })}`;
+        const { length } = records[kind.toLowerCase()];
+        expect(await home[`import${kind}`](file)).toMatchObject({ unchanged: length, problems: [], notes: [] });
+        expect(await away[`import${kind}`](file)).toMatchObject({ created: length, problems: [], notes: [] });
+      }
+      expect(await contentsOf(home)).toEqual(contents);
+      expect(withoutIds(await contentsOf(away))).toEqual(withoutIds(contents));
+    });
+    await fc.assert(roundTrip, { seed: 1252, numRuns: 25, endOnFailure: true });
+  },
+);

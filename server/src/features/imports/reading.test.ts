@@ -35,7 +35,10 @@ test.each([
     'mixed line ends, spaces and decomposed accents',
     'name , price, tax\rCafe\u0301, €3.5, 10.0\r\n"Ñ, “fino”", "1,250", 5.5e0',
   ],
-  ['a separator line and a total', 'sep=;\nItem;Price EUR;VAT\nCafé;3.50;10\nÑ, “fino”;1 250;5.5\n---;---\nTotal;1253.50;'],
+  [
+    'a separator line and a total',
+    'sep=;\nItem;Price EUR;VAT\nCafé;3.50;10\nÑ, “fino”;1 250;5.5\n---;---\nTotal;1253.50;',
+  ],
   ['a workbook', workbook([['Menu'], [], ['Name', 'Price', 'Tax'], ['Café', 3.5, 10], ['Ñ, “fino”', '1.250,00', 5.5]])],
   [
     'a workbook with percentages',

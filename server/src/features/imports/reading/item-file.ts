@@ -21,7 +21,7 @@ const examples: Record<Purpose, Wording> = {
 };
 const NAMING: ItemField[] = ['id', 'sku', 'name'];
 const OF_OTHER_SYSTEMS = [...itemHeadings.handle, ...itemHeadings.token, headingKey('variation name')];
-const TAX_HEADING = /^(?:tax|impuesto) ?[-–].*\(([\d.,]+) ?%\)$/i;
+const TAX_HEADING = /^(?:tax|impuesto) ?[-–"].*\(([\d.,]+) ?%\)$/i;
 const MODIFIER_HEADING = /^(?:modifier|modificador|conjunto de modificadores)(?: set)? ?[-–]/i;
 
 function taxColumnOf(column: Column): TaxColumn | [] {
