@@ -108,6 +108,7 @@ test('a demotion’s preview names all that goes, and its log entry outlasts a n
   await expect(page.getByRole('group', { name: 'Loses' })).toHaveText(
     /Stores that open in the future.*Beach, and any future shifts.*Invite to any role.*Outside the chosen stores.*See orders/,
   );
+  await fill(page, 'Your password', PASSWORD);
   await tap(page, 'Save');
   await see(page, 'From every store to only Airport');
 

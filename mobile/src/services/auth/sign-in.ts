@@ -1,5 +1,7 @@
 import { Access, hasEnded, routes, type Me, type Tokens } from '@backoffice/core';
 import i18next from 'i18next';
+import { useOpenQuestion } from '@/components/ui/confirm';
+import { useShownToast } from '@/components/ui/toast';
 import { eraseCache } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { useOpenWrites } from '@/services/api/open-writes';
@@ -40,6 +42,8 @@ async function adopt(me: Me, rest: Session, { byOwnHand = false } = {}): Promise
   // An invitation that is on screen says more than that the membership before it has ended.
   const untold = byOwnHand ? [] : changes.filter(({ before }) => before.id !== rest.invite?.id);
   useAccessNews.setState((news) => ({ changes: [...news.changes, ...untold] }));
+  // A question may quote figures, and its screen has just been closed.
+  if (changes.length > 0) useOpenQuestion.getState().question?.answer(false);
   await Promise.all(changes.map(({ before }) => eraseCache(before.brandId)));
 }
 
@@ -93,6 +97,8 @@ export async function forgetSession(kept: Pick<Session, 'invite' | 'linkCodes'> 
   useSession.setState(kept, true);
   useAccessNews.setState({ changes: [] });
   useOpenWrites.setState({ writes: [] });
+  useShownToast.setState({ toast: undefined });
+  useOpenQuestion.getState().question?.answer(false);
   await Promise.all([forgetting, eraseCache()]);
 }
 

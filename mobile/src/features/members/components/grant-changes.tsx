@@ -50,10 +50,12 @@ export function GrantChanges({ before, after, isOwn }: { before: Grant[]; after:
   const known = (useStores().data ?? []).map(({ id }) => id);
   const storeIds = [...new Set([...known, ...new Access([...before, ...after]).listedStoreIds])];
   const { gained, lost } = compareAccess(new Access(before), new Access(after), storeIds);
+  // The person's own news names the stores that they have now, and can no longer name the others.
+  const hidden = isOwn && { storeIds: [], rightsInStores: [], futureStores: false };
   return (
     <>
-      <Difference title={t(isOwn ? 'youGain' : 'gains')} of={gained} />
-      <Difference areLost title={t(isOwn ? 'youLose' : 'loses')} of={lost} />
+      <Difference title={t(isOwn ? 'youGain' : 'gains')} of={{ ...gained, ...hidden }} />
+      <Difference areLost title={t(isOwn ? 'youLose' : 'loses')} of={{ ...lost, ...hidden }} />
     </>
   );
 }
