@@ -30,6 +30,11 @@ const mayGive = (giver, { role, storeIds }) =>
     role === 'staff' &&
     storeIds.every((id) => giver.seat.storeIds.includes(id)));
 
+const mayHireBack = (giver, person) => isOwner(giver) || person.departure !== 'removed';
+const mayKeepInviting = (giver, person) => mayGive(giver, person.seat) && mayHireBack(giver, person);
+const isKnownTo = (giver, { departure, seat }) =>
+  !departure || isOwner(giver) || seat.role === 'owner' || seat.storeIds.some((id) => giver.seat.storeIds.includes(id));
+
 const ladder = ['staff', 'manager', 'owner'];
 const isMore = (grant, seat) =>
   seat.role !== 'owner' &&
@@ -45,23 +50,31 @@ function movesOf({ people, brandId, allStores }, { actor, target, grant, stayAs 
   return {
     invite: {
       send: () => actor.attempt('invite', { brandId, email: target.email, ...grant, password }),
-      allowed: mayGive(actor, grant) && !isActive(target) && !(isInvited(target) && !target.seat.hasExpired),
+      allowed:
+        mayGive(actor, grant) &&
+        !isActive(target) &&
+        !(isInvited(target) && !target.seat.hasExpired) &&
+        mayHireBack(actor, target) &&
+        isKnownTo(actor, target),
       apply: (reply) => (target.seat = offer({ ...reply, ...grant })),
     },
     resend: {
       send: () => actor.attempt('resendInvite', { id, password }),
-      allowed: isInvited(target) && mayGive(actor, target.seat),
+      allowed: isInvited(target) && mayKeepInviting(actor, target),
       apply: ({ code }) => (target.seat = offer({ ...target.seat, code })),
     },
     revoke: {
       send: () => actor.attempt('revokeInvite', { id }),
-      allowed: isInvited(target) && mayGive(actor, target.seat),
+      allowed: isInvited(target) && mayKeepInviting(actor, target),
       apply: end,
     },
     accept: {
       send: () => target.attempt('acceptInvite', { id, code: target.seat?.code ?? 'AAAA-AAAA-AAAA' }),
       allowed: mayAnswer(target),
-      apply: () => (target.seat.status = 'active'),
+      apply() {
+        target.seat.status = 'active';
+        target.departure = undefined;
+      },
     },
     decline: {
       send: () => target.attempt('declineInvite', { id, code: target.seat?.code ?? 'AAAA' }),
@@ -80,7 +93,10 @@ function movesOf({ people, brandId, allStores }, { actor, target, grant, stayAs 
     remove: {
       send: () => actor.attempt('removeMembership', { id, password }),
       allowed: (actor === target ? mayAct(actor) : isOwner(actor) && hasSeat) && hasOwnerBeside(target),
-      apply: end,
+      apply() {
+        if (isActive(target)) target.departure = actor === target ? 'left' : 'removed';
+        end();
+      },
     },
     transfer: {
       send: () => actor.attempt('transferBrand', { id: brandId, membershipId: id, stayAs, password }),
@@ -191,7 +207,8 @@ test('random changes keep an owner, give nobody more than was theirs to give, an
           outcomes.add(`${kind} ${allowed}`);
           if (allowed) await apply(body);
         }
-        for (const { seat } of people.filter(isInvited)) if (!mayGive(seat.inviter, seat)) seat.status = 'removed';
+        for (const person of people.filter(isInvited))
+          if (!mayKeepInviting(person.seat.inviter, person)) person.seat.status = 'removed';
         if (!people.some(isActive))
           return void expect(await server.query('select from brands where id = $1', [brand.brandId])).toEqual([]);
         await checkBrand(brand);
