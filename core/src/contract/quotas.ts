@@ -1,6 +1,6 @@
 import type { Wording } from '../text/language';
 
-/** How many of a thing one account, brand, member or store may hold. The wording completes the `quota_reached` message. */
+/** The most that one account, brand, member or store may hold. The wording completes the `quota_reached` message. */
 export const quotas = {
   brands: { limit: 25, en: 'brands for one account', es: 'marcas por cuenta' },
   stores: { limit: 2000, en: 'stores in one brand', es: 'tiendas por marca' },

@@ -16,8 +16,3 @@ export const inZone = (iso: string, zone: string): DateTime<true> => valid(DateT
 export const dayOf = (instant: string, zone: string): string => inZone(instant, zone).toISODate();
 
 export const addDays = (day: string, days: number): string => inZone(day, 'UTC').plus({ days }).toISODate();
-
-export const startOfDay = (day: string, zone: string): string => inZone(day, zone).toUTC().toISO();
-
-/** The first moment after the day. */
-export const endOfDay = (day: string, zone: string): string => startOfDay(addDays(day, 1), zone);

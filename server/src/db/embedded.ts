@@ -6,7 +6,6 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { embeddedDatabaseIn } from '../paths';
-import type { Database } from './database';
 import { syncToDisk } from './disk';
 import { oneAtATime, watchDisk } from './disk-watch';
 import { startEngine } from './embedded-engine';
@@ -39,7 +38,7 @@ async function createDatabase(target: string): Promise<void> {
 }
 
 /** Follows the disk: read-only while that is nearly full, and started afresh after a crash, once there is room. */
-export async function openEmbedded(dataDir: string): Promise<Database> {
+export async function openEmbedded(dataDir: string) {
   const release = lockFolder(dataDir);
   const folder = embeddedDatabaseIn(dataDir);
   if (!existsSync(folder)) await createDatabase(folder);
@@ -70,7 +69,10 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
     get pool() {
       return engine.pool;
     },
-    disk: { hasRoom: followDisk, isCauseOf: (error) => disk.isCauseOf(error) || (!takesWrites && isReadOnly(error)) },
+    disk: {
+      hasRoom: followDisk,
+      isCauseOf: (error: unknown) => disk.isCauseOf(error) || (!takesWrites && isReadOnly(error)),
+    },
     maintain: async () => (takesWrites ? engine.maintain() : undefined),
     async close() {
       clearInterval(timer);
