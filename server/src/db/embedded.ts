@@ -52,6 +52,8 @@ export async function openEmbedded(dataDir: string) {
   );
 
   const followDisk = oneAtATime(async () => {
+    // A checkpoint can crash it with no request there to see why.
+    disk.isCauseOf(engine.crash());
     const { bavail, bsize } = await statfs(dataDir);
     const hasRoom = bavail * bsize >= RESERVE_BYTES && (await disk.hasRoom());
     if (engine.crash()) {

@@ -18,6 +18,8 @@ export interface Ordering {
   hidesLimit?: boolean;
 }
 
+export const encodeCursor = (keys: unknown[]): string => Buffer.from(JSON.stringify(keys)).toString('base64url');
+
 export function decodeCursor(cursor: string, types: (keyof typeof keyTypes)[]): unknown[] {
   try {
     const values = z
@@ -61,6 +63,6 @@ export async function fetchPage<Tables, From extends keyof Tables, Row extends o
   const keys = last && columns.map((_, index): unknown => Reflect.get(last, `key${index}`));
   return {
     items: rows.slice(0, limit),
-    nextCursor: keys ? Buffer.from(JSON.stringify(keys)).toString('base64url') : null,
+    nextCursor: keys ? encodeCursor(keys) : null,
   };
 }

@@ -14,14 +14,6 @@ import type { DB } from './tables';
 /** Queries inside one open transaction. */
 export type Db = Kysely<DB>;
 
-/** Sends both statements without waiting between them, and answers as the second does. They run in this order. */
-export async function inOneTrip<Result>(first: Promise<unknown>, second: Promise<Result>): Promise<Result> {
-  // The second fails whenever the first does, and only the first says why.
-  second.catch(() => undefined);
-  await first;
-  return second;
-}
-
 /** Lets the rest of a request's statements take any time. Only for one that must go through a whole history. */
 export const liftDeadline = (db: Db): Promise<unknown> => db.executeQuery(CompiledQuery.raw(LIFT_STATEMENT_TIMEOUT));
 

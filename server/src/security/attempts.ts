@@ -1,6 +1,6 @@
 import { Refusal } from '@backoffice/core';
 import { sql } from 'kysely';
-import { asSystem } from '../db/system';
+import { asSystem, readAsSystem } from '../db/system';
 import type { Services } from '../services';
 
 export const attemptLimits = {
@@ -47,7 +47,7 @@ export async function countAttempt(services: Services, kind: Kind, who: string):
 }
 
 export async function refuseIfSpent(services: Services, kind: Kind, who: string): Promise<void> {
-  const spent = await asSystem(services.database, (db) =>
+  const spent = await readAsSystem(services.database, (db) =>
     db
       .selectFrom('attempts')
       .select('key')
