@@ -543,12 +543,6 @@ create table orders (
   total_minor bigint not null,
   paid_minor bigint not null default 0,
   refunded_minor bigint not null default 0,
-  sales_minor bigint not null generated always as (
-CASE
-    WHEN status = 'completed'::text THEN total_minor - refunded_minor
-    ELSE 0::bigint
-END) stored,
-  sale_count integer not null generated always as ((status = 'completed'::text AND (refunded_minor = 0 OR refunded_minor < total_minor))::integer) stored,
   external_payment_ref text,
   created_at timestamp(3) with time zone not null,
   completed_at timestamp(3) with time zone,
@@ -563,13 +557,13 @@ END) stored,
 );
 CREATE INDEX orders_brand_id_channel_created_at_number_id_idx ON orders USING btree (brand_id, channel, created_at, number, id);
 CREATE INDEX orders_brand_id_status_channel_created_at_number_id_idx ON orders USING btree (brand_id, status, channel, created_at, number, id);
+CREATE INDEX orders_by_customer ON orders USING btree (customer_id, created_at, number, id, store_id) INCLUDE (brand_id) WHERE customer_id IS NOT NULL;
 CREATE INDEX orders_by_date ON orders USING btree (store_id, (
 CASE
     WHEN completed_at IS NULL THEN created_at
     ELSE completed_at
 END), number);
 CREATE INDEX orders_by_reference ON orders USING gin (external_payment_ref gin_trgm_ops) WITH (gin_pending_list_limit='64') WHERE external_payment_ref IS NOT NULL;
-CREATE INDEX orders_customer_id_created_at_number_id_store_id_brand_id_s_idx ON orders USING btree (customer_id, created_at, number, id, store_id) INCLUDE (brand_id, sales_minor, sale_count) WHERE customer_id IS NOT NULL;
 CREATE INDEX orders_store_id_channel_created_at_number_id_idx ON orders USING btree (store_id, channel, created_at, number, id);
 CREATE INDEX orders_store_id_created_at_idx ON orders USING btree (store_id, created_at) WHERE status <> ALL (ARRAY['completed'::text, 'cancelled'::text]);
 CREATE INDEX orders_store_id_status_channel_created_at_number_id_idx ON orders USING btree (store_id, status, channel, created_at, number, id);
@@ -630,6 +624,7 @@ create table payments (
   void_reason text,
   replaces_id uuid,
   original_at timestamp(3) with time zone,
+  with_sale boolean not null default false,
   constraint payments_pkey PRIMARY KEY (id),
   constraint payments_brand_id_member_id_fkey FOREIGN KEY (brand_id, member_id) REFERENCES memberships(brand_id, id),
   constraint payments_brand_id_voided_by_fkey FOREIGN KEY (brand_id, voided_by) REFERENCES memberships(brand_id, id),
@@ -641,7 +636,7 @@ CREATE INDEX payments_by_date ON payments USING btree (store_id, at, seq);
 CREATE INDEX payments_method_id_idx ON payments USING btree (method_id);
 CREATE INDEX payments_order_id_idx ON payments USING btree (order_id);
 CREATE INDEX voided_payments ON payments USING btree (store_id, voided_at, seq) WHERE voided_at IS NOT NULL;
-CREATE CONSTRAINT TRIGGER count_payment AFTER INSERT OR UPDATE OF voided_at ON payments DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION app.count_event();
+CREATE CONSTRAINT TRIGGER count_payment AFTER INSERT OR UPDATE OF voided_at ON payments DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (NOT new.with_sale OR new.voided_at IS NOT NULL) EXECUTE FUNCTION app.count_event();
 alter table payments enable row level security;
 create policy scope on payments as permissive for all
   using (CASE WHEN (brand_id = ( SELECT app.brand_id() AS brand_id)) THEN (( SELECT app.has_all_stores() AS has_all_stores) OR (store_id = ANY (( SELECT app.store_ids() AS store_ids)::uuid[]))) ELSE false END);
@@ -1144,26 +1139,32 @@ AS $function$
 declare
   tallies app.tally[];
 begin
-  case tg_table_name
-    when 'orders' then
+  case tg_name
+    when 'count_sale' then
+      tallies := array(
+        select t from app.sale_tallies(new) t
+        union all
+        select t from payments p, app.money_tallies('method', method_id, p.amount_minor, p.at, null) t
+        where order_id = new.id and with_sale);
+    when 'count_completion' then
       tallies := array(
         select t from app.sale_tallies(new) t
         union all
         select t from take_backs back, app.take_back_tallies(new, back) t where order_id = new.id);
-    when 'take_backs' then
+    when 'count_take_back' then
       tallies := array(
         select t from orders, app.take_back_tallies(orders, new) t where id = new.order_id and completed_at is not null);
-    when 'payments' then
+    when 'count_payment' then
       tallies := array(select t from app.money_tallies('method', new.method_id,
         app.net_payment(new.kind, new.amount_minor), nullif(new.at, old.at), new.voided_at) t);
-    when 'cash_entries' then
+    when 'count_entry' then
       tallies := array(
         select t from app.money_tallies(new.kind, app.no_key(), new.amount_minor, nullif(new.at, old.at), new.voided_at) t);
-    when 'drawer_closes', 'close_revisions' then
+    when 'count_close', 'count_revision' then
       tallies := array(select t from app.money_tallies('over_short', app.no_key(), new.difference_minor, new.at, null) t);
   end case;
   perform app.add_to_totals(new.brand_id, new.store_id, tallies);
-  if tg_table_name = 'cash_entries' then perform app.move_drawer(new); end if;
+  if tg_name = 'count_entry' then perform app.move_drawer(new); end if;
   return null;
 end $function$;
 
@@ -1593,6 +1594,7 @@ begin
       ) as d, app.money_tallies('over_short', app.no_key(), difference_minor, d.at, null) t
       where brand_id = brand
     ) as tallies
+    where amount_minor <> 0 or count <> 0 or tax_minor <> 0
     group by 1, 2, 3, 4, 5
   )
   insert into period_totals

@@ -4,9 +4,29 @@ drop table app.changing_orders;
 drop view app.order_tallies;
 drop type app.tally;
 
-alter table orders add column completed_at timestamptz(3);
+-- Moves with each change to an order, as the customer's points do.
+create table customer_totals (
+  brand_id uuid not null,
+  store_id uuid not null,
+  customer_id uuid not null,
+  spend_minor bigint not null,
+  visit_count integer not null,
+  primary key (customer_id, store_id),
+  foreign key (brand_id, store_id) references stores (brand_id, id),
+  constraint customer_totals_customer_fkey foreign key (brand_id, customer_id)
+    references customers (brand_id, id) on delete cascade
+) with (fillfactor = 80);
+insert into customer_totals
+select brand_id, store_id, customer_id, sum(sales_minor), sum(sale_count)
+from orders where customer_id is not null group by 1, 2, 3;
+call app.protect_by_store('customer_totals', 'select, insert, update');
+
+alter table orders drop column sales_minor, drop column sale_count, add column completed_at timestamptz(3);
 update orders set completed_at = event.at
 from order_events event where event.order_id = orders.id and event.status = 'completed';
+-- Lets a customer's list skip other stores' orders without reading them.
+create index orders_by_customer on orders (customer_id, created_at, number, id, store_id) include (brand_id)
+  where customer_id is not null;
 
 alter table order_events add column reason text;
 
@@ -30,7 +50,9 @@ alter table payments
   add column voided_by uuid,
   add column void_reason text,
   add column replaces_id uuid,
-  add column original_at timestamptz(3);
+  add column original_at timestamptz(3),
+  -- Written with a finished sale, whose trigger counts it too.
+  add column with_sale boolean not null default false;
 
 -- A payment kept no author, but a status, cash entry or stock movement written with it did.
 update payments set member_id = witness.member_id
@@ -80,20 +102,3 @@ create table order_contacts (
 );
 create index on order_contacts (customer_id);
 call app.protect_by_store('order_contacts', 'select, insert');
-
--- Moves with each change to an order, as the customer's points do.
-create table customer_totals (
-  brand_id uuid not null,
-  store_id uuid not null,
-  customer_id uuid not null,
-  spend_minor bigint not null,
-  visit_count integer not null,
-  primary key (customer_id, store_id),
-  foreign key (brand_id, store_id) references stores (brand_id, id),
-  constraint customer_totals_customer_fkey foreign key (brand_id, customer_id)
-    references customers (brand_id, id) on delete cascade
-) with (fillfactor = 80);
-insert into customer_totals
-select brand_id, store_id, customer_id, sum(sales_minor), sum(sale_count)
-from orders where customer_id is not null group by 1, 2, 3;
-call app.protect_by_store('customer_totals', 'select, insert, update');

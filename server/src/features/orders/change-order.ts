@@ -72,7 +72,7 @@ export async function changeOrder(
     paidMinor: order.paidMinor - voidedMinor + sumOfTenders(tenders, 'payment'),
     refundedMinor: order.refundedMinor + sumOfTenders(tenders, 'refund'),
   };
-  const worth = changeInWorth(order, after, brand.currency);
+  const worth = order.customerId ? changeInWorth(order, after, brand.currency) : null;
   const update = sql`
     saved as (
       update orders set status = ${after.status}, paid_minor = ${after.paidMinor}, refunded_minor = ${after.refundedMinor},

@@ -32,11 +32,53 @@ interface Entries {
   payments: PaymentEntry[];
   statuses: string[];
   statusReason?: string | null;
-  /** What the customer gains. */
-  worth: CustomerWorth;
+  /** What the order's customer gains, if it has one. */
+  worth: CustomerWorth | null;
   at: string;
   replaced?: ReplacedPayment;
+  /** The order is new and already completed, so one update of the totals serves it and its payments. */
+  isFinishedSale?: boolean;
 }
+
+const insertPayments = ({ payments, replaced, isFinishedSale = false }: Entries) => sql`
+  tender as (
+    select *, ${replaced?.placeAt ?? null}::timestamptz as original_at
+    from jsonb_to_recordset(${JSON.stringify(payments)})
+      as (id uuid, "methodId" uuid, kind payment_kind, "amountMinor" bigint, "isCash" boolean, reason text)
+  ), paid as (
+    insert into payments (id, brand_id, store_id, order_id, method_id, kind, amount_minor, at, member_id, reason,
+      original_at, replaces_id, with_sale)
+    select id, brand_id, store_id, order_id, "methodId", kind, "amountMinor", at, member_id, reason,
+      original_at, ${replaced?.id ?? null}, ${isFinishedSale}
+    from act, tender
+  )`;
+
+const insertCashEntries = ({ at, replaced }: Entries, now: string) => sql`
+  in_drawer as (
+    insert into cash_entries (brand_id, store_id, kind, amount_minor, note, member_id, at, original_at,
+      original_seq, synced_at)
+    select brand_id, store_id, case kind when 'payment' then 'sale_cash' else 'refund_cash' end, "amountMinor",
+      ${cashNoteOf(sql`number`)}, member_id, at, original_at, ${replaced?.placeSeq ?? null}, ${at < now ? now : null}
+    from act, tender where "isCash"
+  )`;
+
+const insertHistory = ({ statuses, statusReason = null }: Entries) => sql`
+  logged as (
+    insert into order_events (brand_id, store_id, order_id, status, member_id, at, reason)
+    select brand_id, store_id, order_id, step, member_id, at, ${statusReason} from act, unnest(${statuses}::text[]) as step
+  )`;
+
+const rewardCustomer = ({ points, spendMinor, visits }: CustomerWorth) => sql`
+  rewarded as (
+    update customers set points = ${pointsMovedBy(points)} where id = (select customer_id from act)
+  ), spent as (
+    insert into customer_totals as total (brand_id, store_id, customer_id, spend_minor, visit_count)
+    select brand_id, store_id, customer_id, ${spendMinor}, ${visits} from act
+    on conflict (customer_id, store_id) do update
+      set spend_minor = total.spend_minor + excluded.spend_minor, visit_count = total.visit_count + excluded.visit_count
+  )`;
+
+const customerGone = () => new Refusal('not_found', { field: 'customerId' });
 
 /**
  * Writes an order with its payments, cash entries, history and customer's totals in one statement, and answers with
@@ -45,42 +87,21 @@ interface Entries {
 export async function saveWithEntries(
   { db, memberId, now }: BrandContext,
   writeOrder: RawBuilder<unknown>,
-  { payments, statuses, statusReason = null, worth, at, replaced }: Entries,
+  entries: Entries,
 ): Promise<number> {
-  const original = sql`${replaced?.placeAt ?? null}::timestamptz`;
-  const customerGone = () => new Refusal('not_found', { field: 'customerId' });
-  const { rows } = await sql<{ number: number }>`
-    with ${writeOrder}, tender as (
-      select * from jsonb_to_recordset(${JSON.stringify(payments)})
-        as (id uuid, "methodId" uuid, kind payment_kind, "amountMinor" bigint, "isCash" boolean, reason text)
-    ), paid as (
-      insert into payments (id, brand_id, store_id, order_id, method_id, kind, amount_minor, at, member_id, reason,
-        replaces_id, original_at)
-      select tender.id, brand_id, store_id, saved.id, "methodId", kind, "amountMinor", ${at}::timestamptz,
-        ${memberId}::uuid, reason, ${replaced?.id ?? null}::uuid, ${original}
-      from saved, tender
-    ), in_drawer as (
-      insert into cash_entries (brand_id, store_id, kind, amount_minor, note, member_id, at, synced_at,
-        original_at, original_seq)
-      select brand_id, store_id, case kind when 'payment' then 'sale_cash' else 'refund_cash' end, "amountMinor",
-        ${cashNoteOf(sql`number`)}, ${memberId}::uuid, ${at}::timestamptz, ${at < now ? now : null}::timestamptz,
-        ${original}, ${replaced?.placeSeq ?? null}::bigint
-      from saved, tender where "isCash"
-    ), logged as (
-      insert into order_events (brand_id, store_id, order_id, status, member_id, at, reason)
-      select brand_id, store_id, id, step, ${memberId}::uuid, ${at}::timestamptz, ${statusReason}::text
-      from saved, unnest(${statuses}::text[]) as step
-    ), rewarded as (
-      update customers set points = ${pointsMovedBy(worth.points)}
-      where id = (select customer_id from saved) and ${worth.points !== 0}
-    ), spent as (
-      insert into customer_totals as total (brand_id, store_id, customer_id, spend_minor, visit_count)
-      select brand_id, store_id, customer_id, ${worth.spendMinor}, ${worth.visits} from saved
-      where customer_id is not null and ${worth.spendMinor !== 0 || worth.visits !== 0}
-      on conflict (customer_id, store_id) do update
-        set spend_minor = total.spend_minor + excluded.spend_minor, visit_count = total.visit_count + excluded.visit_count
-    )
-    select number from saved`
+  const { payments, statuses, worth, at } = entries;
+  const parts = [
+    writeOrder,
+    sql`act as (
+      select id as order_id, brand_id, store_id, number, customer_id, ${memberId}::uuid as member_id, ${at}::timestamptz as at
+      from saved
+    )`,
+  ];
+  if (payments.length > 0) parts.push(insertPayments(entries));
+  if (payments.some(({ isCash }) => isCash)) parts.push(insertCashEntries(entries, now));
+  if (statuses.length > 0) parts.push(insertHistory(entries));
+  if (worth && (worth.spendMinor !== 0 || worth.visits !== 0)) parts.push(rewardCustomer(worth));
+  const { rows } = await sql<{ number: number }>`with ${sql.join(parts)} select number from act`
     .execute(db)
     // Either may have been deleted since it was checked.
     .catch(refuseOn('orders_customer_fkey', customerGone))

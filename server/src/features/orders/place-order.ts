@@ -103,7 +103,8 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
     payments: payments.map((payment) => ({ ...payment, userName: facts.sellerName })),
     history: statuses.map((status) => ({ status, at, userName: facts.sellerName, reason: null })),
   };
-  const worth = worthToCustomer(order, context.brand.currency);
+  const worth = order.customerId ? worthToCustomer(order, context.brand.currency) : null;
+  const entries = { payments, statuses, worth, at, isFinishedSale: order.status === COMPLETED };
   const insertion = insertOrder(context.brand.id, order);
 
   await recordActivity(context, deedsOf(order, context.now));
@@ -111,7 +112,7 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
   const number = await inOneTrip(
     context,
     (context) => moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at }),
-    (context) => saveWithEntries(context, insertion, { payments, statuses, worth, at }),
+    (context) => saveWithEntries(context, insertion, entries),
   );
   await saveContact(context, order);
   return { ...order, number };

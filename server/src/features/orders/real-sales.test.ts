@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { refused, signUp, visitor } from '../../../test/support/people';
+import { refused, joinWithRights, visitor } from '../../../test/support/people';
 import { createProduct, createStockedProduct, openBooks, sell, startOfNextDay } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
@@ -32,10 +32,7 @@ test('a discount comes off before tax, needs its right, and a refund gives back 
     refused(400, 'discount_too_large', 'lines.0.unitDiscountMinor'),
   );
 
-  const seller = await signUp(server);
-  const { id: roleId } = await owner.call('createRole', { brandId, name: 'Seller', permissions: ['orders.sell'] });
-  const { id, code } = await owner.call('invite', { brandId, email: seller.email, roleId, storeIds: [storeId] });
-  await seller.call('acceptInvite', { id, code });
+  const seller = await joinWithRights(shop, ['orders.sell']);
   expect(await seller.attempt('createOrder', sale(1))).toMatchObject(refused(403, 'forbidden'));
   expect((await seller.attempt('createOrder', sale(0))).status).toBe(201);
 });

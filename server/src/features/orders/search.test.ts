@@ -1,6 +1,6 @@
 import { canTakePayment } from '@backoffice/core';
 import { expect, test } from 'vitest';
-import { signUp } from '../../../test/support/people';
+import { joinWithRights } from '../../../test/support/people';
 import { openBooks, sell } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
@@ -58,10 +58,7 @@ test('the unpaid orders are those that core lets take a payment', async () => {
 });
 
 test('without the right to look up customers, only their names are searched', async () => {
-  const reader = await signUp(server);
-  const { id: roleId } = await owner.call('createRole', { brandId, name: 'Reader', permissions: ['orders.read'] });
-  const { id, code } = await owner.call('invite', { brandId, email: reader.email, roleId, storeIds: [storeId] });
-  await reader.call('acceptInvite', { id, code });
+  const reader = await joinWithRights(shop, ['orders.read']);
   expect(await Promise.all(["o'brien", 'pepe', '612345678'].map((q) => found(reader, { q })))).toEqual(['a', '', '']);
 });
 

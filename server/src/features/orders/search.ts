@@ -4,6 +4,8 @@ import { containing, hiddenFromPlanner } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 
 const MOST_LOOKED_UP = 500;
+const RECENT_ORDERS = 64;
+const COMMON_FROM = 8;
 
 export interface OrderSearch {
   matches: Expression<boolean>;
@@ -40,13 +42,19 @@ export async function searchOrders({ db, access, storeIds }: MemberContext, text
   const isWanted = sql`${words.length > 0} and ${searched} like all(${patterns})`;
   const most = sql.lit(MOST_LOOKED_UP);
 
-  const { rows } = await sql<{ ids: string[]; customers: number }>`
+  // The trigram index reads every match before it gives one, so it is not asked for what the recent orders often have.
+  const { rows } = await sql<{ ids: string[] }>`
     with found as materialized (
       select id from app.search_customers(${patterns}, ${words.filter(hasTrigram).map(containing)},
         '', '00000000-0000-0000-0000-000000000000', ${most})
       where ${words.length > 0}
+    ), recent as (
+      select external_payment_ref from unnest(${stores}) as store, lateral (
+        select external_payment_ref from orders where store_id = store and channel = 'in_store'
+        order by created_at desc limit ${sql.lit(RECENT_ORDERS)}) as newest
+      limit ${sql.lit(RECENT_ORDERS)}
     )
-    select (select count(*) from found) as customers, array(
+    select array(
       select id from orders where store_id = any(${stores}) and number = ${hiddenFromPlanner(number, 'integer')}
       union all
       select id from app.orders_with_reference(${reference}, ${stores}, ${most}) as id where ${reference !== null}
@@ -54,8 +62,12 @@ export async function searchOrders({ db, access, storeIds }: MemberContext, text
       select theirs.id from found, lateral (
         select id from orders where customer_id = found.id and store_id = any(${stores}) offset 0) as theirs
       limit ${most}
-    )::text[] as ids`.execute(db);
-  const few = rows.find(({ ids, customers }) => Math.max(ids.length, customers) < MOST_LOOKED_UP);
+    )::text[] as ids
+    where (select count(*) from found) < ${most}
+      and (select count(*) from recent where external_payment_ref ilike ${reference}) < ${sql.lit(COMMON_FROM)}`.execute(
+    db,
+  );
+  const few = rows.find(({ ids }) => ids.length < MOST_LOOKED_UP);
 
   return {
     candidateIds: few?.ids,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { signUp } from '../../../test/support/people';
+import { joinWithRights } from '../../../test/support/people';
 import { createProduct, createStock, openBooks, sell, startOfNextDay } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
@@ -49,19 +49,11 @@ test('cash and stock figures come only from the stores where their own right is 
     for (const fields of [{ avgUnitCostMinor: 10 * size }, {}, { onHand: 0 }])
       await createStock({ owner, storeA: store }, fields);
   }
-  const reader = await signUp(server);
-  const { id: roleId } = await owner.call('createRole', { brandId, name: 'Reader', permissions: ['reports.read'] });
-  const { id, code } = await owner.call('invite', {
-    brandId,
-    email: reader.email,
-    roleId,
-    storeIds: [storeA.id, storeB.id],
-  });
-  await reader.call('acceptInvite', { id, code });
+  const reader = await joinWithRights(shop, ['reports.read'], [storeA.id, storeB.id]);
   const report = (person) => person.call('getReport', { brandId, from: shop.today(), to: shop.today() });
 
   expect(JSON.stringify(await report(reader))).not.toMatch(/cashFlow|floats|overShort|inventory|cost/i);
-  await owner.call('createAssignment', { memberId: id, role: 'manager', storeIds: [storeA.id] });
+  await owner.call('createAssignment', { memberId: reader.memberId, role: 'manager', storeIds: [storeA.id] });
   const { byStore, ...whole } = await report(reader);
   expect(whole).toMatchObject({
     salesTotalMinor: 3000,

@@ -1,5 +1,5 @@
 import { openPurchaseStatuses, routes, type Permission, type Shift, type Summary } from '@backoffice/core';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { hiddenFromPlanner } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
@@ -10,7 +10,7 @@ import { shiftRows } from '../shifts/rows';
 /** Every phone polls this, so it is one query, and each store costs a few index lookups. */
 async function readSummary(context: MemberContext): Promise<Summary> {
   const { db, brand, access, storeIds, memberId, now } = context;
-  const whereHeld = (permission: Permission, alsoWhere: Expression<boolean> = isOpenStore(context, 'store')) => {
+  const whereHeld = (permission: Permission, alsoWhere = sql`is_open`) => {
     const held = access.storesWith(permission, storeIds);
     // Null is all of them, which spares a large brand the comparing.
     const stores = hiddenFromPlanner(held.length === storeIds.length ? null : held, 'uuid[]');
@@ -45,7 +45,9 @@ async function readSummary(context: MemberContext): Promise<Summary> {
           jsonb_path_query_array(
             coalesce(jsonb_agg(unfinished.statuses) ${whereHeld('orders.read')}, '[]'), '$[*][*] ? (@ != null)'
           ) as unfinished_statuses
-        from unnest((select ${storeIds}::uuid[])) as store
+        from (
+          select store, ${isOpenStore(context, 'store')} as is_open from unnest((select ${storeIds}::uuid[])) as store offset 0
+        ) as covered
         cross join lateral (
           select count(*), array_agg(distinct status) as statuses from orders where store_id = store and ${isUnfinished}
         ) as unfinished
