@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDifference } from '@/features/payments/use-difference';
 import { useFormat } from '@/hooks/use-format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface ReportRow {
   label: string;
   detail?: string;
@@ -57,7 +59,7 @@ export function useReportTables(report: Report): { totals: ReportRow[]; tables: 
         ...part(store.name, store.salesTotalMinor, allStores),
         detail: t('orderCount', { count: store.orderCount, number: number(store.orderCount) }),
         caption: breakdown(store)
-          .map(({ label, value }) => `${label} ${value}`)
+          .map(({ label, value }) => `${label} ${value}`.replace(/ /g, NO_BREAK_SPACE))
           .join(' · '),
       })),
     },

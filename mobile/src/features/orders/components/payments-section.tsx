@@ -41,11 +41,11 @@ function PaymentRow({ payment, onVoid }: { payment: OrderPayment; onVoid?: () =>
             role="button"
             aria-label={`${t('void')}: ${method}, ${amount}`}
             onPress={onVoid}
-            className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+            className="min-h-11 justify-center active:opacity-60"
           >
-            <Text kind="label" tone="red">
-              {t('void')}
-            </Text>
+            <View className="rounded-full border border-line px-4 py-1.5">
+              <Text kind="label">{`${t('void')}…`}</Text>
+            </View>
           </Tappable>
         )}
       </View>
