@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { addDays, weekOf } from '../core/src';
 import { createBusiness, join, signUp } from '../server/test/support/people';
 import { enterStore, expectAccessible, fill, see, tap } from './app';
 
@@ -66,7 +67,7 @@ test('under All stores, an overnight shift is created, edited and deleted in the
   await saveTimes(page, '13:00', '13:00');
   await see(page, 'A shift’s end must be after its start');
   await saveTimes(page, '22:00', '06:00');
-  const card = page.getByRole('button', { name: /Sofia Staff/ });
+  const card = page.getByRole('button', { name: /Sofia Staff \d+:/ });
   await expect(card).toContainText(/10:00\sPM – 6:00\sAM · 8 h.*Bring the keys.*Airport.*Ends the next day/);
   expect(await shiftsOf(business)).toMatchObject([{ start: at('22:00', sunday) }]);
 
@@ -105,7 +106,7 @@ test('staff see their own shifts, in each of their stores, and cannot change the
   await expectAccessible(page);
 });
 
-test('a week of more than one page loads as it is scrolled', async ({ page, baseURL }) => {
+test('a crowded day is listed to its end', async ({ page, baseURL }) => {
   const business = await createBusiness({ origin: baseURL }, brand);
   const quarter = (index) => new Date(Date.parse(at('00:00')) + index * 900_000).toISOString();
   for (let index = 0; index < 60; index++) await schedule(business, business.staff, quarter(index), quarter(index + 1));
@@ -117,4 +118,46 @@ test('a week of more than one page loads as it is scrolled', async ({ page, base
     await expect(page.getByText(/2:45\sPM – 3:00\sPM/)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [100] });
   await see(page, '15 h scheduled');
+});
+
+test('a manager sees twelve people’s week without scrolling, and copies it in three taps', async ({
+  page,
+  baseURL,
+}) => {
+  const business = await createBusiness({ origin: baseURL }, brand);
+  const { owner, manager, staff, brandId, storeA } = business;
+  const people = [manager, staff];
+  for (const name of 'Ada Abbott,Bruno Becker,Carmen Castro,Dev Dubois,Elif Eriksen,Farid Fuentes,Grace García,Hugo Haddad,Inés Ivanov,María de los Ángeles Fernández'.split(
+    ',',
+  ))
+    people.push(await join(owner, await signUp({ origin: baseURL }, name), brandId, 'staff', [storeA.id]));
+  const hours = [
+    ['07:00', '15:00'],
+    ['10:30', '18:30'],
+    ['14:00', '22:30'],
+    ['18:00', '23:00'],
+  ];
+  for (const [index, person] of people.entries())
+    for (let worked = 0; worked < 5; worked++) {
+      const day = addDays(weekOf(today()), (index + worked) % 7);
+      await schedule(business, person, ...hours[index % 4].map((time) => at(time, day)));
+    }
+  const nextTuesday = addDays(weekOf(today()), 8);
+  await schedule(business, staff, at('12:00', nextTuesday), at('13:00', nextTuesday));
+
+  await openShifts(page, manager);
+  const gridRows = page.getByRole('button', { name: /^[^·]+ h$/ });
+  await expect(gridRows).toHaveCount(12);
+  await expect(gridRows.last()).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await tap(page, 'Copy week');
+  await tap(page, 'Copy shifts');
+  await see(page, '59 shifts copied · 1 skipped');
+  await see(page, 'Sofia Staff (Tue): already has a shift then');
+  await expect(gridRows).toHaveCount(12);
+
+  await tap(page, 'Sofia Staff 33 h');
+  await tap(page, /^Tuesday/);
+  await saveTimes(page, '12:00', '16:00');
+  await expect(page.getByRole('button', { name: 'Sofia Staff 36 h' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 export const ways = {
   Shifts: ['Shifts'],
   NewShift: ['Shifts', 'New shift'],
-  EditShift: ['Shifts', 'Sofia'],
+  EditShift: ['Shifts', 'Sofia Staff 9:00'],
 };
 
 export async function furnish({ owner, staff, storeId }) {

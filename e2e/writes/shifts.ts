@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { IS_NEW, isGone, reads } from '../write-checks';
-import { radio } from '../write-steps';
+import { radio, tapOnce } from '../write-steps';
 
 async function aShift({ owner, staff, storeId }) {
   const today = new Date().toISOString().slice(0, 10);
@@ -15,7 +15,7 @@ export const writes = {
   'Add a shift': {
     file,
     route: 'createShift',
-    steps: ['Shifts', 'New shift', /^Team member:/, radio('Sofia Staff')],
+    steps: [tapOnce('Shifts'), 'New shift', /^Team member:/, radio('Sofia Staff')],
     button: 'Save',
     colleague: IS_NEW,
     check: async ({ owner, storeId }) => expect((await owner.call('listShifts', { storeId })).items).toHaveLength(1),
@@ -24,7 +24,7 @@ export const writes = {
     file,
     route: 'updateShift',
     arrange: aShift,
-    steps: ['Shifts', /Sofia/, { Note: 'Keys' }],
+    steps: [tapOnce('Shifts'), /Sofia Staff 9:00/, { Note: 'Keys' }],
     button: 'Save',
     colleague: { does: givesItToMarco, kept: reads('getShift', 'shift', { memberName: 'Marco Manager' }) },
     check: reads('getShift', 'shift', { note: 'Keys' }),
@@ -33,10 +33,23 @@ export const writes = {
     file,
     route: 'deleteShift',
     arrange: aShift,
-    steps: ['Shifts', /Sofia/, 'Delete shift'],
+    steps: [tapOnce('Shifts'), /Sofia Staff 9:00/, 'Delete shift'],
     button: 'Delete',
     again: ['Delete shift'],
     colleague: { does: givesItToMarco, shows: ['Someone else has just changed this', 'Marco Manager'] },
     check: isGone('getShift', 'shift'),
+  },
+  'Copy a week of shifts': {
+    file: 'shifts/components/copy-week-sheet',
+    route: 'copyShifts',
+    arrange: aShift,
+    steps: [tapOnce('Shifts'), 'Copy week'],
+    button: 'Copy shifts',
+    colleague: { does: givesItToMarco },
+    check: async ({ owner, storeId }) =>
+      expect((await owner.call('listShifts', { storeId })).items).toMatchObject([
+        { memberName: 'Marco Manager' },
+        { memberName: 'Marco Manager' },
+      ]),
   },
 };

@@ -59,7 +59,7 @@ export const writes = {
     steps: [tab('Settings'), /^Order flow/, 'Add step', { Name: 'Packed' }],
     button: 'Save',
     colleague: addsAStep,
-    check: async (shop) => expect(await flowOf(shop)).toMatch(/^new,preparing,ready,(checked,)?packed,completed$/),
+    check: async (shop) => expect(await flowOf(shop)).toMatch(/^new,preparing,ready,(checked,)?Packed,completed$/),
   },
   'Move a flow step': {
     file: 'store-settings/screens/order-flow-screen',
@@ -95,5 +95,18 @@ export const writes = {
     button: 'Save',
     colleague: renames('updateBrand', 'brand'),
     check: reads('getBrand', 'brand', { name: 'Mine' }),
+  },
+  'Delete a brand': {
+    file: 'store-settings/screens/brand-details-screen',
+    route: 'deleteBrand',
+    async arrange({ owner, manager, staff }) {
+      for (const { memberId } of [manager, staff]) await owner.call('removeMembership', { id: memberId });
+    },
+    steps: [tab('Settings'), /^Brand details/, 'Delete brand'],
+    button: 'Delete',
+    again: ['Delete brand'],
+    colleague: 'A brand with a colleague cannot be deleted',
+    check: isGone('getBrand', 'brand'),
+    elsewhere: false,
   },
 };

@@ -22,6 +22,7 @@ export const brandsStrings = defineStrings(
     shutOnes: 'Shut',
     shut: 'Shut',
     shutStore: 'Shut store',
+    confirmShut: 'Shut',
     shutTitle: 'Shut {{name}}?',
     shutDetail:
       'Its sales, menu and till keys stop, and its future shifts are deleted. Its history stays, and you can reopen it from Stores.',
@@ -59,6 +60,7 @@ export const brandsStrings = defineStrings(
     shutOnes: 'Cerradas',
     shut: 'Cerrada',
     shutStore: 'Cerrar tienda',
+    confirmShut: 'Cerrar',
     shutTitle: '¿Cerrar {{name}}?',
     shutDetail:
       'Se detienen sus ventas, su menú y sus claves de TPV, y se eliminan sus turnos futuros. Su historial se conserva, y puedes reabrirla desde Tiendas.',

@@ -28,7 +28,7 @@ export async function windDown({ db, now }: MemberContext, storeId: string): Pro
   const purchases = await db
     .selectFrom('purchaseOrders')
     .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-    .select('name')
+    .select(['number', 'name'])
     .where('storeId', '=', storeId)
     .where('status', 'in', openPurchaseStatuses)
     .orderBy('seq')
@@ -36,7 +36,7 @@ export async function windDown({ db, now }: MemberContext, storeId: string): Pro
     .execute();
   refuseIfAny(
     'store_has_open_purchases',
-    purchases.map(({ name }) => name),
+    purchases.map(({ number, name }) => `#${number} (${name})`),
   );
 
   // They would show as someone's next shift, and stand in the way of one in another store.

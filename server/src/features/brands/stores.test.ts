@@ -101,7 +101,7 @@ describe('shutting', () => {
     const refusal = (code, numbers) => ({ status: 409, body: { error: { code, details: { numbers } } } });
     expect(await shut(business)).toMatchObject(refusal('store_has_open_orders', '#2'));
     await owner.call('cancelOrder', { id: order.id });
-    expect(await shut(business)).toMatchObject(refusal('store_has_open_purchases', 'Mill'));
+    expect(await shut(business)).toMatchObject(refusal('store_has_open_purchases', '#1 (Mill)'));
     await owner.call('cancelPurchaseOrder', { id: purchase.id });
     expect(await shut(business)).toMatchObject({ status: 200 });
   });

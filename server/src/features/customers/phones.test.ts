@@ -1,7 +1,13 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { newDatabase } from '../../../test/operations/processes';
 import { createBusiness, visitor } from '../../../test/support/people';
 import { startTestServer } from '../../../test/support/server';
-import { isSamePhone } from './phones';
+import { readConfig } from '../../config';
+import { openDatabase } from '../../db/database';
+import { applyMigrations, BEGIN_SCHEMA_CHANGE, migrate } from '../../db/migrate';
+import { knownMigrations } from '../../db/migration-files';
+import { transact } from '../../db/transaction';
+import { isSamePhone, phoneTail } from './phones';
 
 const server = await startTestServer();
 const { brandId, storeA, owner } = await createBusiness(server);
@@ -38,6 +44,7 @@ test.each([
   ]) {
     const { id } = await addCustomer(stored);
     expect(await customerOfOrderFrom(typed)).toBe(id);
+    expect((await owner.call('listCustomers', { brandId, q: typed })).items).toMatchObject([{ id }]);
     await owner.call('eraseCustomer', { id });
   }
 });
@@ -61,4 +68,23 @@ test('stored twins each keep the orders typed their way', async () => {
 test('simultaneous first orders with one number, written differently, make one customer', async () => {
   const ids = await Promise.all(['+44 7400 111222', '07400 111222', '7400111222'].map(customerOfOrderFrom));
   expect(new Set(ids).size).toBe(1);
+});
+
+test('numbers that 0.1.0 stored get today’s keys, also where it dropped another script’s digits', async () => {
+  const database = await openDatabase(readConfig(await newDatabase({ migrated: false })));
+  onTestFinished(database.close);
+  const released = (await knownMigrations()).filter(({ name }) => name < '0015');
+  await transact(database, BEGIN_SCHEMA_CHANGE, async ({ client }) => {
+    await applyMigrations(client, released);
+    await client.query(`
+      alter table customers drop constraint customers_brand_id_fkey;
+      insert into customers (brand_id, name, name_key, phone, phone_digits, search_key)
+      select gen_random_uuid(), 'A', 'a', phone, digits, 'a ' || digits
+      from (values ('+34 612 345 678', '34612345678'), ('+966 ٥٠١٢٣٤٥٦٧', '966')) as stored (phone, digits)`);
+  });
+  await migrate(database);
+  expect((await database.pool.query('select phone_tail, search_key from customers order by phone')).rows).toEqual([
+    { phone_tail: phoneTail('612345678'), search_key: 'a 34612345678' },
+    { phone_tail: phoneTail('0501234567'), search_key: 'a 966 966501234567' },
+  ]);
 });

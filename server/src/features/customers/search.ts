@@ -1,24 +1,46 @@
-import { customerSearchWords, routes } from '@backoffice/core';
-import { sql, type Selectable } from 'kysely';
+import { customerSearchWords, phoneDigits, routes, type Customer, type Page } from '@backoffice/core';
+import { sql } from 'kysely';
 import { containing } from '../../db/filters';
-import { decodeCursor, fetchPage } from '../../db/paging';
-import type { DB } from '../../db/tables';
+import { decodeCursor, encodeCursor, fetchPage } from '../../db/paging';
+import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
+import { customersWithPhones } from './phones';
 import { customerColumns } from './rows';
 
-const byName = { by: { nameKey: 'text', id: 'uuid' } } as const;
+const byName = { by: { nameKey: 'text', id: 'uuid' }, hidesLimit: true } as const;
 const BEFORE_EVERYONE = ['', '00000000-0000-0000-0000-000000000000'];
 
 const hasTrigram = (word: string) => /[\p{L}\d]{3}/u.test(word);
+const mayBeWholePhone = (text: string) => !/\p{L}/u.test(text) && phoneDigits(text).length >= 7;
 
-export const searchHandler = handle(routes.listCustomers, ({ db, brand }, { q = '', ...page }) => {
+async function searchCustomers(
+  context: MemberContext,
+  { q, words, limit, cursor }: { q: string; words: string[]; limit: number; cursor?: string },
+): Promise<Page<Customer>> {
+  const [afterName, afterId] = cursor === undefined ? BEFORE_EVERYONE : decodeCursor(cursor, Object.values(byName.by));
+  let found = sql`app.search_customers(
+    ${words.map(containing)}, ${words.filter(hasTrigram).map(containing)}, ${afterName}, ${afterId}, ${limit + 1})`;
+  if (mayBeWholePhone(q))
+    found = sql`(
+      select * from ${found}
+      union select * from customers
+      where id = any(${(await customersWithPhones(context, [q])).get(q)}) and (name_key, id) > (${afterName}, ${afterId})
+      order by name_key, id limit ${limit + 1})`;
+
+  // One text is parsed in much less time than a page of rows.
+  const { rows } = await sql<{ json: string | null }>`
+    select json_agg(page)::text as json from (
+      select id, brand_id as "brandId", name, phone, email, notes, marketing_consent as "marketingConsent", points,
+        name_key as "nameKey"
+      from ${found} as found) as page`.execute(context.db);
+  const items = JSON.parse(rows[0]?.json ?? '[]') as (Customer & { nameKey: string })[];
+  const last = items.length > limit ? items[limit - 1] : undefined;
+  return { items: items.slice(0, limit), nextCursor: last ? encodeCursor([last.nameKey, last.id]) : null };
+}
+
+export const searchHandler = handle(routes.listCustomers, (context, { q = '', ...page }) => {
   const words = [...new Set(customerSearchWords(q))].sort((one, other) => other.length - one.length);
-  if (words.length === 0)
-    return fetchPage(db.selectFrom('customers').select(customerColumns).where('brandId', '=', brand.id), page, byName);
-
-  const [afterName, afterId] =
-    page.cursor === undefined ? BEFORE_EVERYONE : decodeCursor(page.cursor, Object.values(byName.by));
-  const found = sql<Selectable<DB['customers']>>`app.search_customers(
-    ${words.map(containing)}, ${words.filter(hasTrigram).map(containing)}, ${afterName}, ${afterId}, ${page.limit + 1})`;
-  return fetchPage(db.selectFrom(found.as('found')).select(customerColumns), page, { ...byName, hidesLimit: true });
+  if (words.length > 0) return searchCustomers(context, { q, words, ...page });
+  const everyone = context.db.selectFrom('customers').select(customerColumns).where('brandId', '=', context.brand.id);
+  return fetchPage(everyone, page, byName);
 });

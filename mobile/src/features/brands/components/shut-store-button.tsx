@@ -26,7 +26,7 @@ export function ShutStoreButton({ store: { id, brandId, name } }: { store: Store
       icon: 'lock-closed-outline' as const,
       title: t('shutTitle', { name }),
       detail: [warning, t('shutDetail')].filter(Boolean).join('\n\n'),
-      confirmLabel: t('shutStore'),
+      confirmLabel: t('confirmShut'),
     };
   }
   const shut = () =>

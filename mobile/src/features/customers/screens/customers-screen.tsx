@@ -2,6 +2,7 @@ import { routes } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Initial, ListScreen, RowCard } from '@/components/ui';
+import { useImportAction } from '@/features/imports/kinds';
 import { useFormat } from '@/hooks/use-format';
 import { useList } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
@@ -21,6 +22,7 @@ export function CustomersScreen() {
   return (
     <ListScreen
       title={t('common:screens.Customers')}
+      actions={[useImportAction('customers')]}
       list={customers}
       search={search}
       add={add}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, LinkRow, Screen, Section } from '@/components/ui';
 import { DeletionButton } from '@/features/accounts/components/deletion-button';
 import { AlertsSwitch } from '@/features/alerts/components/alerts-switch';
+import { FileLinks } from '@/features/exports/components/file-links';
 import { useScope } from '@/hooks/use-scope';
 import { useOpen } from '@/navigation/use-open';
 import { signOut } from '@/services/auth/sign-in';
@@ -11,7 +12,8 @@ import { StoreSection } from '../components/store-section';
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common', 'accounts', 'members', 'payments', 'storeSettings', 'tills']);
   const { open, canOpen } = useOpen();
-  const { brandName, currency } = useScope().membership;
+  const { access, membership } = useScope();
+  const { brandName, currency } = membership;
   return (
     <Screen title={t('common:screens.Settings')}>
       <Section>
@@ -25,7 +27,7 @@ export function SettingsScreen() {
           onPress={() => open('Profile')}
         />
         <LinkRow icon="key-outline" tone="amber" label={t('members:myAccess')} onPress={() => open('MyAccess')} />
-        <AlertsSwitch />
+        {access.can('stock.read') && <AlertsSwitch />}
       </Section>
       {(canOpen('CashDrawer') || canOpen('BrandDetails')) && (
         <Section title={t('business')}>
@@ -47,6 +49,7 @@ export function SettingsScreen() {
         </Section>
       )}
       {canOpen('StoreForm') && <StoreSection />}
+      <FileLinks />
       <Button kind="outline" icon="log-out-outline" label={t('accounts:signOut')} onPress={signOut} />
       <DeletionButton />
     </Screen>

@@ -1,5 +1,4 @@
 import { dayOf, daysOfWeek, inZone, type Shift } from '@backoffice/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
@@ -18,11 +17,12 @@ const shortened = (time: string) =>
 /** Mornings, afternoons and nights each have a colour, so that a gap in cover stands out. */
 const toneOf = (hour: number) => (hour < 5 || hour >= 18 ? 'violet' : hour < 12 ? 'amber' : 'blue');
 
+/** Hidden from screen readers, which get each shift with its day once the row is opened. */
 function DayCell({ shifts }: { shifts: Shift[] }) {
   const { timezone } = useScope();
   const { time } = useFormat();
   return (
-    <View className={`${DAY_COLUMN} gap-0.5 px-px`}>
+    <View aria-hidden className={`${DAY_COLUMN} gap-0.5 px-px`}>
       {shifts.slice(0, MOST_IN_A_CELL).map(({ id, start, end }) => {
         const tone = toneOf(inZone(start, timezone).hour);
         return (
@@ -50,7 +50,6 @@ interface Props {
 
 /** The whole week: a row for each person, and a column for each day. */
 export function WeekGrid({ monday, shifts, onOpenPerson }: Props) {
-  const { t } = useTranslation('shifts');
   const { timezone } = useScope();
   const format = useFormat();
   const hoursText = useHoursText();
@@ -78,7 +77,6 @@ export function WeekGrid({ monday, shifts, onOpenPerson }: Props) {
           <Tappable
             key={memberId}
             role="button"
-            aria-label={`${t('weekOf', { name })}, ${hoursText(own)}`}
             onPress={() => onOpenPerson(memberId)}
             className="min-h-11 flex-row items-center border-t border-line py-0.5 pl-2 pr-1 active:bg-grey-tint"
           >
