@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { MemberContext, MemberRequest } from '../../http/context';
 import { asMember } from '../../http/guard';
 import { guardOf, handle, type Handler } from '../../http/handlers';
+import { lookingUpLists } from './batches';
 import type { Plan } from './plan';
 import type { Entry, ReadFile } from './reading/sheet';
 import { countsOf, digestOf, previewOf } from './result';
@@ -43,7 +44,7 @@ export function handleImport<Reader, Field extends string, Understood extends En
   ): Promise<ImportResult> {
     if (!options.dryRun) await takeTurns(context);
     const entries = file.entries.map((entry) => ({ ...entry, remarks: entry.remarks.copy() }));
-    const { steps, save } = await importer.plan(context, entries, options);
+    const { steps, save } = await lookingUpLists(context.db, () => importer.plan(context, entries, options));
     const counts = countsOf(file, steps);
     if (options.dryRun) return { ...counts, saved: false, preview: previewOf(file, steps) };
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../../http/context';
 import { keysOf } from '../../customers/rows';
-import { inBatches } from '../batches';
+import { saveInBatches } from '../batches';
 import type { CustomerStep } from './plan';
 
 function rowOf({ id, name, before, after }: CustomerStep) {
@@ -12,7 +12,7 @@ function rowOf({ id, name, before, after }: CustomerStep) {
 
 /** A new customer's points are also kept as an adjustment, which says who brought them in. */
 export async function saveCustomers({ db, brand, memberId, now }: MemberContext, steps: CustomerStep[]): Promise<void> {
-  await inBatches(steps, async (batch) => {
+  await saveInBatches(db, steps, async (batch) => {
     await sql`
       with given as (
         select * from jsonb_to_recordset(${JSON.stringify(batch.map(rowOf))}) as (id uuid, name text, "nameKey" text,

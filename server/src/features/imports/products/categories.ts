@@ -3,7 +3,7 @@ import { fold } from '@backoffice/core';
 import { caselessName, takeTurnsNaming } from '../../../db/unique-names';
 import type { MemberContext } from '../../../http/context';
 import { sql } from 'kysely';
-import { inBatches } from '../batches';
+import { saveInBatches } from '../batches';
 
 /** Adds the missing categories after the others, in the order given. Answers with a way to each one's id. */
 export async function findOrAddCategories(context: MemberContext, names: string[]) {
@@ -23,7 +23,7 @@ export async function findOrAddCategories(context: MemberContext, names: string[
     ids.set(caselessName(name), id);
     return { id, name, nameKey: fold(name), sort: ++sort };
   });
-  await inBatches(added, async (batch) => {
+  await saveInBatches(db, added, async (batch) => {
     await sql`
       insert into categories (brand_id, id, name, name_key, sort)
       select ${brand.id}::uuid, * from jsonb_to_recordset(${JSON.stringify(batch)})

@@ -4,7 +4,7 @@ import { requireQuota } from '../../../db/quotas';
 import type { MemberContext } from '../../../http/context';
 import { recordActivity, type Deed } from '../../activity/record';
 import { changeLevels } from '../../stock/levels';
-import { inBatches } from '../batches';
+import { saveInBatches } from '../batches';
 import { changedFields } from '../plan';
 import { startLevels } from '../stock/save';
 import { findOrAddCategories } from './categories';
@@ -43,7 +43,7 @@ export async function saveProducts(context: MemberContext, storeId: string, step
     context,
     steps.map(({ after }) => after.category),
   );
-  await inBatches(steps, async (batch) => {
+  await saveInBatches(db, steps, async (batch) => {
     const itemIds = await saveStock(context, storeId, batch);
     const rows = batch.map(({ id, item, before, after: { category, stockItem = '', ...after } }) => ({
       ...after,

@@ -7,7 +7,7 @@ import { adjustLevels, type Adjustment } from '../../stock/adjustments';
 import { findOrAddItems } from '../../stock/items';
 import { lockLevels } from '../../stock/ledger';
 import { addLevels, changeLevels } from '../../stock/levels';
-import { inBatches } from '../batches';
+import { saveInBatches } from '../batches';
 import { changedFields } from '../plan';
 import type { StockFigures } from '../reading/item-rows';
 import { isCount } from './is-count';
@@ -64,7 +64,7 @@ export async function saveLevels(context: MemberContext, storeId: string, steps:
   const stored = steps
     .filter(({ before }) => before)
     .sort((one, other) => ((one.item?.id ?? '') < (other.item?.id ?? '') ? -1 : 1));
-  await inBatches(stored, (batch) => changeStored(context, storeId, batch));
+  await saveInBatches(context.db, stored, (batch) => changeStored(context, storeId, batch));
   const added = steps.flatMap(({ before, after, costPer }) => (before ? [] : { ...after, costPer }));
-  await inBatches(added, async (batch) => void (await startLevels(context, storeId, batch)));
+  await saveInBatches(context.db, added, (batch) => startLevels(context, storeId, batch));
 }
