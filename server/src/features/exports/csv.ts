@@ -1,4 +1,4 @@
-import { decimalsOf, toMajor, writeTypedNumber, type Language } from '@backoffice/core';
+import { decimalsOf, writeTypedNumber, type Language } from '@backoffice/core';
 import Big from 'big.js';
 import { stringify } from 'csv-stringify/sync';
 import { guardText } from './guarded-text';
@@ -10,10 +10,11 @@ export function csvWriter(format: { decimalComma: boolean; currency: string; lan
   const { decimalComma, currency, language } = format;
   const mark = { written: decimalComma ? ',' : '.' } as const;
   const delimiter = decimalComma ? ';' : ',';
+  const decimals = decimalsOf(currency);
   const writers: Record<ExportColumn<unknown>['type'], (value: unknown) => string> = {
     plain: String,
     text: (text) => guardText(String(text)),
-    money: (minor) => writeTypedNumber(toMajor(Number(minor), currency), mark, decimalsOf(currency)),
+    money: (minor) => writeTypedNumber(Big(`${Number(minor)}e-${decimals}`), mark, decimals),
     number: (number) => writeTypedNumber(Big(Number(number)), mark),
     flag: (isOn) => (isOn ? YES[language] : 'No'),
   };

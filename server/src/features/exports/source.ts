@@ -2,7 +2,7 @@ import type { ExportQuery, Permission, Wording } from '@backoffice/core';
 import type { MemberContext } from '../../http/context';
 
 /** Small enough that a sale never waits long behind a page on the embedded database. */
-export const PAGE_SIZE = 500;
+export const PAGE_SIZE = 200;
 
 export interface ExportColumn<Row> extends Wording {
   key: keyof Row;

@@ -126,6 +126,8 @@ test.each([
   [413, 'sheet_too_large', `Name,Price\n${'Tea,1\n'.repeat(50_001)}`],
   [413, 'sheet_too_large', `Name,Price\n${','.repeat(5_000_000)}`],
   [413, 'workbook_too_large', workbook(Array.from({ length: 1700 }, (_, row) => [String(row).padEnd(32_000, 'x')]))],
+  [413, 'workbook_too_large', workbook(Array(1700).fill(['x'.repeat(32_000)]))],
+  [413, 'sheet_too_large', `Name,Price${',Blurb'.repeat(1500)}\n${'Tea,1\n'.repeat(10_000)}`],
 ])('answers %i %s', async (status, code, content) => {
   expect(await attempt(await content)).toMatchObject(refused(status, code, 'file'));
 });

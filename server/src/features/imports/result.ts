@@ -16,7 +16,7 @@ const changesOf = (step: Step) =>
 
 /** Stands for all that would be saved. A level that is being replaced may go on moving with sales. */
 export function digestOf(steps: Step[]): string {
-  const digest = createHash('sha256');
+  const digest = createHash('sha256').update(`${steps.filter(({ remarks }) => !remarks.isSound).length} skipped`);
   for (const step of steps.filter(willBeSaved)) {
     const changes = changesOf(step).map(({ field, before, after }) => [field, field === 'onHand' || before, after]);
     digest.update(JSON.stringify([step.remarks.row, step.name, !step.before, changes]));

@@ -1,9 +1,12 @@
-import type { ImportRemark, ImportResult } from '@backoffice/core';
+import type { ImportedField, ImportedValue, ImportRemark, ImportResult } from '@backoffice/core';
 import { useTranslation } from 'react-i18next';
 import { Figure, Figures, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useValueText } from '../use-value-text';
 import { LongSection } from './long-section';
+
+const goesWithoutSaying = (field: ImportedField, value: ImportedValue, name: string) =>
+  field === 'stockItem' ? value === name : value === true && field !== 'marketingConsent';
 
 /** What an import would do, or has done. */
 export function ImportReport({ result }: { result: ImportResult }) {
@@ -35,7 +38,10 @@ export function ImportReport({ result }: { result: ImportResult }) {
         title={t('firstRows')}
         lines={firstRows.map(({ name, fields }) => ({
           label: name,
-          text: fields.map(({ field, is }) => `${t(`fields.${field}`)}:\u00a0${valueText(field, is)}`).join(' · '),
+          text: fields
+            .filter(({ field, is }) => !goesWithoutSaying(field, is, name))
+            .map(({ field, is }) => `${t(`fields.${field}`)}:\u00a0${valueText(field, is)}`)
+            .join('\u00a0· '),
         }))}
       />
       <LongSection title={t('notes')} count={result.noteCount} lines={result.notes.map(remarkLine)} />

@@ -6,6 +6,7 @@ import { useScope } from '@/hooks/use-scope';
 import { useStores } from '@/hooks/use-stores';
 import { describeFailure } from '@/i18n/failures';
 import { useOpen } from '@/navigation/use-open';
+import { isRefused } from '@/services/api/failures';
 import { FileSection } from '../components/file-section';
 import { ImportProgress } from '../components/import-progress';
 import { ImportReport } from '../components/import-report';
@@ -40,7 +41,9 @@ function Check({ state: { check, choose } }: { state: ImportState }) {
   if (check.error)
     return (
       <Notice tone="red" {...describeFailure(check.error, t('checkFailed'))}>
-        <Button kind="link" label={t('common:tryAgain')} onPress={() => choose({})} className="self-start" />
+        {!isRefused(check.error, 400, 413) && (
+          <Button kind="link" label={t('common:tryAgain')} onPress={() => choose({})} className="-ml-3 self-start" />
+        )}
       </Notice>
     );
   if (!check.data) return null;

@@ -4,10 +4,20 @@ import { importLimits, Refusal } from '@backoffice/core';
 import { parse } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { bestOf, checkSize, mostHeadingsIn, OPENING_LINES, type HeadingCounter, type Line } from './grid';
+import {
+  bestOf,
+  checkSize,
+  mostHeadingsIn,
+  OPENING_LINES,
+  sheetTooLarge,
+  type HeadingCounter,
+  type Line,
+} from './grid';
 
 const ENCODINGS = { includeEncodings: ['utf-8', 'utf-16', 'windows-1252'], maxBytes: importLimits.fileBytes };
 const DELIMITERS = [',', ';', '\t', '|'];
+// Excel's own limit. It may save that many empty rows.
+const MOST_ROWS_WITH_EMPTY = 2 ** 20;
 const PART_BYTES = 32 * 1024;
 const OPENING_BYTES = 4 * PART_BYTES;
 
@@ -32,7 +42,7 @@ async function linesOf(text: Buffer, delimiter: string, most = Infinity) {
   let isWhole = true;
   parser.on('skip', () => (isWhole = false));
   for await (const cells of Readable.from(partsOf(text)).pipe(parser) as AsyncIterable<string[]>) {
-    number++;
+    if (++number > MOST_ROWS_WITH_EMPTY) throw sheetTooLarge();
     if (cells.some((cell) => cell.trim())) lines.push({ number, cells });
     checkSize(lines.length, cells.length);
     if (lines.length === most) break;

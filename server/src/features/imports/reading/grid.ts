@@ -23,7 +23,8 @@ export function bestOf<Candidate>(candidates: Candidate[], scoreOf: (candidate: 
 export const mostHeadingsIn = (lines: Line[], countHeadings: HeadingCounter): number =>
   Math.max(0, ...lines.slice(0, OPENING_LINES).map(countHeadings));
 
+export const sheetTooLarge = () => new Refusal('sheet_too_large', { field: 'file' });
+
 export function checkSize(lines: number, columns: number): void {
-  if (lines > importLimits.rows + OPENING_LINES || columns > importLimits.columns)
-    throw new Refusal('sheet_too_large', { field: 'file' });
+  if (lines > importLimits.rows + OPENING_LINES || columns > importLimits.columns) throw sheetTooLarge();
 }

@@ -19,6 +19,8 @@ import { tidy, type Column } from './columns';
 import type { Cell, Line } from './grid';
 import type { Sheet } from './sheet';
 
+// Long enough to be refused by any field.
+const LONGEST_CELL = 2 * limits.noteLength;
 const YES = /^(y|yes|s|si|true|verdadero|1|x|✓|visible|active|activo|published|publicado|subscribed|suscrito)$/;
 const NO =
   /^(n|no|false|falso|0|-|hidden|oculto|unavailable|private|inactive|inactivo|draft|borrador|archived|archivado|unsubscribed|unknown)$/;
@@ -55,7 +57,7 @@ export class Row<Field extends string> {
   private cell(source: Field | Column): Cell {
     for (const { index } of this.columnsOf(source)) {
       const cell = this.line.cells[index] ?? '';
-      const value = typeof cell === 'number' ? cell : tidy(cell);
+      const value = typeof cell === 'number' ? cell : tidy(cell.slice(0, LONGEST_CELL));
       if (value !== '') return value;
     }
     return '';

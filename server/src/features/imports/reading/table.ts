@@ -1,6 +1,6 @@
 import { fold, importLimits, Refusal } from '@backoffice/core';
 import { recognise, type Headings } from './columns';
-import { bestOf, OPENING_LINES, type HeadingCounter, type Line } from './grid';
+import { bestOf, OPENING_LINES, sheetTooLarge, type HeadingCounter, type Line } from './grid';
 
 export interface Table {
   header: Line;
@@ -48,6 +48,8 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
   const lines = header ? all.slice(all.indexOf(header) + 1).filter((line) => !isRuled(line)) : [];
   const last = lines.at(-1);
   if (!header || !last) throw new Refusal('file_has_no_rows', { field: 'file' });
-  if (lines.length > importLimits.rows) throw new Refusal('sheet_too_large', { field: 'file' });
+  // A cell takes at least a byte, unless rows stop short of their headings.
+  if (lines.length > importLimits.rows || lines.length * header.cells.length > importLimits.fileBytes)
+    throw sheetTooLarge();
   return { header, lines, otherSheets, totalLine: lines.length > 1 && isTotal(last) ? lines.pop() : undefined };
 }

@@ -11,9 +11,12 @@ const HEAP_MB = 512;
 
 // A percentage and a code padded with zeros are read as Excel shows them: 0.21 is "21%", and 42 may be "00042".
 const READ_SHEETS = `
-  const { parentPort, workerData: { library, bytes } } = require('node:worker_threads');
+  const { parentPort, workerData: { library, bytes, mostText } } = require('node:worker_threads');
   const exact = (number) => Number(number.toPrecision(15));
+  // A workbook keeps a text once, however many cells hold it.
+  let textLength = 0;
   function cellOf(value, format = '') {
+    if ((textLength += value?.length ?? 0) > mostText) throw Object.assign(new Error(), { code: 'TOO_MUCH_TEXT' });
     if (value instanceof Date) return value.toISOString().slice(0, 10);
     if (typeof value !== 'number') return String(value ?? '');
     if (/0 ?%|0\\\\ %/.test(format)) return exact(value * 100) + '%';
@@ -45,7 +48,7 @@ async function readSheets(bytes: Buffer) {
   const reader = new Worker(READ_SHEETS, {
     eval: true,
     execArgv: [],
-    workerData: { library, bytes },
+    workerData: { library, bytes, mostText: importLimits.unpackedBytes },
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });
   const [sheets] = (await once(reader, 'message')) as [{ name: string; lines: Line[] }[]];
@@ -54,7 +57,8 @@ async function readSheets(bytes: Buffer) {
 
 function refuse(error: NodeJS.ErrnoException): never {
   if (error instanceof Refusal) throw error;
-  throw new Refusal(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? 'workbook_too_large' : 'file_unreadable', {
+  const isTooLarge = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'TOO_MUCH_TEXT';
+  throw new Refusal(isTooLarge ? 'workbook_too_large' : 'file_unreadable', {
     field: 'file',
   });
 }
