@@ -20,7 +20,7 @@ const placesOf = ({ brand, storeIds }: MemberContext, storeId?: string) => [
 
 /** Only the authors' index has this order. Given an equality, the planner may read all of a place's rows instead. */
 const byAuthor = <Row>(rows: SelectQueryBuilder<DB, 'activity', Row>, memberId: Expression<unknown>) =>
-  rows.where(sql<boolean>`member_id = any(array[${memberId}])`).orderBy('memberId');
+  rows.where(sql<boolean>`member_id = any(array[${memberId}])`).orderBy('memberId', 'desc');
 
 /** Each place, or place and kind, is one range of an index, so a page never reads past rows that it does not want. */
 function newestOfEachRange(context: MemberContext, filters: Filters) {
