@@ -46,7 +46,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,server,mobile}/src/**/*.{ts,tsx}', 'server/{demo,menu-page,tools}/**/*.ts', 'bench/*.ts'],
+    files: ['{core,server,mobile}/src/**/*.{ts,tsx}', 'server/{demo,menu-page,tools}/**/*.ts', 'bench/**/*.ts'],
     ignores: tests,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: Object.fromEntries(
