@@ -8,7 +8,7 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { startTransition, useContext, useEffect, useMemo, useState } from 'react';
 import { cacheKey, dropLaterPages, LIVE_PAGES, POLL_MS, queryClient } from '@/services/api/cache';
 import { findListedRow, listWithWholeRows } from '@/services/api/cached-rows';
 import { call } from '@/services/api/client';
@@ -43,13 +43,14 @@ const failedToRenew = ({ data, error }: ReadState) => data !== undefined && !!er
 /** Reads again when its screen comes back into view, and says whether it is in view. */
 function useRefetchInView(queryKey: QueryKey): boolean {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
+  const [isInView, setIsInView] = useState(() => navigation?.isFocused() ?? true);
+  useEffect(() => {
+    // This only starts or stops polling, so the tap need not wait for the screen's rows to be drawn again.
+    const follow = () => startTransition(() => setIsInView(navigation?.isFocused() ?? true));
+    const stops = [navigation?.addListener('focus', follow), navigation?.addListener('blur', follow)];
+    follow();
+    return () => stops.forEach((stop) => stop?.());
+  }, [navigation]);
   useEffect(() =>
     navigation?.addListener(
       'focus',
@@ -60,7 +61,7 @@ function useRefetchInView(queryKey: QueryKey): boolean {
         ),
     ),
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return isInView;
 }
 
 /** The options that keep a read current while its screen shows. */
