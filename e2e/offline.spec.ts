@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createBusiness } from '../server/test/support/people';
 import { createProduct, createStock, sell } from '../server/test/support/sales';
-import { expectAccessible, fill, see, signIn, tap } from './app';
+import { enterStore, expectAccessible, fill, see, signIn, tap } from './app';
 
 const BANNER = 'Offline – showing last synced data';
 const BLOCKED = 'You’re offline, so this can’t be saved';
@@ -156,8 +156,10 @@ test('figures that cannot be renewed say so with the time of their last sync, un
   const time = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });
   const lastSync = new RegExp(`^Last sync: ${time.format(syncedAt).replace(/\s/g, '\\s')}`);
   await page.clock.setFixedTime(syncedAt);
-  await enter(page, (await openCafe(baseURL)).manager);
-  await waitForDisk(page, 'salesTotalMinor', 'totalMinor');
+  await enterStore(page, (await openCafe(baseURL)).manager);
+  await see(page, '$12.34');
+  await tap(page, /^Orders/, 'tab');
+  await see(page, 'Order #1');
   await stopServer(page, (route) => route.fulfill({ status: 500, json: { error: { code: 'internal', message: '' } } }));
   await page.clock.setFixedTime(syncedAt + 600_000);
 
