@@ -18,7 +18,7 @@ const useLastTap = create<{ tap?: Tap }>(() => ({}));
 
 /** A press by keyboard or screen reader has no place, and is no tap. */
 function tapOf(control: string, event: GestureResponderEvent | undefined): Tap | undefined {
-  if (!event?.nativeEvent.pageX) return undefined;
+  if (!event?.nativeEvent?.pageX) return undefined;
   const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
   return { control, x, y, at: timestamp };
 }
