@@ -14,6 +14,8 @@ const summary = z.object({
   orderCount: protectedField('reports.read', z.number()),
   cashInDrawerMinor: protectedField('cash.read', z.number()),
   lowStockCount: protectedField('stock.read', z.number()),
+  /** Changes when a level becomes low or recovers, in any store whose stock the caller may read. */
+  lowStockStamp: z.number(),
   openPurchaseOrders: protectedField('purchasing.read', z.number()),
   unfinishedOrderCount: protectedField('orders.read', z.number()),
   /** The steps that those orders are at, which the store's flow may no longer have. */

@@ -39,7 +39,11 @@ test('staff in A and manager in B gets the figures of B alone, and costs on B’
     salesTotalMinor: 700,
     cashInDrawerMinor: 700,
   });
-  expect(await staff.call('getStoreSummary', { id: storeA.id })).toEqual({ lowStockCount: 0, nextShift: null });
+  expect(await staff.call('getStoreSummary', { id: storeA.id })).toEqual({
+    lowStockCount: 0,
+    lowStockStamp: 0,
+    nextShift: null,
+  });
   expect(await staff.call('getCustomer', { id: customer.id })).toMatchObject({ totalSpendMinor: 700, visitCount: 1 });
   const { items } = await staff.call('listStockItems', { brandId });
   expect(Object.fromEntries(items.map((item) => [item.storeId, item.avgUnitCostMinor]))).toStrictEqual({

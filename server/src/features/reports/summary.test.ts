@@ -6,7 +6,7 @@ const server = await startTestServer();
 
 test('a new store shows zeros, and staff get no money', async () => {
   const { owner, staff, storeA, brandId } = await createBusiness(server);
-  const shared = { lowStockCount: 0, nextShift: null };
+  const shared = { lowStockCount: 0, lowStockStamp: 0, nextShift: null };
   expect(await owner.call('getBrandSummary', { id: brandId })).toEqual({
     ...shared,
     salesTotalMinor: 0,
@@ -50,4 +50,20 @@ test('low stock and open purchase orders are counted', async () => {
     lowStockCount: 1,
     openPurchaseOrders: 1,
   });
+});
+
+test('the low-stock stamp follows which levels are low, in the stores that the caller watches', async () => {
+  const { owner, staff, storeA, storeB } = await createBusiness(server);
+  const stock = (name, onHand) =>
+    owner.call('createStockItem', { storeId: storeB.id, name, unit: 'kg', onHand, reorderLevel: 5 });
+  const count = ({ id }, counted) => owner.call('createMovement', { id, reason: 'count', counted });
+  const stampOf = async (person) => (await person.call('getStoreSummary', { id: storeA.id })).lowStockStamp;
+  const [flour, sugar] = [await stock('Flour', 5), await stock('Sugar', 6)];
+  const withFlour = await stampOf(owner);
+  await count(flour, 2);
+  expect(await stampOf(owner)).toBe(withFlour);
+  await count(flour, 9);
+  await count(sugar, 1);
+  expect([0, withFlour]).not.toContain(await stampOf(owner));
+  expect(await stampOf(staff)).toBe(0);
 });

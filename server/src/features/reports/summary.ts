@@ -7,6 +7,14 @@ import { isOpenStore } from '../brands/open-stores';
 import { isUnfinished } from '../orders/conditions';
 import { shiftRows } from '../shifts/rows';
 
+/** Alerts watch every store, and reread the low levels only when this changes. */
+function lowStockStamp({ brand, access }: MemberContext) {
+  const watched = hiddenFromPlanner(access.storesWith('stock.read', access.listedStoreIds), 'uuid[]');
+  return sql<number>`(
+    select coalesce(sum(uuid_hash(id)), 0) from stock_items
+    where brand_id = ${brand.id} and low ${access.hasEveryStore ? sql`` : sql`and store_id = any(${watched})`})`;
+}
+
 /** Every phone polls this, so it is one query, and each store costs a few index lookups. */
 async function readSummary(context: MemberContext): Promise<Summary> {
   const { db, brand, access, storeIds, memberId, now } = context;
@@ -60,6 +68,7 @@ async function readSummary(context: MemberContext): Promise<Summary> {
       )`.as('tiles'),
     )
     .selectAll()
+    .select(lowStockStamp(context).as('lowStockStamp'))
     .select(sql<Shift | null>`(select to_json(shift) from ${nextShift} as shift)`.as('nextShift'))
     .executeTakeFirstOrThrow();
 

@@ -1,6 +1,7 @@
 import { routes, type StockItem } from '@backoffice/core';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSummary } from '@/features/home/use-summary';
 import { useUnits } from '@/features/stock/use-units';
 import { useFormat } from '@/hooks/use-format';
 import { useAll } from '@/hooks/use-read';
@@ -25,7 +26,9 @@ function Watcher() {
   const storeName = useStoreName();
   const hasSeveralStores = (useStores().data?.length ?? 0) > 1;
   const [startedAt] = useState(Date.now);
-  const { data: low, dataUpdatedAt } = useAll(routes.listStockItems, { brandId, low: true }, { live: true });
+  const stamp = useSummary({ live: true }).data?.lowStockStamp;
+  const { data: low, dataUpdatedAt, refetch } = useAll(routes.listStockItems, { brandId, low: true });
+  useEffect(() => void refetch(), [stamp, refetch]);
 
   function describe({ name, onHand, unit, storeId }: StockItem) {
     const left = { quantity: quantity(onHand, unit), store: storeName(storeId) };
