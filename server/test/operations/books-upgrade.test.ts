@@ -1,22 +1,11 @@
 import { addDays } from '@backoffice/core';
-import { afterAll, expect, test } from 'vitest';
-import { readConfig } from '../../src/config';
-import { connectToPostgres } from '../../src/db/database';
-import { openInMemory } from '../../src/db/embedded';
-import { applyMigrations, BEGIN_SCHEMA_CHANGE } from '../../src/db/migrate';
-import { knownMigrations } from '../../src/db/migration-files';
-import { transact } from '../../src/db/transaction';
-import { buildServer } from '../../src/http/app';
-import { createPostgresDatabase, postgresUrl } from '../support/databases';
+import { expect, test } from 'vitest';
 import { PASSWORD, visitor } from '../support/people';
 import { expectSales, factsOf, sum, sumsBy, within } from '../support/plain-books';
 import { writeOldBooks } from './books-of-0.1.0';
+import { openFirstRelease, upgrade } from './first-release';
 
-const database = postgresUrl
-  ? connectToPostgres(await createPostgresDatabase({ migrated: false }))
-  : await openInMemory();
-const released = (await knownMigrations()).filter(({ name }) => name < '0015');
-await transact(database, BEGIN_SCHEMA_CHANGE, ({ client }) => applyMigrations(client, released));
+const database = await openFirstRelease();
 const client = await database.pool.connect();
 const { brandId, email, customerId } = await writeOldBooks(client).finally(() => client.release());
 
@@ -29,9 +18,7 @@ const old = {
 const oldTotals = (...measures) => old.totals.filter(({ measure }) => measures.includes(measure));
 const oldSum = (...measures) => sum(oldTotals(...measures), (total) => total.amount_minor);
 
-const { app } = await buildServer(readConfig({ RATE_LIMIT_PER_MINUTE: '0' }), database);
-const owner = visitor({ origin: await app.listen({ port: 0, host: '127.0.0.1' }) });
-afterAll(() => app.close().then(database.close));
+const owner = visitor(await upgrade(database));
 owner.tokens = await owner.call('signIn', { email, password: PASSWORD });
 const orders = await Promise.all(old.orders.map(({ id }) => owner.call('getOrder', { id })));
 const oldYear = { brandId, from: '2025-01-01', to: '2025-12-31' };
