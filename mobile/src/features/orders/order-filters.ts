@@ -2,14 +2,14 @@ import { canTakePayment, dayOf, fold, isSameStep, type DayRange, type Order } fr
 
 export const paymentStates = ['unpaid', 'refunded'] as const;
 
-export interface OrderFilters {
+export interface OrdersChoice {
   channel?: Order['channel'];
   status?: string;
   payment?: (typeof paymentStates)[number];
   days?: DayRange;
 }
 
-export const queryOf = ({ channel, status, payment, days }: OrderFilters) => ({
+export const queryOf = ({ channel, status, payment, days }: OrdersChoice) => ({
   channel,
   status,
   unpaid: payment === 'unpaid' || undefined,
@@ -18,7 +18,7 @@ export const queryOf = ({ channel, status, payment, days }: OrderFilters) => ({
 });
 
 /** The same filters over the rows that the device holds, for when it is offline. */
-export function passes(order: Order, filters: OrderFilters & { q?: string }, timezone: string): boolean {
+export function passes(order: Order, filters: OrdersChoice & { q?: string }, timezone: string): boolean {
   const { channel = order.channel, status = order.status, payment, days, q = '' } = filters;
   const day = dayOf(order.createdAt, timezone);
   const states = { unpaid: canTakePayment(order), refunded: order.refundedMinor > 0 };

@@ -1,11 +1,11 @@
 import type { ScreenTable } from '@/navigation/screen-table';
-import type { OrderFilters } from './order-filters';
+import type { OrdersChoice } from './order-filters';
 import { OrderDetailScreen } from './screens/order-detail-screen';
 import { OrdersScreen } from './screens/orders-screen';
 import { RecordSaleScreen } from './screens/record-sale-screen';
 
 export interface OrdersParams {
-  Orders: OrderFilters | undefined;
+  Orders: OrdersChoice | undefined;
   OrderDetail: { id: string };
   RecordSale: undefined;
 }

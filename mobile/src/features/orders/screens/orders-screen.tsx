@@ -10,7 +10,7 @@ import { useOpen, useParams } from '@/navigation/use-open';
 import { ChoiceFilter } from '../components/choice-filter';
 import { DateFilter } from '../components/date-filter';
 import { OrderRow } from '../components/order-row';
-import { passes, paymentStates, queryOf, type OrderFilters } from '../order-filters';
+import { passes, paymentStates, queryOf, type OrdersChoice } from '../order-filters';
 import { useStatusName } from '../use-status-name';
 
 export function OrdersScreen() {
@@ -24,7 +24,7 @@ export function OrdersScreen() {
   const { q } = search;
   const filters = useParams<'Orders'>() ?? {};
   const { channel, status, payment, days } = filters;
-  const choose = (changed: OrderFilters) => open('Orders', { ...filters, ...changed });
+  const choose = (changed: OrdersChoice) => open('Orders', { ...filters, ...changed });
   const orders = useList(
     routes.listOrders,
     { ...storeFilter, q, ...queryOf(filters) },
