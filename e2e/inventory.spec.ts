@@ -29,7 +29,8 @@ test('waste and a correction move the level, flag it, and say who and why', asyn
   await see(page, 'Cannot be zero');
   await fill(page, 'Change', '-2');
   await tap(page, 'Save');
-  await see(page, '-1.7 l');
+  await tap(page, 'Save anyway');
+  await see(page, /^-1\.7 l$/);
   await expectAccessible(page);
 
   await tap(page, 'Edit item');

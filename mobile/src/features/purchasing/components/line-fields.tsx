@@ -1,4 +1,5 @@
 import type { StockItem } from '@backoffice/core';
+import { useDeferredValue } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,9 @@ interface Props<Values extends FieldValues, Valid> {
   emptyQuantity?: number;
   onRemove?: () => void;
 }
+
+/** How many lines to draw: a screenful for the first paint, and the rest in the background. */
+export const useDrawnLines = (): number => useDeferredValue(Infinity, 6);
 
 /** The quantity and cost of one item, on an order or a receipt. */
 export function LineFields<Values extends FieldValues, Valid>({

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/form';
 import { Text } from '@/components/ui';
 import { useUnits } from '@/features/stock/use-units';
 import type { FieldForm } from '@/hooks/use-save-form';
-import { LineFields } from './line-fields';
+import { LineFields, useDrawnLines } from './line-fields';
 
 interface Props<Values extends { lines: ReceiptLine[] }, Valid> {
   form: FieldForm<Values, Valid>;
@@ -20,11 +20,12 @@ export function ReceiptRows<Values extends { lines: ReceiptLine[] }, Valid>({
 }: Props<Values, Valid>) {
   const { t } = useTranslation('purchasing');
   const { quantity } = useUnits();
+  const drawnLines = useDrawnLines();
   return (
     <>
       <Text kind="small">{t('receiveDetail')}</Text>
       <FieldError error={error?.message ?? error?.root?.message} />
-      {awaited.map((line, index) => (
+      {awaited.slice(0, drawnLines).map((line, index) => (
         <LineFields
           key={line.id}
           form={form}

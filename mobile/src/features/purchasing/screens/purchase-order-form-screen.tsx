@@ -19,7 +19,7 @@ import { useRecordForm } from '@/hooks/use-record-form';
 import { useScope } from '@/hooks/use-scope';
 import { useStoreName } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
-import { LineFields, type LineItem } from '../components/line-fields';
+import { LineFields, useDrawnLines, type LineItem } from '../components/line-fields';
 import { LowItemsButton } from '../components/low-items-button';
 import { SupplierSheet } from '../components/supplier-sheet';
 
@@ -70,6 +70,7 @@ export function PurchaseOrderFormScreen() {
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const storeId = useWatch({ control: form.control, name: 'storeId' });
+  const drawnLines = useDrawnLines();
   const isListed = (id: string) => fields.some(({ stockItemId }) => stockItemId === id);
 
   function addLine(item: StockItem) {
@@ -116,7 +117,7 @@ export function PurchaseOrderFormScreen() {
           suppliers.data?.length === 0 && <Notice title={t('noSuppliers')} detail={t('askForSupplier')} />
         )}
       </Section>
-      {fields.map(({ id, stockItemId }, index) => {
+      {fields.slice(0, drawnLines).map(({ id, stockItemId }, index) => {
         const item = items.get(stockItemId);
         return (
           item && (
