@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { createProduct, createStock } from '../server/test/support/sales';
+import { createProduct, createStock, createStockedProduct } from '../server/test/support/sales';
 import { enterStore, expectAccessible, fill, see, tap } from './app';
 import { choose, pricedOptions, rows, test } from './shop';
 
@@ -201,4 +201,108 @@ test('a sideways photo is stored upright, square and bare, and a bad file loses 
   const pixels = await stored.greyscale().raw().toBuffer();
   const [topRight, bottomLeft] = [pixels[599], pixels[599 * 600]];
   expect([topRight > 200, bottomLeft < 50]).toEqual([true, true]);
+});
+
+test('a product tracks its stock in one step, and its duplicate gets add-ons and a count of its own', async ({
+  page,
+  business,
+}) => {
+  const { owner, brandId } = business;
+  const addonGroups = [{ name: 'Wrapping', minChoices: 0, maxChoices: 1, options: pricedOptions({ Box: 50 }) }];
+  await createProduct(business, { name: 'Red mug', sku: 'MUG-1', addonGroups });
+  await editProduct(page, business, 'Red mug');
+  await fill(page, 'Barcode', '0012345678905');
+  await tap(page, 'Track stock', 'switch');
+  await fill(page, 'On hand', 'many');
+  await tap(page, 'Track stock', 'switch');
+  await expect(rows(page, /^Stocked item/)).toBeVisible();
+  await tap(page, 'Track stock', 'switch');
+  await fill(page, 'On hand', '12');
+  await expectAccessible(page);
+  await tap(page, 'Save');
+  await see(page, 'Saved');
+
+  await tap(page, /Red mug/);
+  await expect(rows(page, 'Stocked item: Red mug')).toBeVisible();
+  await tap(page, 'Duplicate');
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Red mug (copy)');
+  await fill(page, 'Name', 'Blue mug');
+  await expectAccessible(page);
+  await tap(page, 'Save');
+  await expect(rows(page, /Blue mug.*Sold out/)).toBeVisible();
+  await expectAccessible(page);
+  expect((await owner.call('listProducts', { brandId })).items).toMatchObject([
+    { name: 'Blue mug', sku: null, barcode: null, addonGroups },
+    { name: 'Red mug', sku: 'MUG-1', barcode: '0012345678905', addonGroups },
+  ]);
+  expect((await owner.call('listStockItems', { brandId })).items).toMatchObject([
+    { name: 'Blue mug', onHand: 0 },
+    { name: 'Red mug', onHand: 12 },
+  ]);
+});
+
+test('the preview finds a store among many, and shows its menu while ordering is off', async ({ page, business }) => {
+  const { owner, brandId } = business;
+  await createProduct(business, { name: 'Latte' });
+  for (let number = 1; number <= 8; number++) await owner.call('createStore', { brandId, name: `Kiosk ${number}` });
+  await enterStore(page, owner, 'Airport');
+  await tap(page, 'Catalog');
+  await tap(page, 'Preview online menu');
+  await tap(page, 'Store: Airport');
+  await page.getByRole('dialog').getByRole('searchbox').fill('kiosk 7');
+  await tap(page, 'Kiosk 7', 'radio');
+  await see(page, 'Online ordering is off for this store');
+  await expect(page.frameLocator('iframe').locator('body')).toContainText(/Kiosk 7.*Latte/);
+  await expectAccessible(page);
+});
+
+test.describe('with a single right', () => {
+  async function openCatalogWith(right, page, business) {
+    const { owner, staff, brandId, storeA } = business;
+    const role = await owner.call('createRole', { brandId, name: 'Helper', permissions: [right] });
+    await owner.call('updateMembership', { id: staff.memberId, roleId: role.id, storeIds: [storeA.id] });
+    await createStockedProduct(business);
+    const addonGroups = [{ name: 'Milk', minChoices: 0, maxChoices: 1, options: pricedOptions({ Oat: 50 }) }];
+    await createProduct(business, { name: 'Latte', sku: 'LAT-1', addonGroups });
+    const forbidden = [];
+    page.on('response', (response) => response.status() === 403 && forbidden.push(response.url()));
+    await enterStore(page, staff);
+    await tap(page, 'Catalog');
+    await expect(rows(page, /Latte/)).toBeVisible();
+    return forbidden;
+  }
+
+  test('a reader sees products, and nothing that changes them', async ({ page, business }) => {
+    const forbidden = await openCatalogWith('catalog.read', page, business);
+    await expect(rows(page, /Add product|Categories|Mark sold out|Preview/)).toHaveCount(0);
+    await tap(page, /Latte/);
+    await expect(page.getByRole('dialog')).toContainText(/\$10\.00.*LAT-1.*Oat\$0\.50/);
+    await expectAccessible(page);
+    expect(forbidden).toEqual([]);
+  });
+
+  test('a seller marks a product sold out', async ({ page, business, request }) => {
+    const forbidden = await openCatalogWith('orders.sell', page, business);
+    await tap(page, 'Mark sold out');
+    await tap(page, 'Latte', 'switch');
+    await expect(page.getByRole('switch', { name: 'Latte' })).toBeChecked();
+    await expectAccessible(page);
+    expect(await (await request.get(business.storeA.menuUrl)).text()).toMatch(/<h3>Latte.*?Sold out/);
+    await tap(page, 'Back');
+    await expect(rows(page, /Latte.*Sold out/)).toBeVisible();
+    expect(forbidden).toEqual([]);
+  });
+
+  test('an editor with no stock right links items, and is not offered to make one', async ({ page, business }) => {
+    const forbidden = await openCatalogWith('catalog.edit', page, business);
+    await expect(rows(page, 'Mark sold out')).toHaveCount(0);
+    await tap(page, /Latte/);
+    await expect(rows(page, /^Stocked item/)).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Track stock' })).toHaveCount(0);
+    await choose(page, /^Stocked item/, /^Item/);
+    await tap(page, 'Save');
+    await tap(page, 'Preview online menu');
+    await expect(page.frameLocator('iframe').getByRole('button', { name: 'Add Latte' })).toBeVisible();
+    expect(forbidden).toEqual([]);
+  });
 });

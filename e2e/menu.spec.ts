@@ -27,7 +27,15 @@ const test = base.extend({
       ],
     });
     await page.goto(`/menu/${storeA.publicSlug}`);
-    await use({ owner, storeA, beans, latte, orders: async () => (await owner.call('listOrders', { brandId })).items });
+    await use({
+      owner,
+      brandId,
+      add,
+      storeA,
+      beans,
+      latte,
+      orders: async () => (await owner.call('listOrders', { brandId })).items,
+    });
   },
 });
 
@@ -72,21 +80,138 @@ test('a customer orders with add-ons, and pays what the basket showed', async ({
   await expect(button(page, 'View basket')).toBeHidden();
 });
 
-test('an order whose answer is lost is placed once, even across a reload', async ({ page, cafe }) => {
-  const loseAnswer = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
+async function loseAnswer(route) {
+  await route.fetch();
+  await route.abort();
+}
+
+async function orderIntoSilence(page) {
   await page.route('**/orders', loseAnswer, { times: 1 });
+  await page.route('**/outcome', (route) => route.abort());
   await button(page, 'Add Beans').click();
   await checkOut(page);
   await expect(page.getByText('We couldn’t confirm your order')).toBeVisible();
-  await expect(button(page, 'Add one more Beans')).toBeDisabled();
+}
 
+test('an order whose answer is lost locks the basket, across a reload, until its number is known', async ({
+  page,
+  cafe,
+}) => {
+  await orderIntoSilence(page);
   await page.reload();
-  await button(page, 'Try again').click();
+  await expect(button(page, 'Add one more Beans')).toBeDisabled();
+  await button(page, 'Close').click();
+  await page.unroute('**/outcome');
   await expect(page.getByText('Your order number is #1')).toBeVisible();
   expect(await cafe.orders()).toHaveLength(1);
+});
+
+test('a tab learns of the unanswered order of one that was closed, before it orders again', async ({
+  page,
+  context,
+  cafe,
+}) => {
+  const other = await context.newPage();
+  await other.goto(page.url());
+  await orderIntoSilence(page);
+  await page.close();
+  await button(other, 'Add Beans').click();
+  await checkOut(other);
+  await expect(other.getByRole('dialog')).toContainText(/Your earlier order was placed.*#1/);
+  expect(await cafe.orders()).toHaveLength(1);
+});
+
+test('an order that never arrived is called unplaced, and cannot arrive after its edited successor', async ({
+  page,
+  request,
+  cafe,
+}) => {
+  await page.route('**/orders', (route) => route.abort(), { times: 1 });
+  await button(page, 'Add Beans').click();
+  const [delayed] = await Promise.all([page.waitForRequest('**/orders'), checkOut(page)]);
+  await expect(page.getByText('Your order was not placed')).toBeVisible();
+  await button(page, 'Add one more Beans').click();
+  await button(page, 'Place order').click();
+  await expect(page.getByText('Your order number is #1')).toBeVisible();
+  expect((await request.fetch(delayed)).status()).toBe(409);
+  expect(await cafe.orders()).toMatchObject([{ totalMinor: 3123 }]);
+});
+
+for (const gap of [60, 280])
+  test(`a double tap ${gap} ms apart is one action, except on what counts`, async ({ page, cafe }) => {
+    // The page's clock moves only when told to, so a busy machine cannot stretch the gap.
+    await page.clock.install();
+    await page.reload();
+    await page.clock.pauseAt(Date.now() + 600_000);
+    async function doubleTap(control, afterFirst) {
+      await page.clock.runFor(1000);
+      await control.hover();
+      for (const between of [afterFirst, undefined]) {
+        await page.mouse.down();
+        await page.mouse.up();
+        if (between) await expect(between).toBeVisible();
+        await page.clock.runFor(gap);
+      }
+    }
+
+    await doubleTap(button(page, 'Add Beans'));
+    await doubleTap(button(page, 'Add Latte'));
+    for (const choice of ['Small', 'Oat']) await doubleTap(page.getByLabel(choice));
+    await expect(page.getByLabel('Oat')).toBeChecked();
+    await doubleTap(button(page, 'Add to basket'));
+    await doubleTap(button(page, 'View basket (3)'));
+    await page.getByLabel('Name').fill('Ana');
+    await page.getByLabel('Phone').fill('555 0101');
+    await doubleTap(button(page, 'Add one more Beans'));
+    await doubleTap(button(page, 'Remove one Latte'));
+    await doubleTap(button(page, 'Close'));
+
+    await doubleTap(button(page, 'View basket (4)'));
+    await expect(button(page, 'Place order')).toBeEnabled();
+    expect(await cafe.orders()).toEqual([]);
+    const number = page.getByText('Your order number is #1');
+    await doubleTap(button(page, 'Place order'), number);
+    await expect(number).toBeVisible();
+    expect(await cafe.orders()).toMatchObject([{ subtotalMinor: 6000 }]);
+  });
+
+test('Back closes a sheet, and leaves the menu only when none is open', async ({ page, cafe }) => {
+  await button(page, 'Add Latte').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Add Beans').click();
+  await checkOut(page);
+  await button(page, 'Back to the menu').click();
+  await page.waitForFunction(() => history.state === null);
+  expect(page.url()).toContain(cafe.storeA.publicSlug);
+  await page.goBack();
+  expect(page.url()).toBe('about:blank');
+});
+
+test('a long menu grows as it is scrolled, and a basket holds products from any part', async ({ page, cafe }) => {
+  const { owner, brandId, storeA, add } = cafe;
+  const { id: categoryId } = await owner.call('createCategory', { brandId, name: 'Cakes' });
+  await add({ categoryId, name: 'Scone', priceMinor: 300, taxRatePct: 0 });
+  for (let number = 100; number < 210; number++) await add({ name: `Roast ${number}`, priceMinor: 100, taxRatePct: 0 });
+  await owner.call('markSoldOut', { id: cafe.latte.id, storeId: storeA.id, soldOut: true });
+  await page.reload();
+  await expect(page.getByRole('listitem')).toHaveCount(100);
+  await expect(page.getByRole('listitem').nth(1)).toContainText(/Latte.*Sold out/);
+  await button(page, 'Add Beans').click();
+  await expectAccessible(page, EVERY_IMPACT);
+
+  await page.getByRole('link', { name: 'Cakes' }).click();
+  await expect(button(page, 'View basket (1)')).toBeVisible();
+  await button(page, 'Add Scone').click();
+  await expectAccessible(page, EVERY_IMPACT);
+  await page.goBack();
+  await expect(button(page, 'View basket (2)')).toContainText('$18.62');
+  await button(page, 'Add Roast 197').scrollIntoViewIfNeeded();
+  await button(page, 'Add Roast 209').click();
+  await expect(page.getByRole('listitem')).toHaveCount(113);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Coffee', 'Cakes']);
+  await checkOut(page);
+  await expect(page.getByText('Pay $19.62')).toBeVisible();
 });
 
 test('a basket that the menu has outdated is brought up to date before it is ordered', async ({ page, cafe }) => {

@@ -4,11 +4,11 @@ import { money, productsById, word } from './data';
 import { ignoreEcho } from './double-tap';
 import { alertLine, element, iconButton, spread } from './elements';
 import { attemptInDoubt, sendOrder, settle, type Refused } from './send-order';
-import { openSheet } from './sheet';
+import { closeSheet, openSheet } from './sheet';
 import { state, update, type BasketLine, type PlacedOrder } from './state';
 
 export function openConfirmation({ number, totalMinor, isOfAnotherPage }: PlacedOrder): void {
-  const back = element('button', { className: 'main', onclick: () => sheet.close() }, word('backToMenu'));
+  const back = element('button', { className: 'main', onclick: () => closeSheet(sheet) }, word('backToMenu'));
   const sheet = openSheet(
     word(isOfAnotherPage ? 'placedEarlier' : 'thanks'),
     element('p', { className: 'highlight placed' }, word('orderNumber'), ' ', element('strong', {}, `#${number}`)),
@@ -101,7 +101,7 @@ export function openBasket(firstProblem?: string | Refused): void {
 
   function step(problem?: string): void {
     if (state.lines.length < lines.querySelectorAll('li').length) ignoreEcho();
-    if (state.lines.length === 0) sheet.close();
+    if (state.lines.length === 0) closeSheet(sheet);
     else draw(problem);
   }
 

@@ -3,7 +3,7 @@ import { changeBasket, priced, problemWith } from './basket';
 import { money, word } from './data';
 import { ignoreEcho } from './double-tap';
 import { alertLine, element, spread } from './elements';
-import { openSheet } from './sheet';
+import { closeSheet, openSheet } from './sheet';
 
 function ruleOf({ minChoices: min, maxChoices: max }: MenuGroup): string {
   return word(min === max ? 'chooseExactly' : min === 0 ? 'chooseUpTo' : 'chooseBetween', { min, max });
@@ -71,6 +71,6 @@ export function openChoices(product: MenuProduct): void {
     if (pickers.some((picker) => picker.lacksChoices())) return;
     const problem = changeBasket(chosenLine(), 1);
     if (problem) error.textContent = problem;
-    else sheet.close();
+    else closeSheet(sheet);
   });
 }

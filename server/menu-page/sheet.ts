@@ -23,18 +23,19 @@ addEventListener('popstate', () => {
   matchHistory();
 });
 
+export function closeSheet(sheet: HTMLDialogElement): void {
+  ignoreEcho();
+  sheet.close();
+}
+
 /** A bottom sheet, in place of any other. It lasts until it is closed. */
 export function openSheet(title: string, ...children: Node[]): HTMLDialogElement {
   openDialog()?.close();
-  function close(): void {
-    ignoreEcho();
-    sheet.close();
-  }
+  const close = () => closeSheet(sheet);
   const heading = element('div', { className: 'row' }, element('h2', {}, title), iconButton('×', word('close'), close));
   const sheet = element('dialog', {}, element('div', { className: 'sheet' }, heading, ...children));
   sheet.setAttribute('aria-label', title);
   sheet.addEventListener('close', () => {
-    ignoreEcho();
     sheet.remove();
     matchHistory();
   });

@@ -8,8 +8,9 @@ export const useCategories = () => useAll(routes.listCategories, { brandId: useS
 export const useProductsForSale = (filters?: { categoryId?: string; q?: string }) =>
   useList(routes.listProducts, { brandId: useScope().brandId, active: true, ...filters });
 
-/** The items that the product being edited was saved with. */
+/** The items that the product being edited or copied was saved with. */
 export function useSavedItems() {
-  const productId = useParams<'ProductEdit'>().id;
+  const { id, copyOf } = useParams<'ProductEdit'>();
+  const productId = id ?? copyOf;
   return useAll(routes.listItems, { brandId: useScope().brandId, productId }, { enabled: productId !== undefined });
 }

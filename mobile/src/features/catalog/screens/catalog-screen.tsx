@@ -1,4 +1,4 @@
-import { routes } from '@backoffice/core';
+import { routes, type Product } from '@backoffice/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,32 +9,50 @@ import { useSearch } from '@/hooks/use-search';
 import { useOpen } from '@/navigation/use-open';
 import { CategoryChips } from '../components/category-chips';
 import { ProductRow } from '../components/product-row';
+import { ProductSheet } from '../components/product-sheet';
 import { useCategories } from '../use-catalog';
 
 export function CatalogScreen() {
   const { t } = useTranslation(['catalog', 'common']);
-  const { brandId } = useScope();
-  const { open } = useOpen();
+  const { brandId, storeFilter } = useScope();
+  const { open, canOpen } = useOpen();
   const search = useSearch();
   const { data: categories = [] } = useCategories();
   const [chosenId, setChosenId] = useState<string>();
+  const [shown, setShown] = useState<Product>();
+  const mayEdit = canOpen('ProductEdit');
   // The chosen category may have been deleted since.
   const categoryId = categories.find(({ id }) => id === chosenId)?.id;
-  const products = useList(routes.listProducts, { brandId, categoryId, q: search.q, orderBy: 'category' });
+  const products = useList(routes.listProducts, {
+    ...storeFilter,
+    brandId,
+    categoryId,
+    q: search.q,
+    orderBy: 'category',
+  });
   const add = { label: t('addProduct'), onPress: () => open('ProductEdit', { categoryId }) };
   return (
     <ListScreen
       title={t('common:screens.Catalog')}
       list={products}
       search={search}
-      add={add}
+      add={mayEdit && add}
       filters={
         <>
-          <Chip icon="create-outline" label={t('categories')} selected={false} onPress={() => open('Categories')} />
+          {canOpen('Categories') && (
+            <Chip icon="create-outline" label={t('categories')} selected={false} onPress={() => open('Categories')} />
+          )}
+          {canOpen('SoldOut') && (
+            <Chip icon="ban-outline" label={t('markSoldOut')} selected={false} onPress={() => open('SoldOut')} />
+          )}
           <CategoryChips value={categoryId} onChange={setChosenId} />
         </>
       }
-      empty={{ icon: 'pricetags-outline', title: t('noProducts'), detail: t('noProductsDetail'), action: add }}
+      empty={{
+        icon: 'pricetags-outline',
+        title: t('noProducts'),
+        ...(mayEdit ? { detail: t('noProductsDetail'), action: add } : { detail: t('noProductsToRead') }),
+      }}
       row={(product, index) => (
         <View className="gap-2">
           {products.data?.[index - 1]?.categoryId !== product.categoryId && (
@@ -42,12 +60,19 @@ export function CatalogScreen() {
               {categories.find(({ id }) => id === product.categoryId)?.name}
             </Text>
           )}
-          <ProductRow product={product} onPress={() => open('ProductEdit', { id: product.id })} />
+          <ProductRow
+            product={product}
+            onPress={() => (mayEdit ? open('ProductEdit', { id: product.id }) : setShown(product))}
+          />
         </View>
       )}
       footer={
-        <Button kind="outline" icon="globe-outline" label={t('previewMenu')} onPress={() => open('MenuPreview')} />
+        canOpen('MenuPreview') && (
+          <Button kind="outline" icon="globe-outline" label={t('previewMenu')} onPress={() => open('MenuPreview')} />
+        )
       }
-    />
+    >
+      {shown && <ProductSheet product={shown} onClose={() => setShown(undefined)} />}
+    </ListScreen>
   );
 }

@@ -1,32 +1,31 @@
 import { routes, type Product } from '@backoffice/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DefaultValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormNumber, FormScreen, FormSwitch, FormText } from '@/components/form';
-import { Loaded, Notice, Screen, Section } from '@/components/ui';
+import { Button, Loaded, Notice, Screen, Section } from '@/components/ui';
 import { useRead } from '@/hooks/use-read';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { useSave } from '@/hooks/use-save';
 import { useScope } from '@/hooks/use-scope';
-import { useStores } from '@/hooks/use-stores';
 import { useOpen, useParams } from '@/navigation/use-open';
 import { AddonGroups } from '../components/addon-groups';
 import { CategoryField } from '../components/category-field';
 import { PhotoField } from '../components/photo-field';
 import { RecipeSection } from '../components/recipe-section';
-import type { ProductValues } from '../product-form';
+import { useChosenStore } from '../components/store-choice';
+import { valuesOfCopy, valuesOfProduct, type ProductValues } from '../product-form';
 import { useSavedItems } from '../use-catalog';
-
-const fieldsOf = ({ id, ...fields }: Product) => fields;
 
 function ProductForm({ product, blank = {} }: { product?: Product; blank?: DefaultValues<ProductValues> }) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { back } = useOpen();
+  const { back, replace } = useOpen();
   const upload = useSave();
   const form = useRecordForm({
     schema: routes.createProduct.input,
     record: product,
-    valuesOf: (saved) => (saved ? fieldsOf(saved) : blank),
+    valuesOf: (saved) => (saved ? valuesOfProduct(saved) : blank),
     save: (valid, send, onlyChanged) =>
       product ? send(routes.updateProduct, onlyChanged(valid)) : send(routes.createProduct, valid),
     done: t('common:saved'),
@@ -63,14 +62,21 @@ function ProductForm({ product, blank = {} }: { product?: Product; blank?: Defau
       </Section>
       <AddonGroups form={form} />
       <RecipeSection form={form} />
+      {product && (
+        <Button
+          kind="outline"
+          icon="copy-outline"
+          label={t('duplicate')}
+          onPress={() => replace('ProductEdit', { copyOf: product.id })}
+        />
+      )}
     </FormScreen>
   );
 }
 
 function NewProduct({ categoryId }: { categoryId?: string }) {
-  const { brandId, storeId } = useScope();
-  const { data: stores } = useStores();
-  const store = stores?.find(({ id }) => id === storeId) ?? stores?.[0];
+  const { brandId } = useScope();
+  const { store } = useChosenStore();
   const values = {
     brandId,
     categoryId,
@@ -81,13 +87,26 @@ function NewProduct({ categoryId }: { categoryId?: string }) {
     photoUrl: null,
     onlineVisible: true,
     itemId: null,
+    trackStock: null,
     recipe: [],
     addonGroups: [],
   };
   return <ProductForm blank={values} />;
 }
 
-function SavedProduct({ id }: { id: string }) {
+function CopiedProduct({ original }: { original: Product }) {
+  const { t } = useTranslation('catalog');
+  const { store } = useChosenStore('stock.edit');
+  const isStocked = original.itemId !== null && original.recipe.length === 0;
+  const [values] = useState(() => ({
+    ...valuesOfCopy(original),
+    name: t('copyName', { name: original.name }),
+    trackStock: isStocked && store ? { storeId: store.id, onHand: null } : null,
+  }));
+  return <ProductForm blank={values} />;
+}
+
+function SavedProduct({ id, children }: { id: string; children: (product: Product) => ReactElement }) {
   const { t } = useTranslation('catalog');
   const product = useRead(routes.getProduct, { id });
   // Asked for beside the product, not after it.
@@ -98,10 +117,12 @@ function SavedProduct({ id }: { id: string }) {
         <Loaded reading={product}>{() => null}</Loaded>
       </Screen>
     );
-  return <ProductForm product={product.data} />;
+  return children(product.data);
 }
 
 export function ProductEditScreen() {
-  const { id, categoryId } = useParams<'ProductEdit'>();
-  return id ? <SavedProduct id={id} /> : <NewProduct categoryId={categoryId} />;
+  const { id, categoryId, copyOf } = useParams<'ProductEdit'>();
+  if (id) return <SavedProduct id={id}>{(product) => <ProductForm product={product} />}</SavedProduct>;
+  if (copyOf) return <SavedProduct id={copyOf}>{(product) => <CopiedProduct original={product} />}</SavedProduct>;
+  return <NewProduct categoryId={categoryId} />;
 }
