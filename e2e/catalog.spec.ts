@@ -214,9 +214,14 @@ test('a product tracks its stock in one step, and its duplicate gets add-ons and
   await fill(page, 'Barcode', '0012345678905');
   await tap(page, 'Track stock', 'switch');
   await fill(page, 'On hand', 'many');
-  await tap(page, 'Track stock', 'switch');
+  await tap(page, 'Save');
+  await see(page, 'Enter a number');
+  await expectAccessible(page);
+  // By keyboard, since a quick second tap would count as the first one's echo.
+  const toggleTracking = () => page.getByRole('switch', { name: 'Track stock' }).press('Enter');
+  await toggleTracking();
   await expect(rows(page, /^Stocked item/)).toBeVisible();
-  await tap(page, 'Track stock', 'switch');
+  await toggleTracking();
   await fill(page, 'On hand', '12');
   await expectAccessible(page);
   await tap(page, 'Save');

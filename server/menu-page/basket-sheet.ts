@@ -58,6 +58,8 @@ let isSending = false;
 /** Draws the basket's sheet again, while that is open. */
 let redraw: ((problem?: string | Refused) => void) | undefined;
 
+export const isBasketLocked = (): boolean => isSending || state.unconfirmed !== undefined;
+
 /** Opens the basket again if need be: a customer who closed it still needs to hear how the order went. */
 const report = (problem: string | Refused) => (redraw ?? openBasket)(problem);
 
@@ -110,7 +112,7 @@ export function openBasket(firstProblem?: string | Refused): void {
     lines.replaceChildren(...contents(step));
     lines.querySelectorAll('button')[focused]?.focus();
     const isInDoubt = !isSending && state.unconfirmed !== undefined;
-    editable.disabled = submit.disabled = isSending || isInDoubt;
+    editable.disabled = submit.disabled = isBasketLocked();
     submit.textContent = word(isSending ? 'sending' : isInDoubt ? 'checking' : 'placeOrder');
     reload.hidden = typeof problem === 'string' || mendable.includes(problem.code);
     submit.hidden = !reload.hidden;

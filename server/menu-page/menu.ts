@@ -1,6 +1,6 @@
 import { unitsIn } from '@backoffice/core';
 import { basketTotals, changeBasket, dropUnavailableLines } from './basket';
-import { openBasket, openConfirmation, resolveDoubt } from './basket-sheet';
+import { isBasketLocked, openBasket, openConfirmation, resolveDoubt } from './basket-sheet';
 import { openChoices } from './choices-sheet';
 import { money, productsById, word } from './data';
 import { ignoreEcho } from './double-tap';
@@ -27,7 +27,7 @@ function drawBasketButton(): void {
 function pick(productId = ''): void {
   const product = productsById.get(productId);
   if (!product) return;
-  if (state.unconfirmed) openBasket();
+  if (isBasketLocked()) openBasket();
   else if (product.addonGroups.length > 0) openChoices(product);
   else notice.textContent = changeBasket({ productId, addonOptionIds: [], qty: 1 }, 1) ?? '';
 }

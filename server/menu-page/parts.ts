@@ -1,9 +1,8 @@
 import { learnProducts, productsById } from './data';
+import { timedFetch } from './timed-fetch';
 
-const PART_TIMEOUT_MS = 10_000;
-
-async function fetchPart(url: string | URL): Promise<Document> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(PART_TIMEOUT_MS) });
+async function fetchPart(url: string): Promise<Document> {
+  const response = await timedFetch(url);
   if (!response.ok) throw new Error(`The menu answered ${response.status}`);
   const part = new DOMParser().parseFromString(await response.text(), 'text/html');
   learnProducts(part);

@@ -2,8 +2,8 @@ import type { ErrorBody } from '@backoffice/core';
 import { basketTotals } from './basket';
 import { menu } from './data';
 import { readShelf, state, update, writeShelf, type Attempt, type PlacedOrder } from './state';
+import { timedFetch } from './timed-fetch';
 
-const TIMEOUT_MS = 20_000;
 const ASK_AGAIN_MS = 3000;
 // The server forgets a key after a week, and would then call any order unplaced.
 const LONGEST_DOUBT_MS = 6 * 24 * 60 * 60 * 1000;
@@ -11,11 +11,10 @@ const LONGEST_DOUBT_MS = 6 * 24 * 60 * 60 * 1000;
 export type Refused = ErrorBody['error'];
 
 const post = (path: string, body: object, headers?: Record<string, string>) =>
-  fetch(`/menu/${menu.slug}/${path}`, {
+  timedFetch(`/menu/${menu.slug}/${path}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json', 'accept-language': menu.language, ...headers },
     body: JSON.stringify(body),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
   });
 
 /** This page's unanswered order, or else one from another tab, which may have been closed since. */

@@ -46,6 +46,11 @@ export const catalogErrors = {
     en: 'This file is damaged, or is not a JPEG, PNG, WebP, AVIF or GIF photo',
     es: 'Este archivo está dañado o no es una foto JPEG, PNG, WebP, AVIF o GIF',
   },
+  photo_too_heavy: {
+    status: 413,
+    en: 'A photo saved this way can be at most {{megapixels}} megapixels. Shrink it, or save it as an ordinary JPEG',
+    es: 'Una foto guardada así puede tener como máximo {{megapixels}} megapíxeles. Redúcela o guárdala como JPEG normal',
+  },
   photo_too_many_pixels: {
     status: 413,
     en: 'A photo can be at most 50 megapixels',

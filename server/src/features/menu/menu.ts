@@ -8,6 +8,7 @@ import { menuPage, noticePage, type MenuView } from './page';
 import { cachedPage } from './page-cache';
 import { admitsToPreview } from './preview';
 import { readHeading, readPart } from './read-menu';
+import { sharedReader } from './shared-read';
 
 const CONTENT_POLICY = [
   "default-src 'none'",
@@ -31,13 +32,15 @@ async function gzippedPage(context: MenuContext, view: MenuView): Promise<Buffer
   );
 }
 
+const readTogether = sharedReader<Buffer>();
+
 export const menuHandler = handlePublic(routes.getMenu, async (request, { slug, from, preview: pass }) => {
   const { language, locale } = request;
   request.setHeader('content-security-policy', CONTENT_POLICY);
   try {
     const preview = pass && (await admitsToPreview(request, slug, pass)) ? pass : undefined;
     const view = { slug, language, locale, from, preview };
-    const page = await asMenuVisitor(request, { slug, lock: 'none' }, (context) => gzippedPage(context, view));
+    const page = await readTogether(view, () => asMenuVisitor(request, { slug, lock: 'none' }, (context) => gzippedPage(context, view)));
     if (negotiate(request.acceptEncoding ?? '', ['gzip']) !== 'gzip') return gunzipSync(page);
     request.setHeader('content-encoding', 'gzip');
     return page;
