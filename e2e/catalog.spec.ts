@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { joinWithRights } from '../server/test/support/people';
 import { createProduct, createStock, createStockedProduct } from '../server/test/support/sales';
 import { enterStore, expectAccessible, fill, see, tap } from './app';
 import { choose, pricedOptions, rows, test } from './shop';
@@ -263,15 +264,13 @@ test('the preview finds a store among many, and shows its menu while ordering is
 
 test.describe('with a single right', () => {
   async function openCatalogWith(right, page, business) {
-    const { owner, staff, brandId, storeA } = business;
-    const role = await owner.call('createRole', { brandId, name: 'Helper', permissions: [right] });
-    await owner.call('updateMembership', { id: staff.memberId, roleId: role.id, storeIds: [storeA.id] });
+    const holder = await joinWithRights(business, [right]);
     await createStockedProduct(business);
     const addonGroups = [{ name: 'Milk', minChoices: 0, maxChoices: 1, options: pricedOptions({ Oat: 50 }) }];
     await createProduct(business, { name: 'Latte', sku: 'LAT-1', addonGroups });
     const forbidden = [];
     page.on('response', (response) => response.status() === 403 && forbidden.push(response.url()));
-    await enterStore(page, staff);
+    await enterStore(page, holder);
     await tap(page, 'Catalog');
     await expect(rows(page, /Latte/)).toBeVisible();
     return forbidden;

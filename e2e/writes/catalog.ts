@@ -80,6 +80,16 @@ export const writes = {
     },
     check: soyIsSaved,
   },
+  'Mark a product sold out': {
+    file: 'catalog/screens/sold-out-screen',
+    route: 'markSoldOut',
+    arrange: aProduct,
+    steps: ['Catalog', 'Mark sold out'],
+    button: ['Mug', 'switch'],
+    colleague: { does: edits('updateProduct', 'product', { priceMinor: 1200 }) },
+    check: async ({ owner, brandId, storeId }) =>
+      expect((await owner.call('listProducts', { brandId, storeId })).items).toMatchObject([{ soldOut: true }]),
+  },
   'Add a category': {
     file: 'catalog/components/category-sheet',
     route: 'createCategory',

@@ -13,7 +13,7 @@ async function fetchPart(url: string): Promise<Document> {
 export async function loadProducts(ids: string[]): Promise<void> {
   const url = new URL(location.href);
   const partFrom = (id: string) => {
-    url.searchParams.set('from', id);
+    url.searchParams.set('startAt', id);
     return fetchPart(url.href);
   };
   await Promise.all([...new Set(ids)].filter((id) => !productsById.has(id)).map(partFrom));

@@ -196,7 +196,6 @@ export const catalogRoutes = {
     path: '/products/:id/sold-out',
     access: 'orders.sell',
     record: 'products',
-    scopedBy: { field: 'storeId', record: 'stores' },
     input: z.strictObject({ storeId: id, soldOut: z.boolean() }),
     output: z.object({ productId: z.string(), storeId: z.string(), soldOut: z.boolean() }),
   }),

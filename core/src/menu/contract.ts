@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, clearable, email, id, name, nothing, phone } from '../contract/fields';
+import { amount, clearable, email, id, name, nothing, phone, text } from '../contract/fields';
 import { limits } from '../contract/limits';
 import { problem } from '../contract/problems';
 import { route } from '../contract/route';
@@ -42,8 +42,8 @@ export const menuRoutes = {
     access: 'public',
     input: z.object({
       /** The product that this part of a long menu starts at. */
-      from: id.optional().catch(undefined),
-      preview: z.string().optional().catch(undefined),
+      startAt: id.optional(),
+      preview: text(300).optional(),
     }),
     serves: 'text/html; charset=utf-8',
   }),

@@ -59,6 +59,19 @@ test.each([
   });
 });
 
+test('a large photo comes out as a small one does, and is refused alike when cut short', async () => {
+  const large = await sharp(halves).resize(2400).jpeg().toBuffer();
+  expect(await stored(large)).toMatchObject({ width: 640, height: 640, corners: ['red', 'blue', 'red'] });
+  expect(await upload(large.subarray(0, large.length / 2))).toMatchObject(refused(400, 'not_a_photo', 'file'));
+});
+
+test('a photo that would take too much memory to decode is refused with its own limit', async () => {
+  const fullColour = { progressive: true, chromaSubsampling: '4:4:4' };
+  const answer = await upload(await blank(6100, 6100, 'red').jpeg(fullColour).toBuffer());
+  expect(answer).toMatchObject(refused(413, 'photo_too_heavy', 'file'));
+  expect(answer.body.error.message).toContain('36 megapixels');
+});
+
 test('a photo taken sideways is turned upright and loses its metadata', async () => {
   const sideways = await sharp(jpeg)
     .withMetadata({ orientation: 6 })
@@ -142,17 +155,4 @@ test('a photo that no product uses is deleted a week after its upload', async ()
   };
   expect(await statusesAfter(6)).toEqual([200, 200, 200]);
   expect(await statusesAfter(2)).toEqual([200, 404, 404]);
-});
-
-test('a large photo comes out as a small one does, and is refused alike when cut short', async () => {
-  const large = await sharp(halves).resize(2400).jpeg().toBuffer();
-  expect(await stored(large)).toMatchObject({ width: 640, height: 640, corners: ['red', 'blue', 'red'] });
-  expect(await upload(large.subarray(0, large.length / 2))).toMatchObject(refused(400, 'not_a_photo', 'file'));
-});
-
-test('a photo that would take too much memory to decode is refused with its own limit', async () => {
-  const fullColour = { progressive: true, chromaSubsampling: '4:4:4' };
-  const answer = await upload(await blank(6100, 6100, 'red').jpeg(fullColour).toBuffer());
-  expect(answer).toMatchObject(refused(413, 'photo_too_heavy', 'file'));
-  expect(answer.body.error.message).toContain('36 megapixels');
 });

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { createBusiness, refused } from '../../../test/support/people';
+import { createBusiness, joinWithRights, refused } from '../../../test/support/people';
 import { createProduct, createStock, sell } from '../../../test/support/sales';
 import { startTestServer } from '../../../test/support/server';
 
 const server = await startTestServer();
 const business = await createBusiness(server);
-const { owner, manager, staff, brandId, storeA, storeB } = business;
+const { owner, manager, brandId, storeA, storeB } = business;
 const { categoryId } = await createProduct(business);
 
 const add = (fields, person = owner) =>
@@ -91,10 +91,9 @@ test.each([
 
 test('tracking stock needs the right to edit it, in an open store', async () => {
   const track = (person, { id }) => add({ trackStock: { storeId: id } }, person);
-  const role = await owner.call('createRole', { brandId, name: 'Menu writer', permissions: ['catalog.edit'] });
-  await owner.call('updateMembership', { id: staff.memberId, roleId: role.id, storeIds: [storeA.id] });
-  expect((await add({}, staff)).status).toBe(201);
-  expect(await track(staff, storeA)).toMatchObject(refused(403, 'forbidden'));
+  const editor = await joinWithRights(business, ['catalog.edit']);
+  expect((await add({}, editor)).status).toBe(201);
+  expect(await track(editor, storeA)).toMatchObject(refused(403, 'forbidden'));
   expect(await track(manager, storeB)).toMatchObject(refused(403, 'store_forbidden'));
   expect(await track(owner, (await createBusiness(server)).storeA)).toMatchObject(refused(404, 'not_found'));
   await server.query('update stores set archived = true where id = $1', [storeB.id]);

@@ -1,7 +1,7 @@
 import { routes } from '@backoffice/core';
 import { sql } from 'kysely';
-import { checkIds } from '../../http/guard';
 import { handle } from '../../http/handlers';
+import { checkNamedStore } from './named-store';
 
 export const isMarkedSoldOut = (storeId: string) => sql<boolean>`(
   select count(*) > 0 from sold_out_products where store_id = ${storeId} and product_id = products.id)`;
@@ -16,7 +16,7 @@ export const isOutOfStock = (storeId: string) => sql<boolean>`coalesce(${unitsLe
 
 export const soldOutHandler = handle(routes.markSoldOut, async (context, { id: productId, storeId, soldOut }) => {
   const { db, brand } = context;
-  await checkIds(context, 'products', { id: productId });
+  await checkNamedStore(context, { storeId, field: 'storeId', right: 'orders.sell' });
   const write = soldOut
     ? db
         .insertInto('soldOutProducts')

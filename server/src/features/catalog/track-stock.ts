@@ -1,19 +1,11 @@
-import { itemKey, limits, Refusal, type StockTracking } from '@backoffice/core';
+import { itemKey, limits, type StockTracking } from '@backoffice/core';
 import type { MemberContext } from '../../http/context';
-import { checkIds, requireRight } from '../../http/guard';
 import { countLevels } from '../stock/counts';
 import { findOrAddItem } from '../stock/items';
 import { addLevels } from '../stock/levels';
+import { checkNamedStore } from './named-store';
 
-const STORE_FIELD = 'trackStock.storeId';
 const NUMBER_ROOM = ' (100000)'.length;
-
-async function checkStore(context: MemberContext, storeId: string): Promise<void> {
-  await checkIds(context, 'stores', { [STORE_FIELD]: storeId });
-  requireRight(context, 'stock.edit', storeId);
-  const store = await context.db.selectFrom('stores').select('archived').where('id', '=', storeId).executeTakeFirst();
-  if (store?.archived) throw new Refusal('store_shut', { field: STORE_FIELD });
-}
 
 /** Products may share a name and must not share a count, so the name is numbered if its item is another's, or no pieces. */
 async function itemNameFor({ db, brand }: MemberContext, { id, name }: { id: string; name: string }): Promise<string> {
@@ -42,7 +34,7 @@ export async function stockedItemFor(
   product: { id: string; name: string },
   { storeId, onHand }: StockTracking,
 ): Promise<string> {
-  await checkStore(context, storeId);
+  await checkNamedStore(context, { storeId, field: 'trackStock.storeId', right: 'stock.edit' });
   const itemId = await findOrAddItem(context, { name: await itemNameFor(context, product), unit: 'pcs' });
   const added = await addLevels(context, storeId, [{ itemId, onHand: onHand ?? undefined }]);
   if (added.length > 0) return itemId;

@@ -28,19 +28,21 @@ async function gzippedPage(context: MenuContext, view: MenuView): Promise<Buffer
   // A store that takes no online orders has not published its catalog.
   const showsProducts = heading.takesOrders || view.preview !== undefined;
   return cachedPage({ heading, view }, async () =>
-    menuPage(heading, showsProducts ? await readPart(context, view.from) : undefined, view),
+    menuPage(heading, showsProducts ? await readPart(context, view.startAt) : undefined, view),
   );
 }
 
 const readTogether = sharedReader<Buffer>();
 
-export const menuHandler = handlePublic(routes.getMenu, async (request, { slug, from, preview: pass }) => {
+export const menuHandler = handlePublic(routes.getMenu, async (request, { slug, startAt, preview: pass }) => {
   const { language, locale } = request;
   request.setHeader('content-security-policy', CONTENT_POLICY);
   try {
     const preview = pass && (await admitsToPreview(request, slug, pass)) ? pass : undefined;
-    const view = { slug, language, locale, from, preview };
-    const page = await readTogether(view, () => asMenuVisitor(request, { slug, lock: 'none' }, (context) => gzippedPage(context, view)));
+    const view = { slug, language, locale, startAt, preview };
+    const page = await readTogether(view, () =>
+      asMenuVisitor(request, { slug, lock: 'none' }, (context) => gzippedPage(context, view)),
+    );
     if (negotiate(request.acceptEncoding ?? '', ['gzip']) !== 'gzip') return gunzipSync(page);
     request.setHeader('content-encoding', 'gzip');
     return page;

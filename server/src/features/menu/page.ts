@@ -13,7 +13,7 @@ import { embeddedJson, html, type Markup } from './html';
 import type { MenuEntry, MenuHeading, MenuPart } from './read-menu';
 
 export interface MenuView extends Pick<MenuData, 'slug' | 'language' | 'locale'> {
-  from: string | undefined;
+  startAt: string | undefined;
   /** A pass that has been checked. */
   preview: string | undefined;
 }
@@ -64,7 +64,7 @@ function orderableMenu({ currency }: MenuHeading, part: MenuPart, { slug, langua
   const data: MenuData = { slug, language, locale, currency, products };
   const firstId = categories[0]?.firstProductId;
   const partUrl = (from?: string) =>
-    requestOf(routes.getMenu, { slug, from: from === firstId ? undefined : from, preview }).url;
+    requestOf(routes.getMenu, { slug, startAt: from === firstId ? undefined : from, preview }).url;
   const links = categories.map(
     ({ id, name, firstProductId }) => html`<a href="${partUrl(firstProductId)}#category-${id}">${name}</a>`,
   );

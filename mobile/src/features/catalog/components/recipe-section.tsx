@@ -9,16 +9,16 @@ import { TrackStockFields } from './track-stock-fields';
 export function RecipeSection({ form }: ProductFormProps) {
   const { t } = useTranslation('catalog');
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'recipe' });
-  const [itemId, trackStock] = useWatch({ control: form.control, name: ['itemId', 'trackStock'] });
+  const [itemId, tracksStock] = useWatch({ control: form.control, name: ['itemId', 'tracksStock'] });
   return (
     <Section title={t('recipe')} detail={t('recipeDetail')}>
-      {(trackStock || (fields.length === 0 && !itemId)) && <TrackStockFields form={form} />}
+      {(tracksStock || (fields.length === 0 && !itemId)) && <TrackStockFields form={form} />}
       {fields.map(({ id }, index) => (
         <FieldWithAction key={id} label={t('removeIngredient')} icon="trash-outline" onPress={() => remove(index)}>
           <ItemFields form={form} at={`recipe.${index}`} label={t('ingredient')} />
         </FieldWithAction>
       ))}
-      {!trackStock && (
+      {!tracksStock && (
         <Button
           kind="outline"
           icon="add"
@@ -26,7 +26,7 @@ export function RecipeSection({ form }: ProductFormProps) {
           onPress={() => append({ itemId: '', qty: 1 }, { shouldFocus: false })}
         />
       )}
-      {fields.length === 0 && !trackStock && (
+      {fields.length === 0 && !tracksStock && (
         <ItemFields form={form} label={t('stockedItem')} hint={t('stockedItemHint')} optional />
       )}
     </Section>

@@ -6,7 +6,7 @@ import { useChosenStore } from './store-choice';
 export function TrackStockFields({ form }: ProductFormProps) {
   const { t } = useTranslation(['catalog', 'common']);
   const { stores, store } = useChosenStore('stock.edit');
-  const { value, onChange } = useField({ form, name: 'trackStock' });
+  const { value, onChange } = useField({ form, name: 'tracksStock' });
   if (!store) return null;
   const options = (stores.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return (
@@ -15,7 +15,10 @@ export function TrackStockFields({ form }: ProductFormProps) {
         label={t('trackStock')}
         hint={t('trackStockHint')}
         value={Boolean(value)}
-        onChange={(isOn) => onChange(isOn ? { storeId: store.id, onHand: null } : null)}
+        onChange={(isOn) => {
+          form.setValue('trackStock.storeId', store.id);
+          onChange(isOn);
+        }}
       />
       {value && options.length > 1 ? (
         <FormChoice form={form} name="trackStock.storeId" label={t('common:store')} options={options} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Chip, ListScreen, Text } from '@/components/ui';
+import { useImportAction } from '@/features/imports/kinds';
 import { useList } from '@/hooks/use-read';
 import { useScope } from '@/hooks/use-scope';
 import { useSearch } from '@/hooks/use-search';
@@ -31,6 +32,14 @@ export function CatalogScreen() {
     orderBy: 'category',
   });
   const add = { label: t('addProduct'), onPress: () => open('ProductEdit', { categoryId }) };
+  const importAction = useImportAction('products');
+  const soldOut = canOpen('SoldOut') && {
+    icon: 'ban-outline' as const,
+    label: t('markSoldOut'),
+    onPress: () => open('SoldOut'),
+  };
+  const preview = { icon: 'globe-outline' as const, label: t('previewMenu'), onPress: () => open('MenuPreview') };
+  const mainAction = mayEdit ? preview : soldOut;
   return (
     <ListScreen
       title={t('common:screens.Catalog')}
@@ -41,9 +50,6 @@ export function CatalogScreen() {
         <>
           {canOpen('Categories') && (
             <Chip icon="create-outline" label={t('categories')} selected={false} onPress={() => open('Categories')} />
-          )}
-          {canOpen('SoldOut') && (
-            <Chip icon="ban-outline" label={t('markSoldOut')} selected={false} onPress={() => open('SoldOut')} />
           )}
           <CategoryChips value={categoryId} onChange={setChosenId} />
         </>
@@ -66,11 +72,8 @@ export function CatalogScreen() {
           />
         </View>
       )}
-      footer={
-        canOpen('MenuPreview') && (
-          <Button kind="outline" icon="globe-outline" label={t('previewMenu')} onPress={() => open('MenuPreview')} />
-        )
-      }
+      actions={[mayEdit && soldOut, importAction]}
+      footer={mainAction && <Button kind="outline" {...mainAction} />}
     >
       {shown && <ProductSheet product={shown} onClose={() => setShown(undefined)} />}
     </ListScreen>

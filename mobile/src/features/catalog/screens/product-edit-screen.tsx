@@ -15,7 +15,7 @@ import { CategoryField } from '../components/category-field';
 import { PhotoField } from '../components/photo-field';
 import { RecipeSection } from '../components/recipe-section';
 import { useChosenStore } from '../components/store-choice';
-import { valuesOfCopy, valuesOfProduct, type ProductValues } from '../product-form';
+import { productFormSchema, trackingIn, valuesOfCopy, valuesOfProduct, type ProductValues } from '../product-form';
 import { useSavedItems } from '../use-catalog';
 
 function ProductForm({ product, blank = {} }: { product?: Product; blank?: DefaultValues<ProductValues> }) {
@@ -23,7 +23,8 @@ function ProductForm({ product, blank = {} }: { product?: Product; blank?: Defau
   const { back, replace } = useOpen();
   const upload = useSave();
   const form = useRecordForm({
-    schema: routes.createProduct.input,
+    schema: productFormSchema,
+    together: [['tracksStock', 'trackStock']],
     record: product,
     valuesOf: (saved) => (saved ? valuesOfProduct(saved) : blank),
     save: (valid, send, onlyChanged) =>
@@ -87,7 +88,7 @@ function NewProduct({ categoryId }: { categoryId?: string }) {
     photoUrl: null,
     onlineVisible: true,
     itemId: null,
-    trackStock: null,
+    ...trackingIn(),
     recipe: [],
     addonGroups: [],
   };
@@ -101,7 +102,7 @@ function CopiedProduct({ original }: { original: Product }) {
   const [values] = useState(() => ({
     ...valuesOfCopy(original),
     name: t('copyName', { name: original.name }),
-    trackStock: isStocked && store ? { storeId: store.id, onHand: null } : null,
+    ...trackingIn(isStocked ? store?.id : undefined),
   }));
   return <ProductForm blank={values} />;
 }
