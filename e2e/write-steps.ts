@@ -86,6 +86,11 @@ export async function watchWrites(page) {
     saved: () => [...savedByKey].flatMap(([key, name]) => (key ? name : [])),
     /** `{loses: 'request' | 'reply'}`, or `{heldUntil: promise}` for a late reply. */
     troubleNext: (next) => void (trouble = next),
+    /** Waits until the screen has all that it asked for, so that nothing moves under a tap. */
+    async readsDone() {
+      for (let seen; seen !== readsUnderWay.length; await page.waitForTimeout(100))
+        seen = (await Promise.all(readsUnderWay)).length;
+    },
     /** Keeps the screen as it is until its next write, as between two polls. */
     holdReads() {
       readsHeldUntil = new Promise((resolve) => (releaseReads = resolve));

@@ -49,6 +49,7 @@ async function open(page, business, { arrange, enter, steps, button }) {
   Object.assign(shop, await arrange?.(shop));
   const network = await watchWrites(page);
   await (enter ? enter(page, shop) : enterStore(page, shop.owner, 'Airport'));
+  await network.readsDone();
   await follow(page, steps, shop);
   await controlNamed(page, button).waitFor();
   const before = network.saved().length;

@@ -5,7 +5,15 @@ import { startTestServer } from '../support/server';
 import { memberCases } from './cases';
 import { signedInCases } from './open-cases';
 import { fieldsLike, idsOf } from './replies';
-import { fieldsOfRight, grantable, rightsOfHolder, rightsOfRole, rightsOfTill, suffice } from './rights';
+import {
+  brandWideRights,
+  fieldsOfRight,
+  grantable,
+  rightsOfHolder,
+  rightsOfRole,
+  rightsOfTill,
+  suffice,
+} from './rights';
 import { createWorld } from './world';
 
 const server = await startTestServer();
@@ -29,7 +37,7 @@ const bothStores = [ownStore.storeId, otherStore.storeId];
 const callers = {
   'staff here and manager there': {
     person: await staffWithCover([otherStore.storeId]),
-    ownStore: staff,
+    ownStore: [...staff, ...brandWideRights],
     otherStore: manager,
   },
   'future cover': {

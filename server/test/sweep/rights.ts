@@ -42,6 +42,10 @@ const brought = {
 /** All that a named role gives if it lists this right alone. */
 export const rightsOfHolder = (right) => [ANY_MEMBER, right, ...words(brought[right] ?? right)];
 
+/** Held in all of a member's stores, if in any. */
+export const brandWideRights = words(`
+  catalog.read catalog.edit suppliers.read suppliers.edit customers.read customers.add customers.edit`);
+
 export const rightsOfTill = words(`
   orders.read orders.sell orders.discount orders.backdate catalog.read customers.read customers.add`);
 
