@@ -59,7 +59,7 @@ export const writes = {
     steps: [tab('Settings'), /^Order flow/, 'Add step', { Name: 'Packed' }],
     button: 'Save',
     colleague: addsAStep,
-    check: async (shop) => expect(await flowOf(shop)).toMatch(/^new,preparing,ready,(checked,)?Packed,completed$/),
+    check: async (shop) => expect(await flowOf(shop)).toMatch(/^new,preparing,ready,(checked,)?packed,completed$/),
   },
   'Move a flow step': {
     file: 'store-settings/screens/order-flow-screen',
