@@ -25,3 +25,8 @@ test('each day of the last three weeks has sales', async () => {
   const { salesByDay } = await owner.call('getReport', { brandId, from: addDays(today, -20), to: today });
   expect(salesByDay.filter(({ totalMinor }) => totalMinor > 0)).toHaveLength(21);
 });
+
+test('Activity opens on a short drawer, a void and a discount', async () => {
+  const { items } = await owner.call('listActivity', { id: brandId, limit: 6 });
+  expect(items.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['drawer_difference', 'void', 'discount']));
+});
