@@ -24,13 +24,16 @@ export function App() {
   const [isReady, setIsReady] = useState(false);
   const isSignedIn = useSession((session) => session.me !== undefined);
   useEffect(() => {
-    loadDeferredParts();
     const started = startUp().finally(() => {
       setIsReady(true);
       Splash.hide();
     });
     return () => void started.then((stop) => stop());
   }, []);
+  useEffect(() => {
+    // Not before Sign in has been drawn, which running this code would delay.
+    if (isReady) loadDeferredParts();
+  }, [isReady]);
 
   return (
     <GestureRoot style={{ flex: 1 }}>
