@@ -24,7 +24,10 @@ export const cases = {
     reason: 'Typo',
     amountMinor: 50,
   })),
-  listDrawerCloses: inStore('cash.read', store),
+  listDrawerCloses: inStore('cash.read', async ({ owner, storeId }) => {
+    for (const countedMinor of [100, 200]) await owner.call('closeDrawer', { storeId, countedMinor });
+    return { storeId };
+  }),
   closeDrawer: inStore('cash.manage', ({ storeId }) => ({
     storeId,
     countedMinor: 900,
