@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { BrandContext } from '../../http/context';
 import { recordActivity, type Deed } from '../activity/record';
-import { paymentEntries, saveWithEntries, type ReplacedPayment } from './entries';
+import { ownEntries, paymentEntries, saveWithEntries, sharedEntries, type ReplacedPayment } from './entries';
 import { readOrder } from './reading';
 import { findMethod } from './sale-checks';
 import { takeBack } from './take-back';
@@ -83,13 +83,7 @@ export async function changeOrder(
   await recordActivity(context, deedsOf(order, change));
   // Stock before the customer, as in a sale, so that the two cannot deadlock.
   await takeBack(context, order, change);
-  await saveWithEntries(context, update, {
-    payments,
-    statuses: status ? [status] : [],
-    statusReason,
-    worth,
-    at,
-    replaced,
-  });
+  const entries = { payments, statuses: status ? [status] : [], statusReason, worth, at, replaced };
+  await saveWithEntries(context, update, at, [...ownEntries(entries), ...sharedEntries(entries, context.now)]);
   return readOrder(context, order.id);
 }

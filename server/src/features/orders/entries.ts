@@ -40,26 +40,26 @@ interface Entries {
   isFinishedSale?: boolean;
 }
 
+const rowsOf = (payments: PaymentEntry[]) => sql`jsonb_to_recordset(${JSON.stringify(payments)})
+  as tender (id uuid, "methodId" uuid, kind payment_kind, "amountMinor" bigint, "isCash" boolean, reason text)`;
+
 const insertPayments = ({ payments, replaced, isFinishedSale = false }: Entries) => sql`
-  tender as (
-    select *, ${replaced?.placeAt ?? null}::timestamptz as original_at
-    from jsonb_to_recordset(${JSON.stringify(payments)})
-      as (id uuid, "methodId" uuid, kind payment_kind, "amountMinor" bigint, "isCash" boolean, reason text)
-  ), paid as (
+  paid as (
     insert into payments (id, brand_id, store_id, order_id, method_id, kind, amount_minor, at, member_id, reason,
       original_at, replaces_id, with_sale)
     select id, brand_id, store_id, order_id, "methodId", kind, "amountMinor", at, member_id, reason,
-      original_at, ${replaced?.id ?? null}, ${isFinishedSale}
-    from act, tender
+      ${replaced?.placeAt ?? null}, ${replaced?.id ?? null}, ${isFinishedSale}
+    from act, ${rowsOf(payments)}
   )`;
 
-const insertCashEntries = ({ at, replaced }: Entries, now: string) => sql`
+const insertCashEntries = ({ payments, at, replaced }: Entries, now: string) => sql`
   in_drawer as (
     insert into cash_entries (brand_id, store_id, kind, amount_minor, note, member_id, at, original_at,
       original_seq, synced_at)
     select brand_id, store_id, case kind when 'payment' then 'sale_cash' else 'refund_cash' end, "amountMinor",
-      ${cashNoteOf(sql`number`)}, member_id, at, original_at, ${replaced?.placeSeq ?? null}, ${at < now ? now : null}
-    from act, tender where "isCash"
+      ${cashNoteOf(sql`number`)}, member_id, at, ${replaced?.placeAt ?? null}, ${replaced?.placeSeq ?? null},
+      ${at < now ? now : null}
+    from act, ${rowsOf(payments)} where "isCash"
   )`;
 
 const insertHistory = ({ statuses, statusReason = null }: Entries) => sql`
@@ -80,27 +80,36 @@ const rewardCustomer = ({ points, spendMinor, visits }: CustomerWorth) => sql`
 
 const customerGone = () => new Refusal('not_found', { field: 'customerId' });
 
+/** An order's payments and history, which need no number and lock nothing that other sales want. */
+export const ownEntries = (entries: Entries): RawBuilder<unknown>[] => [
+  ...(entries.payments.length > 0 ? [insertPayments(entries)] : []),
+  ...(entries.statuses.length > 0 ? [insertHistory(entries)] : []),
+];
+
+/** What an order adds to the drawer and to its customer. */
+export function sharedEntries(entries: Entries, now: string): RawBuilder<unknown>[] {
+  const { payments, worth } = entries;
+  return [
+    ...(payments.some(({ isCash }) => isCash) ? [insertCashEntries(entries, now)] : []),
+    ...(worth && (worth.spendMinor !== 0 || worth.visits !== 0) ? [rewardCustomer(worth)] : []),
+  ];
+}
+
 /**
- * Writes an order with its payments, cash entries, history and customer's totals in one statement, and answers with
- * its number. `writeOrder` is a list of CTEs, of which `saved` returns the order's row.
+ * Writes an order with some of its entries in one statement, and answers with its number. `writeOrder` is a list of
+ * CTEs, of which `saved` returns the order's row.
  */
 export async function saveWithEntries(
-  { db, memberId, now }: BrandContext,
+  { db, memberId }: BrandContext,
   writeOrder: RawBuilder<unknown>,
-  entries: Entries,
+  at: string,
+  writeEntries: RawBuilder<unknown>[],
 ): Promise<number> {
-  const { payments, statuses, worth, at } = entries;
-  const parts = [
-    writeOrder,
-    sql`act as (
-      select id as order_id, brand_id, store_id, number, customer_id, ${memberId}::uuid as member_id, ${at}::timestamptz as at
-      from saved
-    )`,
-  ];
-  if (payments.length > 0) parts.push(insertPayments(entries));
-  if (payments.some(({ isCash }) => isCash)) parts.push(insertCashEntries(entries, now));
-  if (statuses.length > 0) parts.push(insertHistory(entries));
-  if (worth && (worth.spendMinor !== 0 || worth.visits !== 0)) parts.push(rewardCustomer(worth));
+  const act = sql`act as (
+    select id as order_id, brand_id, store_id, number, customer_id, ${memberId}::uuid as member_id, ${at}::timestamptz as at
+    from saved
+  )`;
+  const parts = [writeOrder, act, ...writeEntries];
   const { rows } = await sql<{ number: number }>`with ${sql.join(parts)} select number from act`
     .execute(db)
     // Either may have been deleted since it was checked.

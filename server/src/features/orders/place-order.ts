@@ -19,7 +19,7 @@ import { inOneTrip } from '../../db/one-trip';
 import type { BrandContext } from '../../http/context';
 import { recordActivity, type Deed } from '../activity/record';
 import { moveStock } from '../stock/ledger';
-import { paymentEntries, saveWithEntries } from './entries';
+import { ownEntries, paymentEntries, saveWithEntries, sharedEntries } from './entries';
 import { checkSale, priceSaleLines, type Sale } from './sale-checks';
 import { readSaleFacts } from './sale-facts';
 
@@ -39,6 +39,11 @@ const insertOrder = (brandId: string, order: UnnumberedOrder) => sql`
       ${order.status === COMPLETED ? order.createdAt : null}
     from counter
     returning *
+  )`;
+
+const insertLines = (brandId: string, order: UnnumberedOrder) => sql`
+  saved (id, brand_id, store_id, number, customer_id) as (
+    select ${order.id}::uuid, ${brandId}::uuid, ${order.storeId}::uuid, null, null
   ), sold as (
     insert into order_lines (id, brand_id, store_id, order_id, position, product_id, name, qty, unit_price_minor,
       unit_discount_minor, tax_rate_pct, total_minor, tax_minor, addons, stock_per_unit)
@@ -105,14 +110,20 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
   };
   const worth = order.customerId ? worthToCustomer(order, context.brand.currency) : null;
   const entries = { payments, statuses, worth, at, isFinishedSale: order.status === COMPLETED };
-  const insertion = insertOrder(context.brand.id, order);
 
   await recordActivity(context, deedsOf(order, context.now));
   const taken = priced.flatMap(({ stockPerUnit, qty }) => stockChangesFor(stockPerUnit, -qty));
+  const { brand, now } = context;
+  const takeStockAndNumber = (context: BrandContext) =>
+    inOneTrip(
+      context,
+      (context) => moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at }),
+      (context) => saveWithEntries(context, insertOrder(brand.id, order), at, sharedEntries(entries, now)),
+    );
   const number = await inOneTrip(
     context,
-    (context) => moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at }),
-    (context) => saveWithEntries(context, insertion, entries),
+    (context) => saveWithEntries(context, insertLines(brand.id, order), at, ownEntries(entries)),
+    takeStockAndNumber,
   );
   await saveContact(context, order);
   return { ...order, number };

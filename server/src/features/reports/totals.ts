@@ -1,5 +1,6 @@
 import { splitIntoPeriods, type CashKind, type DayRange } from '@backoffice/core';
 import { sql } from 'kysely';
+import { hiddenFromPlanner } from '../../db/filters';
 import type { MemberContext } from '../../http/context';
 
 export type Measure =
@@ -27,12 +28,16 @@ export function totalsOver(
   { byDay = false } = {},
 ) {
   const periods = byDay ? [{ ...range, span: 'day' }] : splitIntoPeriods(range);
-  const column = (name: 'span' | 'from' | 'to') => periods.map((period) => period[name]);
+  const column = (name: 'span' | 'from' | 'to') =>
+    hiddenFromPlanner(
+      periods.map((period) => period[name]),
+      'text[]',
+    );
   return sql<Total>`(
     select found.*
-    from unnest(${storeIds}::uuid[]) as store,
-      unnest(${measures}::text[]) as wanted,
-      unnest(${column('span')}::text[], ${column('from')}::date[], ${column('to')}::date[])
+    from unnest(${hiddenFromPlanner(storeIds, 'uuid[]')}) as store,
+      unnest(${hiddenFromPlanner(measures, 'text[]')}) as wanted,
+      unnest(${column('span')}, ${column('from')}::date[], ${column('to')}::date[])
         as period (span, first_day, last_day),
       lateral (
         select store_id, measure, day, key, amount_minor, count, rate_pct, tax_minor from period_totals
