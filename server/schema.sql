@@ -491,7 +491,7 @@ create table order_events (
   reason text,
   constraint order_events_pkey PRIMARY KEY (order_id, seq),
   constraint order_events_brand_id_member_id_fkey FOREIGN KEY (brand_id, member_id) REFERENCES memberships(brand_id, id),
-  constraint order_events_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id)
+  constraint order_events_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id) DEFERRABLE INITIALLY DEFERRED
 );
 alter table order_events enable row level security;
 create policy scope on order_events as permissive for all
@@ -517,7 +517,7 @@ create table order_lines (
   tax_minor bigint not null default 0,
   constraint order_lines_pkey PRIMARY KEY (id),
   constraint order_lines_brand_id_product_id_fkey FOREIGN KEY (brand_id, product_id) REFERENCES products(brand_id, id),
-  constraint order_lines_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id),
+  constraint order_lines_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id) DEFERRABLE INITIALLY DEFERRED,
   constraint order_lines_check CHECK (refunded_qty >= 0 AND refunded_qty <= qty),
   constraint order_lines_qty_check CHECK (qty > 0),
   constraint order_lines_total_minor_check CHECK (total_minor >= 0)
@@ -629,7 +629,7 @@ create table payments (
   constraint payments_brand_id_member_id_fkey FOREIGN KEY (brand_id, member_id) REFERENCES memberships(brand_id, id),
   constraint payments_brand_id_voided_by_fkey FOREIGN KEY (brand_id, voided_by) REFERENCES memberships(brand_id, id),
   constraint payments_method_fkey FOREIGN KEY (brand_id, store_id, method_id) REFERENCES payment_methods(brand_id, store_id, id),
-  constraint payments_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id),
+  constraint payments_order_id_brand_id_store_id_fkey FOREIGN KEY (order_id, brand_id, store_id) REFERENCES orders(id, brand_id, store_id) DEFERRABLE INITIALLY DEFERRED,
   constraint payments_amount_minor_check CHECK (amount_minor > 0)
 );
 CREATE INDEX payments_by_date ON payments USING btree (store_id, at, seq);
