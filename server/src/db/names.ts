@@ -12,7 +12,9 @@ function remembering(convert: (name: string) => string): (name: string) => strin
   };
 }
 
-const snakeCaseIdentifier = remembering((name) => name.replace(/[A-Z]/g, '_$&').toLowerCase().replaceAll('"', '""'));
+export const snakeCaseIdentifier = remembering((name) =>
+  name.replace(/[A-Z]/g, '_$&').toLowerCase().replaceAll('"', '""'),
+);
 const camelCase = remembering((name) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
 
 export class SnakeCaseCompiler extends PostgresQueryCompiler {

@@ -28,21 +28,19 @@ export type Deed =
   | (About<'product', 'price_change'> & Amount & { newAmountMinor: number; note?: string })
   | (About<'customer', 'point_adjustment'> & { qty: number });
 
-/**
- * Notes what the caller has just done, in one statement, or in none for an empty list. The records need not be
- * written yet, so it can go first in `inOneTrip`.
- */
-export async function recordActivity(
-  { db, brand, memberId, now }: Pick<BrandContext, 'db' | 'brand' | 'memberId' | 'now'>,
-  deeds: readonly Deed[],
-): Promise<void> {
-  if (deeds.length === 0) return;
-  await sql`
+type Doer = Pick<BrandContext, 'db' | 'brand' | 'memberId' | 'now'>;
+
+/** The statement of `recordActivity`, which a hot path makes part of its own. */
+export const insertActivity = ({ brand, memberId, now }: Doer, deeds: readonly Deed[]) => sql`
     insert into activity (brand_id, member_id, at, store_id, kind, record_type, record_id, amount_minor,
       new_amount_minor, cost_minor, qty, dated_at, note)
     select ${brand.id}::uuid, ${memberId}::uuid, ${now}::timestamptz, "storeId", kind, "recordType", "recordId",
       "amountMinor", "newAmountMinor", "costMinor", qty, "datedAt", coalesce(note, '')
     from jsonb_to_recordset(${JSON.stringify(deeds)}) as ("storeId" uuid, kind text, "recordType" text,
       "recordId" uuid, "amountMinor" bigint, "newAmountMinor" bigint, "costMinor" numeric, qty numeric,
-      "datedAt" timestamptz, note text)`.execute(db);
+      "datedAt" timestamptz, note text)`;
+
+/** Notes what the caller has just done. The records need not be written yet. */
+export async function recordActivity(context: Doer, deeds: readonly Deed[]): Promise<void> {
+  if (deeds.length > 0) await insertActivity(context, deeds).execute(context.db);
 }

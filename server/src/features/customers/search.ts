@@ -1,13 +1,15 @@
 import { customerSearchWords, phoneDigits, routes, type Customer, type Page } from '@backoffice/core';
 import { sql } from 'kysely';
 import { containing } from '../../db/filters';
-import { decodeCursor, encodeCursor, fetchPage } from '../../db/paging';
+import { jsonPageReader } from '../../db/json-pages';
+import { decodeCursor, fetchPage } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 import { customersWithPhones } from './phones';
 import { customerColumns } from './rows';
 
 const byName = { by: { nameKey: 'text', id: 'uuid' }, hidesLimit: true } as const;
+const readPage = jsonPageReader<Customer>(customerColumns, byName);
 const BEFORE_EVERYONE = ['', '00000000-0000-0000-0000-000000000000'];
 
 const hasTrigram = (word: string) => /[\p{L}\d]{3}/u.test(word);
@@ -26,16 +28,7 @@ async function searchCustomers(
       union select * from customers
       where id = any(${(await customersWithPhones(context, [q])).get(q)}) and (name_key, id) > (${afterName}, ${afterId})
       order by name_key, id limit ${limit + 1})`;
-
-  // One text is parsed in much less time than a page of rows.
-  const { rows } = await sql<{ json: string | null }>`
-    select json_agg(page)::text as json from (
-      select id, brand_id as "brandId", name, phone, email, notes, marketing_consent as "marketingConsent", points,
-        name_key as "nameKey"
-      from ${found} as found) as page`.execute(context.db);
-  const items = JSON.parse(rows[0]?.json ?? '[]') as (Customer & { nameKey: string })[];
-  const last = items.length > limit ? items[limit - 1] : undefined;
-  return { items: items.slice(0, limit), nextCursor: last ? encodeCursor([last.nameKey, last.id]) : null };
+  return readPage(context.db, found, limit);
 }
 
 export const searchHandler = handle(routes.listCustomers, (context, { q = '', ...page }) => {

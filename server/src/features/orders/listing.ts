@@ -1,8 +1,9 @@
-import { builtInStatuses, channels, type Order, type Page, type RouteInput, type routes } from '@backoffice/core';
+import { builtInStatuses, channels, type Order, type Page, routes, type RouteInput } from '@backoffice/core';
 import { sql } from 'kysely';
 import { withinDays } from '../../db/day-bounds';
 import { hiddenFromPlanner, isAnyOf } from '../../db/filters';
-import { fetchPage, limitToPage, type Ordering } from '../../db/paging';
+import { jsonPageReader } from '../../db/json-pages';
+import { limitToPage, type Ordering } from '../../db/paging';
 import type { MemberContext } from '../../http/context';
 import { checkIds } from '../../http/guard';
 import { isRefunded, isUnfinished, isUnpaid } from './conditions';
@@ -17,6 +18,8 @@ const newestFirst: Ordering = {
   hidesLimit: true,
 };
 
+const readPage = jsonPageReader<Order>(routes.listOrders.output.shape.items.element.keyof().options, newestFirst);
+
 const customerName = sql<string | null>`(select name from customers where customers.id = customer_id)`.as(
   'customerName',
 );
@@ -24,10 +27,8 @@ const customerName = sql<string | null>`(select name from customers where custom
 const isOwnStep = (status: string | undefined) => status !== undefined && !builtInStatuses.includes(status);
 
 function matching({ db, brand }: MemberContext, { status, from, to, customerId, unpaid, refunded }: Filters) {
-  let query = db
-    .selectFrom('orders')
-    .select(['id', 'storeId', 'number', 'channel', 'status', 'customerId', 'employeeId', 'createdAt'])
-    .select(['subtotalMinor', 'taxMinor', 'totalMinor', 'paidMinor', 'refundedMinor', 'externalPaymentRef']);
+  // The database reads only the columns that the page takes.
+  let query = db.selectFrom('orders').selectAll();
   if (isOwnStep(status))
     query = query
       .where(isUnfinished)
@@ -57,7 +58,8 @@ function pageFromRanges({ db, brand, access, storeIds }: MemberContext, orders: 
 
   const newest = limitToPage(range, filters, newestFirst);
   const merged = db.selectFrom(ranges.as('wanted')).crossJoinLateral(newest.as('newest')).selectAll('newest');
-  return fetchPage(merged.select(customerName), { limit: filters.limit }, newestFirst);
+  const { limit } = filters;
+  return readPage(db, limitToPage(merged.select(customerName), { limit }, newestFirst), limit);
 }
 
 function pageFromIds({ db, storeIds }: MemberContext, orders: Matching, ids: string[], filters: Filters) {
@@ -70,7 +72,7 @@ function pageFromIds({ db, storeIds }: MemberContext, orders: Matching, ids: str
     .selectAll('found')
     .where(isAnyOf('storeId', storeIds))
     .where(isAnyOf('channel', filters.channel ? [filters.channel] : channels));
-  return fetchPage(inScope.select(customerName), filters, newestFirst);
+  return readPage(db, limitToPage(inScope.select(customerName), filters, newestFirst), filters.limit);
 }
 
 export async function listOrders(context: MemberContext, filters: Filters): Promise<Page<Order>> {

@@ -1,8 +1,9 @@
 import type { FullOrder } from '@backoffice/core';
 import { sql } from 'kysely';
+import { isoTimeOf } from '../../db/json-pages';
 import { notFound } from '../../db/rows';
 import type { BrandContext } from '../../http/context';
-import { isoTimeOf, memberNameOf, voidOfRow } from '../payments/authorship';
+import { memberNameOf, voidOfRow } from '../payments/authorship';
 
 const whenWhoAndWhy = sql`${isoTimeOf('at')} as at, ${memberNameOf('member_id')} as user_name, reason`;
 

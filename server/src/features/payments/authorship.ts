@@ -1,10 +1,7 @@
 import type { Voided } from '@backoffice/core';
 import { sql } from 'kysely';
+import { isoTimeOf } from '../../db/json-pages';
 import type { MemberContext } from '../../http/context';
-
-/** A time column as replies give it, for use inside JSON. */
-export const isoTimeOf = (column: string) =>
-  sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The name of the person or till in a column. */
 export const memberNameOf = (column: string) =>

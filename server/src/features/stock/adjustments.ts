@@ -1,7 +1,6 @@
 import { costOfLots } from '@backoffice/core';
-import { inOneTrip } from '../../db/one-trip';
 import type { BrandContext } from '../../http/context';
-import { recordActivity, type Deed } from '../activity/record';
+import { insertActivity, type Deed } from '../activity/record';
 import { writeMovements, type LockedLevel, type Movement } from './ledger';
 
 export interface Adjustment extends Pick<Movement, 'id' | 'delta' | 'note' | 'at'> {
@@ -18,12 +17,8 @@ function deedOf({ level, reason, delta: qty, note }: Adjustment): Deed {
 
 /** Writes counts, waste and corrections to the ledger, and those that change a level to the activity list. */
 export const adjustLevels = (context: BrandContext, adjustments: readonly Adjustment[]): Promise<void> =>
-  inOneTrip(
+  writeMovements(
     context,
-    (context) => recordActivity(context, adjustments.filter(({ delta }) => delta !== 0).map(deedOf)),
-    (context) =>
-      writeMovements(
-        context,
-        adjustments.map(({ level, ...movement }) => ({ ...movement, stockItemId: level.id })),
-      ),
+    adjustments.map(({ level, ...movement }) => ({ ...movement, stockItemId: level.id })),
+    insertActivity(context, adjustments.filter(({ delta }) => delta !== 0).map(deedOf)),
   );

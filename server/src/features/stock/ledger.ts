@@ -59,17 +59,18 @@ export async function moveStock(
 }
 
 /** Locks levels in the order in which a sale does, so that no two writers wait for each other in a circle. */
-export const lockLevels = ({ db }: BrandContext, stockItemIds: readonly string[]) =>
+export const lockedLevels = ({ db }: BrandContext) =>
   db
     .selectFrom('stockItems as level')
     .innerJoin('items', 'items.id', 'level.itemId')
     .select(['level.id', 'storeId', 'itemId', 'onHand', 'avgUnitCostMinor', 'countedAt', 'timesCounted', 'archived'])
     .select(['name', 'costPer'])
-    .where(isAnyOf('level.id', stockItemIds))
     .orderBy('storeId')
     .orderBy('itemId')
-    .forNoKeyUpdate('level')
-    .execute();
+    .forNoKeyUpdate('level');
+
+export const lockLevels = (context: BrandContext, stockItemIds: readonly string[]) =>
+  lockedLevels(context).where(isAnyOf('level.id', stockItemIds)).execute();
 
 export type LockedLevel = Awaited<ReturnType<typeof lockLevels>>[number];
 
@@ -85,10 +86,14 @@ export interface Movement {
 }
 
 /** Writes movements of locked levels, in this order. Stock that arrives restores an archived level. */
-export async function writeMovements({ db, memberId, now }: BrandContext, movements: readonly Movement[]) {
+export async function writeMovements(
+  { db, memberId, now }: BrandContext,
+  movements: readonly Movement[],
+  alsoWrite = sql`select`,
+) {
   if (movements.length === 0) return;
   await sql`
-    with entry as (
+    with also_written as (${alsoWrite}), entry as (
       select id, "stockItemId" as stock_item_id, delta, reason, "refId" as ref_id, note, coalesce(at, ${now}) as at, place
       from rows from (jsonb_to_recordset(${JSON.stringify(movements)})
         as (id uuid, "stockItemId" uuid, delta numeric, reason text, "refId" uuid, note text, at timestamptz)

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@backoffice/core';
 import Big from 'big.js';
+import { sql } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 import { adjustLevels } from './adjustments';
-import { lockLevels } from './ledger';
+import { lockedLevels } from './ledger';
 
 const movements = ({ db }: MemberContext) =>
   db
@@ -25,12 +26,14 @@ export const movementHandlers = [
   handle(routes.createMovement, {
     async run(context, { id: stockItemId, ...adjustment }) {
       const id = randomUUID();
-      const [level] = await lockLevels(context, [stockItemId]);
-      if (!level) throw notFound();
-      const { reason, note } = adjustment;
+      const { userName, ...level } = await lockedLevels(context)
+        .select(sql<string | null>`(select name from memberships where id = ${context.memberId})`.as('userName'))
+        .where('level.id', '=', stockItemId)
+        .executeTakeFirstOrThrow(notFound);
+      const { reason, note = '' } = adjustment;
       const delta = reason === 'count' ? Big(adjustment.counted).minus(level.onHand).toNumber() : adjustment.delta;
       await adjustLevels(context, [{ id, level, delta, reason, note }]);
-      return readMovement(context, id);
+      return { id, stockItemId, delta, reason, note, refId: null, at: context.now, userId: context.userId, userName };
     },
     replay: readMovement,
   }),
