@@ -1,5 +1,5 @@
 import type { StockItem } from '@backoffice/core';
-import { useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,11 +20,18 @@ interface Props<Values extends FieldValues, Valid> {
   onRemove?: () => void;
 }
 
-/** How many lines to draw: a screenful for the first paint, and the rest in the background. */
-export const useDrawnLines = (): number => useDeferredValue(Infinity, 6);
+const SCREENFUL = 5;
 
-/** The quantity and cost of one item, on an order or a receipt. */
-export function LineFields<Values extends FieldValues, Valid>({
+/** How many lines to draw: a screenful at a time, so that no key waits for the rest. It leaves room for one more. */
+export function useDrawnLines(lineCount: number): number {
+  const [drawn, setDrawn] = useState(SCREENFUL);
+  useEffect(() => {
+    if (drawn <= lineCount) startTransition(() => setDrawn(drawn + SCREENFUL));
+  }, [drawn, lineCount]);
+  return drawn;
+}
+
+function Line<Values extends FieldValues, Valid>({
   form,
   item,
   detail,
@@ -63,3 +70,8 @@ export function LineFields<Values extends FieldValues, Valid>({
     </Section>
   );
 }
+
+/** The quantity and cost of one item, on an order or a receipt. Its fields follow the form by themselves. */
+export const LineFields = memo(Line, (before, after) =>
+  (['item', 'detail', 'quantityName'] as const).every((prop) => before[prop] === after[prop]),
+) as typeof Line;

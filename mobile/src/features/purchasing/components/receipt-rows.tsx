@@ -20,7 +20,7 @@ export function ReceiptRows<Values extends { lines: ReceiptLine[] }, Valid>({
 }: Props<Values, Valid>) {
   const { t } = useTranslation('purchasing');
   const { quantity } = useUnits();
-  const drawnLines = useDrawnLines();
+  const drawnLines = useDrawnLines(awaited.length);
   return (
     <>
       <Text kind="small">{t('receiveDetail')}</Text>

@@ -70,7 +70,7 @@ export function PurchaseOrderFormScreen() {
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const storeId = useWatch({ control: form.control, name: 'storeId' });
-  const drawnLines = useDrawnLines();
+  const drawnLines = useDrawnLines(fields.length);
   const isListed = (id: string) => fields.some(({ stockItemId }) => stockItemId === id);
 
   function addLine(item: StockItem) {
