@@ -1,4 +1,5 @@
 import { readsRecordOf, routes, type Route, type RouteOutput } from '@backoffice/core';
+import { NavigationContext } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useContext, useRef, useState } from 'react';
 import { confirm, type Question } from '@/components/ui/confirm';
@@ -44,6 +45,7 @@ function remember(scope: Scope | undefined, isReader: (route: Route) => boolean,
 /** Runs one write at a time. A reply that comes after the person has moved on gives a toast, and nothing to anyone else. */
 export function useSave() {
   const scope = useContext(ScopeContext);
+  const navigation = useContext(NavigationContext);
   const whenInView = useWhenInView();
   const [isSaving, setIsSaving] = useState(false);
   const [informedAt, setInformedAt] = useState(Date.now);
@@ -72,15 +74,15 @@ export function useSave() {
     // Also after a refusal, which often means that the screen was out of date.
     if (scope) void queryClient.invalidateQueries({ queryKey: [scope.brandId] });
 
-    const isInView = await whenInView();
-    if (person !== whoIsHere()) return;
-    if (outcome.status === 'rejected' && !(outcome.reason instanceof SavedWithoutReply)) {
-      if (isInView) throw outcome.reason;
-      return toast({ tone: 'red', ...describeFailure(outcome.reason, t('lastChangeNotSaved')) });
-    }
-    if (done || !isInView || outcome.status === 'rejected') toast({ title: done ?? t('saved') });
-    if (isInView)
-      await (outcome.status === 'fulfilled' ? steps.onSaved?.(outcome.value) : steps.onSavedWithoutReply?.());
+    // A tab, or a screen beneath another, is still there. The toast does not wait for the person to come back to it.
+    const isLate = navigation?.isFocused() === false || !(await whenInView());
+    const hasFailed = outcome.status === 'rejected' && !(outcome.reason instanceof SavedWithoutReply);
+    if (hasFailed && isLate) toast({ tone: 'red', ...describeFailure(outcome.reason, t('lastChangeNotSaved')) });
+    if (!hasFailed && (done || isLate || outcome.status === 'rejected')) toast({ title: done ?? t('saved') });
+
+    if (!(await whenInView()) || person !== whoIsHere()) return;
+    if (hasFailed) throw outcome.reason;
+    await (outcome.status === 'fulfilled' ? steps.onSaved?.(outcome.value) : steps.onSavedWithoutReply?.());
   }
 
   async function save<Result>(steps: SaveSteps<Result>): Promise<void> {
