@@ -36,6 +36,7 @@ test('an owner adds, edits and erases a customer, and adjusts their points', asy
     await fill(page, 'Points to add', typed);
     await fill(page, 'Note', 'Birthday');
     await tap(page, 'Save');
+    if (balance === 0) await tap(page, 'Save anyway');
     await seeFigure(page, `Points: ${balance}`);
   }
   await see(page, '-25');

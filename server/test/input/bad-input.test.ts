@@ -1,6 +1,6 @@
 import { errorTable, routes } from '@backoffice/core';
 import { expect, test } from 'vitest';
-import { signUp, visitor } from '../support/people';
+import { PASSWORD, signUp, visitor } from '../support/people';
 import { startTestServer } from '../support/server';
 import { memberCases } from '../sweep/cases';
 import { publicCases, signedInCases } from '../sweep/open-cases';
@@ -20,6 +20,10 @@ await owner.call('createBrand', { name: newName(), currency: 'USD', timezone: 'U
 await owner.call('createStockItem', { storeId, name: newName(), unit: 'g', reorderLevel: 0 });
 await owner.call('createProduct', memberCases.createProduct.input(ownStore));
 for (const kind of ['supplier', 'method', 'shift', 'sale', 'draft']) await fresh[kind](ownStore);
+for (const name of ['createRole', 'createAssignment', 'createTill'])
+  await owner.call(name, await memberCases[name].input(ownStore));
+await visitor(server).call('signIn', { email: owner.email, password: PASSWORD });
+await (await fresh.member(ownStore)).call('createMovement', { id: ownStore.stock.id, reason: 'count', counted: 77 });
 
 /** Valid requests that reach fields and orderings which the sweep's own do not. */
 const variations = [
@@ -57,7 +61,7 @@ async function send(route, person, { url, type, body, headers }) {
 }
 
 // A wrong guess is counted, though it is refused.
-const countedIn = { acceptInvite: 'memberships' };
+const countedIn = { acceptInvite: 'memberships', declineInvite: 'memberships' };
 
 function faultIn(name, { status, text, changed }, mustBeRefused) {
   if (status < 400) return mustBeRefused ? 'was accepted' : undefined;

@@ -83,7 +83,8 @@ export async function buildRelease() {
   const command = await bundleServer(folder);
 
   function launch(settings, ...parameters) {
-    const spawned = spawn(process.execPath, [command, ...parameters], {
+    // Optimising PGlite's code takes nearly half of a short-lived process's time.
+    const spawned = spawn(process.execPath, ['--liftoff-only', command, ...parameters], {
       env: { PORT: '0', TRUST_PROXY: 'loopback', RATE_LIMIT_PER_MINUTE: '0', ...settings },
     });
     const child = {

@@ -15,7 +15,9 @@ test('a named role reads as staff, and gives its listed rights, what they bring 
     'brand.leave brand.read catalog.read home.read members.readOwn orders.read orders.sell shifts.readOwn'.split(' '),
   );
   expect(await person.call('getStoreSummary', { id: business.storeA.id })).toEqual({
+    lowStockStamp: 0,
     unfinishedOrderCount: 0,
+    unfinishedStatuses: [],
     nextShift: null,
   });
 });
