@@ -1,14 +1,22 @@
 import { execFileSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 import { root } from '../scripts/run.mjs';
 import { PASSWORD } from '../server/test/support/people';
 
+const DOUBLE_TAP_MS = 400;
+let lastTapAt = 0;
+
+/** No sooner after the last tap than a person would, since the app takes two quick ones for one. */
+export async function tapControl(control) {
+  await sleep(Math.max(0, lastTapAt + DOUBLE_TAP_MS - Date.now()));
+  await control.click();
+  lastTapAt = Date.now();
+}
+
 export const tap = (page, name, role = 'button') =>
-  page
-    .getByRole(role, { name, exact: typeof name === 'string' })
-    .last()
-    .click();
+  tapControl(page.getByRole(role, { name, exact: typeof name === 'string' }).last());
 export const fill = (page, label, text) => page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 export const see = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 export const tabsOf = (page) =>

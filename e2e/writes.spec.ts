@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { routes } from '../core/src';
 import { root } from '../scripts/run.mjs';
-import { enterStore, see, tap } from './app';
+import { enterStore, see, tap, tapControl } from './app';
 import { test } from './shop';
 import { controlNamed, doubleTap, follow, watchWrites } from './write-steps';
 
@@ -80,14 +80,14 @@ for (const [title, write] of Object.entries(table)) {
     const { shop, saved, troubleNext, holdReads } = await open(page, business, write);
 
     troubleNext({ loses: 'request' });
-    await controlNamed(page, button).click();
+    await tapControl(controlNamed(page, button));
     await see(page, write.isHarmlessToRepeat ? 'could not be reached' : 'nothing was saved');
     await follow(page, again, shop);
 
     if (colleague.shows) await holdReads();
     await colleague.does?.(shop);
     if (colleague.shows) {
-      await controlNamed(page, button).click();
+      await tapControl(controlNamed(page, button));
       for (const text of [colleague.shows].flat()) await see(page, text);
       expect(saved()).toEqual([]);
       await follow(page, colleague.again ?? again, shop);
@@ -110,7 +110,7 @@ for (const [title, write] of Object.entries(table)) {
     const { shop, saved, troubleNext } = await open(page, business, write);
     let release;
     troubleNext({ heldUntil: new Promise((resolve) => (release = resolve)) });
-    await controlNamed(page, button).click();
+    await tapControl(controlNamed(page, button));
     await expect.poll(saved).toEqual([route]);
 
     await (elsewhere ? follow(page, elsewhere.steps, shop) : goHome(page));

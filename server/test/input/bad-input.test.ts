@@ -20,7 +20,7 @@ await owner.call('createBrand', { name: newName(), currency: 'USD', timezone: 'U
 await owner.call('createStockItem', { storeId, name: newName(), unit: 'g', reorderLevel: 0 });
 await owner.call('createProduct', memberCases.createProduct.input(ownStore));
 for (const kind of ['supplier', 'method', 'shift', 'sale', 'draft']) await fresh[kind](ownStore);
-for (const name of ['createRole', 'createAssignment', 'createTill'])
+for (const name of ['createRole', 'createAssignment', 'createTill'].flatMap((name) => [name, name]))
   await owner.call(name, await memberCases[name].input(ownStore));
 await visitor(server).call('signIn', { email: owner.email, password: PASSWORD });
 await (await fresh.member(ownStore)).call('createMovement', { id: ownStore.stock.id, reason: 'count', counted: 77 });
