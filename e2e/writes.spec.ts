@@ -84,7 +84,8 @@ for (const [title, write] of Object.entries(table)) {
     await see(page, write.isHarmlessToRepeat ? 'could not be reached' : 'nothing was saved');
     await follow(page, again, shop);
 
-    if (colleague.shows) await holdReads();
+    // A reread would change the button where the colleague's change clashes with this one, or is the same.
+    if (colleague.shows || (colleague.does && !colleague.kept)) await holdReads();
     await colleague.does?.(shop);
     if (colleague.shows) {
       await tapControl(controlNamed(page, button));
