@@ -15,6 +15,7 @@ import {
 } from '@backoffice/core';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { compiledOnce } from '../db/compiled-once';
 import type { Db } from '../db/query-builder';
 import { readAsSystem } from '../db/system';
 import { read, transact, type Work } from '../db/transaction';
@@ -146,17 +147,18 @@ export function asMenuVisitor<Result>(
   });
 }
 
+const readSignIn = compiledOnce((db, { signInId }: { signInId: string }) =>
+  db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .select('deletionRequestedAt')
+    .where('signIns.id', '=', signInId),
+);
+
 /** Reads the sign-in or the till's key afresh, for routes that concern no one brand. */
 export async function checkCaller({ services, caller }: MemberRequest, route: Route): Promise<void> {
   if (isTill(caller)) return void (await noteTillUse(services, caller.keyHash));
-  const signIn = await readAsSystem(services.database, (db) =>
-    db
-      .selectFrom('signIns')
-      .innerJoin('users', 'users.id', 'signIns.userId')
-      .select('deletionRequestedAt')
-      .where('signIns.id', '=', caller.signInId)
-      .executeTakeFirst(),
-  );
+  const [signIn] = await readAsSystem(services.database, (db) => readSignIn(db, caller));
   if (!signIn) throw new Refusal('not_signed_in');
   if (signIn.deletionRequestedAt && !route.openDuringDeletion) throw new Refusal('deletion_pending');
 }

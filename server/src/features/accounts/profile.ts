@@ -1,7 +1,7 @@
-import { Access, isInvitationOpen, routes, type Me } from '@backoffice/core';
+import { Access, isInvitationOpen, Refusal, routes, type Me } from '@backoffice/core';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Db } from '../../db/query-builder';
+import { compiledOnce } from '../../db/compiled-once';
 import { hasChanges } from '../../db/rows';
 import { readAsSystem } from '../../db/system';
 import type { SignedInRequest } from '../../http/context';
@@ -11,7 +11,7 @@ import { lockUser, userColumns } from './users';
 import { writeAccount } from './writes';
 
 /** One query, since every phone polls this. */
-function readAccount(db: Db, userId: string, now: string) {
+const readAccount = compiledOnce((db, { userId, now }: { userId: string; now: string }) => {
   const ofUser = db
     .selectFrom('memberships')
     .innerJoin('brands', 'brands.id', 'memberships.brandId')
@@ -26,17 +26,14 @@ function readAccount(db: Db, userId: string, now: string) {
     .where('status', '!=', 'removed')
     .orderBy('brands.name')
     .orderBy('brands.id');
-  return db
-    .selectFrom('users')
-    .select(userColumns)
-    .select(jsonArrayFrom(ofUser).as('places'))
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-}
+  return db.selectFrom('users').select(userColumns).select(jsonArrayFrom(ofUser).as('places')).where('id', '=', userId);
+});
 
 async function readMe({ services, caller }: SignedInRequest): Promise<Me> {
   const now = services.now();
-  const { places, ...user } = await readAsSystem(services.database, (db) => readAccount(db, caller.userId, now));
+  const [account] = await readAsSystem(services.database, (db) => readAccount(db, { userId: caller.userId, now }));
+  if (!account) throw new Refusal('not_signed_in');
+  const { places, ...user } = account;
   return {
     user,
     memberships: places

@@ -1,6 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import type { BrandContext } from '../../http/context';
 
 /** A column holds a store that is not shut. It costs one index lookup for the whole statement. */
-export const isOpenStore = ({ brand }: Pick<BrandContext, 'brand'>, column: string): Expression<boolean> =>
+export const isOpenStore = ({ brand }: { brand: { id: string } }, column: string): Expression<boolean> =>
   sql`${sql.ref(column)} <> all (array(select id from stores where brand_id = ${brand.id} and archived))`;

@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { BrandContext } from '../../http/context';
 import { recordActivity, type Deed } from '../activity/record';
-import { ownEntries, paymentEntries, saveWithEntries, sharedEntries, type ReplacedPayment } from './entries';
+import { drawerEntries, paymentEntries, saveWithEntries, unnumberedEntries, type ReplacedPayment } from './entries';
 import { readOrder } from './reading';
 import { findMethod } from './sale-checks';
 import { takeBack } from './take-back';
@@ -81,9 +81,9 @@ export async function changeOrder(
     )`;
 
   await recordActivity(context, deedsOf(order, change));
-  // Stock before the customer, as in a sale, so that the two cannot deadlock.
-  await takeBack(context, order, change);
   const entries = { payments, statuses: status ? [status] : [], statusReason, worth, at, replaced };
-  await saveWithEntries(context, update, at, [...ownEntries(entries), ...sharedEntries(entries, context.now)]);
+  await saveWithEntries(context, update, at, [...unnumberedEntries(entries), ...drawerEntries(entries, context.now)]);
+  // Stock after the customer, as in a sale, so that the two cannot deadlock.
+  await takeBack(context, order, change);
   return readOrder(context, order.id);
 }

@@ -80,20 +80,19 @@ const rewardCustomer = ({ points, spendMinor, visits }: CustomerWorth) => sql`
 
 const customerGone = () => new Refusal('not_found', { field: 'customerId' });
 
-/** An order's payments and history, which need no number and lock nothing that other sales want. */
-export const ownEntries = (entries: Entries): RawBuilder<unknown>[] => [
-  ...(entries.payments.length > 0 ? [insertPayments(entries)] : []),
-  ...(entries.statuses.length > 0 ? [insertHistory(entries)] : []),
-];
-
-/** What an order adds to the drawer and to its customer. */
-export function sharedEntries(entries: Entries, now: string): RawBuilder<unknown>[] {
-  const { payments, worth } = entries;
+/** An order's payments and history, and its customer's totals. */
+export function unnumberedEntries(entries: Entries): RawBuilder<unknown>[] {
+  const { payments, statuses, worth } = entries;
   return [
-    ...(payments.some(({ isCash }) => isCash) ? [insertCashEntries(entries, now)] : []),
+    ...(payments.length > 0 ? [insertPayments(entries)] : []),
+    ...(statuses.length > 0 ? [insertHistory(entries)] : []),
     ...(worth && (worth.spendMinor !== 0 || worth.visits !== 0) ? [rewardCustomer(worth)] : []),
   ];
 }
+
+/** What an order adds to the drawer, under its number. */
+export const drawerEntries = (entries: Entries, now: string): RawBuilder<unknown>[] =>
+  entries.payments.some(({ isCash }) => isCash) ? [insertCashEntries(entries, now)] : [];
 
 /**
  * Writes an order with some of its entries in one statement, and answers with its number. `writeOrder` is a list of

@@ -19,7 +19,7 @@ import { inOneTrip } from '../../db/one-trip';
 import type { BrandContext } from '../../http/context';
 import { recordActivity, type Deed } from '../activity/record';
 import { moveStock } from '../stock/ledger';
-import { ownEntries, paymentEntries, saveWithEntries, sharedEntries } from './entries';
+import { drawerEntries, paymentEntries, saveWithEntries, unnumberedEntries } from './entries';
 import { checkSale, priceSaleLines, type Sale } from './sale-checks';
 import { readSaleFacts } from './sale-facts';
 
@@ -43,7 +43,7 @@ const insertOrder = (brandId: string, order: UnnumberedOrder) => sql`
 
 const insertLines = (brandId: string, order: UnnumberedOrder) => sql`
   saved (id, brand_id, store_id, number, customer_id) as (
-    select ${order.id}::uuid, ${brandId}::uuid, ${order.storeId}::uuid, null, null
+    select ${order.id}::uuid, ${brandId}::uuid, ${order.storeId}::uuid, null, ${order.customerId}::uuid
   ), sold as (
     insert into order_lines (id, brand_id, store_id, order_id, position, product_id, name, qty, unit_price_minor,
       unit_discount_minor, tax_rate_pct, total_minor, tax_minor, addons, stock_per_unit)
@@ -118,11 +118,11 @@ export async function placeOrder(context: BrandContext, sale: Sale): Promise<Ful
     inOneTrip(
       context,
       (context) => moveStock(context, sale.storeId, taken, { reason: 'sale', refId: order.id, at }),
-      (context) => saveWithEntries(context, insertOrder(brand.id, order), at, sharedEntries(entries, now)),
+      (context) => saveWithEntries(context, insertOrder(brand.id, order), at, drawerEntries(entries, now)),
     );
   const number = await inOneTrip(
     context,
-    (context) => saveWithEntries(context, insertLines(brand.id, order), at, ownEntries(entries)),
+    (context) => saveWithEntries(context, insertLines(brand.id, order), at, unnumberedEntries(entries)),
     takeStockAndNumber,
   );
   await saveContact(context, order);

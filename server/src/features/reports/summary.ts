@@ -1,39 +1,46 @@
-import { openPurchaseStatuses, routes, type Permission, type Shift, type Summary } from '@backoffice/core';
+import { openPurchaseStatuses, routes, type Shift, type Summary } from '@backoffice/core';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import { hiddenFromPlanner } from '../../db/filters';
+import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
 import { handle } from '../../http/handlers';
 import { isOpenStore } from '../brands/open-stores';
 import { isUnfinished } from '../orders/conditions';
 import { shiftRows } from '../shifts/rows';
 
-/** Alerts watch every store, and reread the low levels only when this changes. */
-function lowStockStamp({ brand, access }: MemberContext) {
-  const watched = hiddenFromPlanner(access.storesWith('stock.read', access.listedStoreIds), 'uuid[]');
-  return sql<number>`(
-    select coalesce(sum(uuid_hash(id)), 0) from stock_items
-    where brand_id = ${brand.id} and low ${access.hasEveryStore ? sql`` : sql`and store_id = any(${watched})`})`;
+const tileRights = ['reports.read', 'cash.read', 'stock.read', 'purchasing.read', 'orders.read'] as const;
+type TileRight = (typeof tileRights)[number];
+
+/** Null is all the stores, which spares a large brand the comparing. */
+type SomeStores = string[] | null;
+
+interface Asked extends Record<TileRight, SomeStores>, Pick<MemberContext, 'storeIds' | 'memberId' | 'now'> {
+  brandId: string;
+  timezone: string;
+  alertStoreIds: SomeStores;
 }
 
 /** Every phone polls this, so it is one query, and each store costs a few index lookups. */
-async function readSummary(context: MemberContext): Promise<Summary> {
-  const { db, brand, access, storeIds, memberId, now } = context;
-  const whereHeld = (permission: Permission, alsoWhere = sql`is_open`) => {
-    const held = access.storesWith(permission, storeIds);
-    // Null is all of them, which spares a large brand the comparing.
-    const stores = hiddenFromPlanner(held.length === storeIds.length ? null : held, 'uuid[]');
-    return sql`filter (where (store = any(${stores})) is not false and ${alsoWhere})`;
-  };
+const readTiles = compiledOnce((db, asked: Asked) => {
+  const { storeIds, memberId, now } = asked;
+  const brand = { id: asked.brandId, timezone: asked.timezone };
+  const whereHeld = (right: TileRight, alsoWhere = sql`is_open`) =>
+    sql`filter (where (store = any(${hiddenFromPlanner(asked[right], 'uuid[]')})) is not false and ${alsoWhere})`;
   // A store that shut today has still made today's sales.
   const whereSalesShow = whereHeld('reports.read', sql`true`);
   // In any of the caller's stores: nobody should miss a shift because Home shows another store.
-  const nextShift = shiftRows(context)
+  const nextShift = shiftRows({ db })
     .where('memberId', '=', memberId)
     .where('endsAt', '>', now)
     .orderBy('endsAt')
-    .limit(1);
+    .limit(sql.lit(1));
+  const lowStockStamp = sql<number>`(
+    select coalesce(sum(uuid_hash(id)), 0) from stock_items
+    where brand_id = ${brand.id} and low and store_id = any(coalesce(
+      ${hiddenFromPlanner(asked.alertStoreIds, 'uuid[]')}, array(select id from stores where brand_id = ${brand.id}))))`;
 
-  const summary = await db
+  return db
     .selectFrom(
       sql<Omit<Summary, 'nextShift'>>`(
         select
@@ -54,7 +61,7 @@ async function readSummary(context: MemberContext): Promise<Summary> {
             coalesce(jsonb_agg(unfinished.statuses) ${whereHeld('orders.read')}, '[]'), '$[*][*] ? (@ != null)'
           ) as unfinished_statuses
         from (
-          select store, ${isOpenStore(context, 'store')} as is_open from unnest((select ${storeIds}::uuid[])) as store offset 0
+          select store, ${isOpenStore({ brand }, 'store')} as is_open from unnest((select ${storeIds}::uuid[])) as store offset 0
         ) as covered
         cross join lateral (
           select count(*), array_agg(distinct status) as statuses from orders where store_id = store and ${isUnfinished}
@@ -68,9 +75,19 @@ async function readSummary(context: MemberContext): Promise<Summary> {
       )`.as('tiles'),
     )
     .selectAll()
-    .select(lowStockStamp(context).as('lowStockStamp'))
-    .select(sql<Shift | null>`(select to_json(shift) from ${nextShift} as shift)`.as('nextShift'))
-    .executeTakeFirstOrThrow();
+    .select(lowStockStamp.as('lowStockStamp'))
+    .select(sql<Shift | null>`(select to_json(shift) from ${nextShift} as shift)`.as('nextShift'));
+});
+
+async function readSummary({ db, brand, access, storeIds, memberId, now }: MemberContext): Promise<Summary> {
+  const alertStoreIds = access.hasEveryStore ? null : access.storesWith('stock.read', access.listedStoreIds);
+  const asked = { brandId: brand.id, timezone: brand.timezone, storeIds, memberId, now, alertStoreIds } as Asked;
+  for (const right of tileRights) {
+    const held = access.storesWith(right, storeIds);
+    asked[right] = held.length === storeIds.length ? null : held;
+  }
+  const [summary] = await readTiles(db, asked);
+  if (!summary) throw notFound();
 
   const shift = summary.nextShift;
   const inUtc = (instant: string) => new Date(instant).toISOString();

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../http/context';
 
-export const shiftRows = ({ db }: MemberContext) =>
+export const shiftRows = ({ db }: Pick<MemberContext, 'db'>) =>
   db
     .selectFrom('shifts')
     .innerJoin('memberships', 'memberships.id', 'shifts.memberId')

@@ -59,7 +59,7 @@ export async function moveStock(
 }
 
 /** Locks levels in the order in which a sale does, so that no two writers wait for each other in a circle. */
-export const lockedLevels = ({ db }: BrandContext) =>
+export const lockedLevels = ({ db }: Pick<BrandContext, 'db'>) =>
   db
     .selectFrom('stockItems as level')
     .innerJoin('items', 'items.id', 'level.itemId')

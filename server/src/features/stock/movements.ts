@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@backoffice/core';
 import Big from 'big.js';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import { fetchPage } from '../../db/paging';
 import { notFound } from '../../db/rows';
 import type { MemberContext } from '../../http/context';
@@ -18,6 +19,12 @@ const movements = ({ db }: MemberContext) =>
 const readMovement = (context: MemberContext, id: string) =>
   movements(context).where('movement.id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const lockLevel = compiledOnce((db, { stockItemId, memberId }: { stockItemId: string; memberId: string }) =>
+  lockedLevels({ db })
+    .select(sql<string | null>`(select name from memberships where id = ${memberId})`.as('userName'))
+    .where('level.id', '=', stockItemId),
+);
+
 export const movementHandlers = [
   handle(routes.listMovements, (context, { id, ...page }) =>
     fetchPage(movements(context).where('stockItemId', '=', id), page, { by: { seq: 'bigint' }, descending: true }),
@@ -26,10 +33,9 @@ export const movementHandlers = [
   handle(routes.createMovement, {
     async run(context, { id: stockItemId, ...adjustment }) {
       const id = randomUUID();
-      const { userName, ...level } = await lockedLevels(context)
-        .select(sql<string | null>`(select name from memberships where id = ${context.memberId})`.as('userName'))
-        .where('level.id', '=', stockItemId)
-        .executeTakeFirstOrThrow(notFound);
+      const [level] = await lockLevel(context.db, { stockItemId, memberId: context.memberId });
+      if (!level) throw notFound();
+      const { userName } = level;
       const { reason, note = '' } = adjustment;
       const delta = reason === 'count' ? Big(adjustment.counted).minus(level.onHand).toNumber() : adjustment.delta;
       await adjustLevels(context, [{ id, level, delta, reason, note }]);
