@@ -108,6 +108,8 @@ export async function openCache(): Promise<() => void> {
   const stored = await Promise.resolve(persister.restoreClient()).catch(() => undefined);
   if (stored?.buster === holder()) hydrate(queryClient, stored.clientState);
   else await persister.removeClient();
+  // Someone who reloads wants fresh data, however lately it was read.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   const stop = queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) saveSoon();
   });
