@@ -9,11 +9,13 @@ const DOUBLE_TAP_MS = 400;
 let lastTapAt = 0;
 
 /** No sooner after the last tap than a person would, since the app takes two quick ones for one. */
-export async function tapControl(control) {
+export async function paced(tapping) {
   await sleep(Math.max(0, lastTapAt + DOUBLE_TAP_MS - Date.now()));
-  await control.click();
+  await tapping();
   lastTapAt = Date.now();
 }
+
+export const tapControl = (control) => paced(() => control.click());
 
 export const tap = (page, name, role = 'button') =>
   tapControl(page.getByRole(role, { name, exact: typeof name === 'string' }).last());

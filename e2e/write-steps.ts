@@ -1,5 +1,5 @@
 import { routes } from '../core/src';
-import { fill } from './app';
+import { fill, paced } from './app';
 
 export const tab = (name) => [name, 'tab'];
 export const radio = (name) => [name, 'radio'];
@@ -16,7 +16,7 @@ export function controlNamed(page, step) {
  * machine cannot stretch the gaps. The last one waits for `meanwhile`, to land on whatever has appeared by then.
  */
 export async function doubleTap(page, control, meanwhile = () => page.waitForTimeout(100)) {
-  await control.click({ trial: true });
+  await paced(() => control.click({ trial: true }));
   const { x, y, width, height } = await control.boundingBox();
   const browser = await page.context().newCDPSession(page);
   const first = Date.now();
