@@ -78,7 +78,9 @@ export async function watchWrites(page) {
       const response = await route.fetch();
       if (response.ok()) savedByKey.set(request.headers()['idempotency-key'], name);
       await heldUntil;
-      return loses === 'reply' ? route.abort() : route.fulfill({ response });
+      // A form merges and resends after a 409, so the reply to lose is that of the write which is saved.
+      if (loses && !response.ok()) trouble = { loses };
+      return loses && response.ok() ? route.abort() : route.fulfill({ response });
     },
   );
   return {
