@@ -36,7 +36,7 @@ const readTiles = compiledOnce((db, asked: Asked) => {
     .orderBy('endsAt')
     .limit(sql.lit(1));
   const lowStockStamp = sql<number>`(
-    select coalesce(sum(uuid_hash(id)), 0) from stock_items
+    select coalesce(abs(sum(uuid_hash(id))), 0) from stock_items
     where brand_id = ${brand.id} and low and store_id = any(coalesce(
       ${hiddenFromPlanner(asked.alertStoreIds, 'uuid[]')}, array(select id from stores where brand_id = ${brand.id}))))`;
 
